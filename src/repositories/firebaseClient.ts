@@ -1,0 +1,33 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+export interface FirebaseSettings {
+  options: FirebaseOptions;
+  functionsRegion: string;
+  /** For networks whose proxies buffer streamed responses. */
+  forceLongPolling: boolean;
+  /** Distinguishes several clients in one process. */
+  appName?: string;
+}
+
+export interface FirebaseClient {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseClient(
+  settings: FirebaseSettings,
+  persistence: Persistence,
+): FirebaseClient {
+  const app = initializeApp(settings.options, settings.appName);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: initializeFirestore(app, {
+      experimentalForceLongPolling: settings.forceLongPolling,
+    }),
+    functions: getFunctions(app, settings.functionsRegion),
+  };
+}
