@@ -1,0 +1,64 @@
+import moment from 'moment';
+
+/** A date without a time zone, as `YYYY-MM-DD`. Days compare correctly as strings. */
+export type CalendarDay = string;
+
+export const WEEK_STARTS = ['mon', 'sun'] as const;
+export type WeekStart = (typeof WEEK_STARTS)[number];
+
+export interface Week {
+  firstDay: CalendarDay;
+  lastDay: CalendarDay;
+  days: CalendarDay[];
+}
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+export function addDays(day: CalendarDay, dayCount: number): CalendarDay {
+  return moment.utc(day).add(dayCount, 'days').format(DAY_FORMAT);
+}
+
+/** Positive when `laterDay` follows `earlierDay`. */
+export function countDaysBetween(earlierDay: CalendarDay, laterDay: CalendarDay): number {
+  return moment.utc(laterDay).diff(moment.utc(earlierDay), 'days');
+}
+
+/** Formats `day` with a moment format string. */
+export function formatDay(day: CalendarDay, format: string): string {
+  return moment.utc(day).format(format);
+}
+
+/** The day of `epochMs` in the time zone of this device. */
+export function getLocalDay(epochMs: number): CalendarDay {
+  return moment(epochMs).format(DAY_FORMAT);
+}
+
+/** The day of `epochMs` in the IANA zone `timeZone`. */
+export function getDayInZone(epochMs: number, timeZone: string): CalendarDay {
+  const date = new Date(epochMs).toLocaleDateString('en-US', { timeZone });
+  return moment.utc(date, 'M/D/YYYY').format(DAY_FORMAT);
+}
+
+export function getLocalTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    getDayInZone(0, timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The week that contains `day`. */
+export function getWeek(day: CalendarDay, weekStart: WeekStart): Week {
+  const firstWeekday = weekStart === 'mon' ? 1 : 0;
+  const firstDay = addDays(day, -((moment.utc(day).day() - firstWeekday + 7) % 7));
+  return {
+    firstDay,
+    lastDay: addDays(firstDay, 6),
+    days: Array.from({ length: 7 }, (_, index) => addDays(firstDay, index)),
+  };
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { STATE_CATEGORIES } from './project';
+
+export const ITEM_TYPES = ['task', 'bug', 'request'] as const;
+export type ItemType = (typeof ITEM_TYPES)[number];
+
+/** In ascending order of urgency. */
+export const PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+/** Maintained by the chat trigger. */
+const chatSummarySchema = z.object({
+  /** The latest `updatedAt` of any message. */
+  changedAt: z.number(),
+  lastMessageId: z.string(),
+  lastAuthorId: z.string(),
+  /** Empty when the newest message was deleted. */
+  lastPreview: z.string(),
+  lastSentAt: z.number(),
+});
+export type ChatSummary = z.infer<typeof chatSummarySchema>;
+
+/** `workItems/{id}` */
+export const workItemSchema = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  projectId: z.string(),
+  number: z.number(),
+  key: z.string(),
+  title: z.string(),
+  description: z.string(),
+  type: z.enum(ITEM_TYPES),
+  stateId: z.string(),
+  /** Copied from the project's state, for queries. */
+  stateCategory: z.enum(STATE_CATEGORIES),
+  /** `stateCategory !== 'done'`, stored so that queries need only an equality filter. */
+  isOpen: z.boolean(),
+  priority: z.enum(PRIORITIES),
+  assigneeId: z.string(),
+  /** Who made the latest assignment, route or reject. */
+  assignedBy: z.string(),
+  assignedAt: z.number(),
+  /** Set while the item is in the rejected state. */
+  rejection: z.object({ byUserId: z.string(), reason: z.string() }).nullable(),
+  dueDate: z.string().nullable(),
+  estimateHours: z.number().nullable(),
+  loggedHours: z.number(),
+  /** Past and present assignees, message authors, mentioned users and share recipients. */
+  followerIds: z.array(z.string()),
+  chat: chatSummarySchema.nullable(),
+  createdBy: z.string(),
+  createdAt: z.number(),
+  updatedAt: z.number(),
+  closedAt: z.number().nullable(),
+  /** Starts at 1. Chat, comments, time entries, shares and pins leave it unchanged. */
+  version: z.number(),
+});
+export type WorkItem = z.infer<typeof workItemSchema>;
+
+/** The fields of every document that belongs to an item. */
+export const itemChildSchema = z.object({
+  id: z.string(),
+  itemId: z.string(),
+  projectId: z.string(),
+});
+
+/** The id of a document that one user has per item: a pin or a read mark. */
+export function getUserItemId(userId: string, itemId: string): string {
+  return `${userId}_${itemId}`;
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { idField, idListField, projectKeyField, projectNameField, stateNameField } from '../fields';
+import { LIMITS } from '../limits';
+import { STATE_CATEGORIES } from '../models';
+
+const projectInput = z.strictObject({ projectId: idField });
+
+const memberIdsField = idListField.max(
+  LIMITS.membersPerProject,
+  `A project can have at most ${LIMITS.membersPerProject} members.`,
+);
+
+export const projectInputs = {
+  /** The caller becomes a member and a lead. The project gets the default states. */
+  createProject: z.strictObject({
+    name: projectNameField,
+    key: projectKeyField,
+    memberIds: memberIdsField,
+  }),
+  updateProject: projectInput.extend({ name: projectNameField, key: projectKeyField }),
+  setProjectArchived: projectInput.extend({ archived: z.boolean() }),
+  addProjectMembers: projectInput.extend({
+    userIds: memberIdsField.min(1, 'Choose at least one person.'),
+  }),
+  /** Fails on the field `successorId` when it is null and the member holds open items. */
+  removeProjectMember: projectInput.extend({ userId: idField, successorId: idField.nullable() }),
+  setProjectLead: projectInput.extend({ userId: idField, isLead: z.boolean() }),
+  /**
+   * Replaces the project's states, in the given order. `replacements` maps each deleted state's id
+   * to the state that takes its items; a missing entry for a state in use fails on that field.
+   */
+  saveWorkflow: projectInput.extend({
+    states: z
+      .array(
+        z.strictObject({ id: idField, name: stateNameField, category: z.enum(STATE_CATEGORIES) }),
+      )
+      .max(
+        LIMITS.statesPerProject,
+        `A project can have at most ${LIMITS.statesPerProject} states.`,
+      ),
+    replacements: z.record(idField, idField),
+  }),
+};
+
+export interface ProjectResults {
+  createProject: { projectId: string };
+  updateProject: null;
+  setProjectArchived: null;
+  addProjectMembers: null;
+  removeProjectMember: null;
+  setProjectLead: null;
+  saveWorkflow: null;
+}
