@@ -1,9 +1,15 @@
 <resources>
-
-    <!-- Base application theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page_background</item>
+        <!-- Tints the text cursor, selection handles and the date picker dialog. -->
+        <item name="colorAccent">@color/accent</item>
     </style>
 
+    <style name="LaunchTheme" parent="Theme.SplashScreen.IconBackground">
+        <item name="postSplashScreenTheme">@style/AppTheme</item>
+        <item name="windowSplashScreenAnimatedIcon">@drawable/ic_launcher_foreground</item>
+        <item name="windowSplashScreenBackground">@color/page_background</item>
+        <item name="windowSplashScreenIconBackgroundColor">@color/icon_background</item>
+    </style>
 </resources>
