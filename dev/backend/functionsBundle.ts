@@ -1,0 +1,42 @@
+import { readFile } from 'node:fs/promises';
+import { build, context, type BuildOptions } from 'esbuild';
+import { CommandError } from '../cli/runCommand';
+import { PROJECT_ROOT } from '../projectRoot';
+import { readLog, waitForFunctions } from './emulatorLog';
+import type { Workspace } from './workspace';
+
+/** Mirrors the `build:functions` script, with the workspace as its output. */
+function getBuildOptions({ bundleFile }: Workspace): BuildOptions {
+  return {
+    absWorkingDir: PROJECT_ROOT,
+    entryPoints: ['functions/src/index.ts'],
+    outfile: bundleFile,
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    packages: 'external',
+    logLevel: 'warning',
+  };
+}
+
+export async function buildFunctions(workspace: Workspace): Promise<void> {
+  await build(getBuildOptions(workspace)).catch(() => {
+    throw new CommandError('functions/src failed to build. The errors are listed above.');
+  });
+}
+
+/** Rebuilds the functions of a running backend, and waits until the emulator has loaded them. */
+export async function reloadFunctions(workspace: Workspace): Promise<void> {
+  const previousBundle = await readFile(workspace.bundleFile);
+  const logOffset = (await readLog(workspace)).length;
+  await buildFunctions(workspace);
+  if (!previousBundle.equals(await readFile(workspace.bundleFile))) {
+    await waitForFunctions(workspace, logOffset);
+  }
+}
+
+/** Rebuilds on every source change until the process exits. The emulator reloads the bundle. */
+export async function watchFunctions(workspace: Workspace): Promise<void> {
+  const buildContext = await context(getBuildOptions(workspace));
+  await buildContext.watch();
+}

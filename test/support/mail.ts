@@ -1,0 +1,6 @@
+import { createMailClient } from '../../dev/client/mailClient';
+import { testBackend } from './backend';
+
+export const { listMail, waitForMail, waitForCode, setMailOutage } = createMailClient(
+  testBackend.ports,
+);
