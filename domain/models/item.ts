@@ -68,3 +68,9 @@ export const itemChildSchema = z.object({
 export function getUserItemId(userId: string, itemId: string): string {
   return `${userId}_${itemId}`;
 }
+
+/** Identifies an item in queries and writes, which the rules guard by project. */
+export interface ItemAddress {
+  itemId: string;
+  projectId: string;
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+/** Read state and preferences. They bypass the outbox, and only the latest value per key is sent. */
+export const coalescedWriteSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('readMark'),
+    itemId: z.string(),
+    projectId: z.string(),
+    field: z.enum(['seenAssignedAt', 'seenThroughAt']),
+    value: z.number(),
+  }),
+  z.object({ kind: z.literal('notificationRead'), notificationId: z.string(), value: z.boolean() }),
+  z.object({
+    kind: z.literal('setting'),
+    group: z.enum(['toggles', 'mutedItems', 'dismissedShares']),
+    name: z.string(),
+    value: z.boolean(),
+  }),
+  z.object({ kind: z.literal('pushToken'), value: z.string().nullable() }),
+  z.object({ kind: z.literal('displayName'), value: z.string() }),
+]);
+export type CoalescedWrite = z.infer<typeof coalescedWriteSchema>;
+
+export function getCoalescingKey(write: CoalescedWrite): string {
+  switch (write.kind) {
+    case 'readMark':
+      return `${write.field}:${write.itemId}`;
+    case 'notificationRead':
+      return `${write.kind}:${write.notificationId}`;
+    case 'setting':
+      return `${write.group}:${write.name}`;
+    case 'pushToken':
+    case 'displayName':
+      return write.kind;
+  }
+}
