@@ -1,0 +1,267 @@
+rules_version = '2';
+
+// Denies everything that is not listed. docs/security.md gives the same rules in prose.
+// A request reads at most three documents: the caller, the item and the project.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Repeats values of domain/limits.ts. test/rules/limits.test.ts holds them equal.
+    function getLimits() {
+      return {
+        'displayNameLength': 60,
+        'commentLength': 2000,
+        'messageLength': 1000,
+        'mentionsPerMessage': 20,
+        'pushTokenLength': 4096
+      };
+    }
+
+    function getCaller() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function getItem(itemId) {
+      return get(/databases/$(database)/documents/workItems/$(itemId)).data;
+    }
+
+    function getProject(projectId) {
+      return get(/databases/$(database)/documents/projects/$(projectId)).data;
+    }
+
+    // The server issues custom tokens only to verified, active users. A password reset sets
+    // validAfter. Without a sign-in, request.auth is null, and the resulting error denies.
+    function hasValidSession() {
+      return request.auth.token.firebase.sign_in_provider == 'custom'
+        && request.auth.token.auth_time >= getCaller().validAfter;
+    }
+
+    function isActiveUser() {
+      return hasValidSession() && getCaller().active;
+    }
+
+    function isOwner(userId) {
+      return request.auth.uid == userId && isActiveUser();
+    }
+
+    function isInOrganization(orgId) {
+      return isActiveUser() && getCaller().orgId != null && orgId == getCaller().orgId;
+    }
+
+    // An admin's projectIds holds every project of the organization.
+    function isInProject(projectId) {
+      return isActiveUser() && projectId in getCaller().projectIds;
+    }
+
+    function canAccessParentItem(child) {
+      return isInProject(child.projectId) && child.projectId == getItem(child.itemId).projectId;
+    }
+
+    // Guards every write of a comment or a chat message.
+    function canWriteAsAuthor(post) {
+      return post.authorId == request.auth.uid
+        && canAccessParentItem(post)
+        && !getProject(post.projectId).archived;
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    // trim() raises an error for any type other than string.
+    function isText(value, maxLength) {
+      return value.trim() != '' && value.size() <= maxLength;
+    }
+
+    function isId(value) {
+      return value.matches('[A-Za-z0-9_-]{1,128}');
+    }
+
+    match /organizations/{orgId} {
+      allow get: if isInOrganization(orgId);
+    }
+
+    match /users/{userId} {
+      // A deactivated user learns of the deactivation from this document.
+      allow get: if request.auth.uid == userId && hasValidSession();
+      allow read: if isInOrganization(resource.data.orgId);
+      allow update: if isOwner(userId)
+        && changesOnly(['displayName'])
+        && isText(request.resource.data.displayName, getLimits().displayNameLength);
+    }
+
+    // Never stored. The app reads it to test the connection.
+    match /users/{userId}/private/probe {
+      allow get: if isOwner(userId);
+    }
+
+    match /users/{userId}/private/settings {
+      function areValidToggles(toggles) {
+        return toggles.keys().hasOnly(['assigned', 'shared', 'mention', 'rejected', 'chat', 'mail'])
+          && toggles.values().hasOnly([true, false]);
+      }
+
+      function isValidPushToken(token) {
+        return token == null || isText(token, getLimits().pushTokenLength);
+      }
+
+      function areValidSettings(settings) {
+        return settings.keys().hasOnly(['toggles', 'mutedItems', 'dismissedShares', 'pushToken'])
+          && areValidToggles(settings.get('toggles', {}))
+          && settings.get('mutedItems', {}).values().hasOnly([true])
+          && settings.get('dismissedShares', {}).values().hasOnly([true])
+          && isValidPushToken(settings.get('pushToken', null));
+      }
+
+      allow get: if isOwner(userId);
+      allow create, update: if isOwner(userId) && areValidSettings(request.resource.data);
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isInOrganization(resource.data.orgId) && getCaller().role == 'admin';
+      // The server wrote this address after verification. The token's address is not used.
+      allow read: if isActiveUser() && resource.data.email == getCaller().email;
+    }
+
+    match /projects/{projectId} {
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    match /workItems/{itemId} {
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    match /routeEvents/{eventId} {
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    match /itemChanges/{changeId} {
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    match /timeEntries/{entryId} {
+      allow read: if isInProject(resource.data.projectId);
+    }
+
+    match /workItems/{itemId}/chatMessages/{messageId} {
+      // An edit keeps earlier mentions of users who have since left the project.
+      function hasValidContent(message, earlierMentions) {
+        return isText(message.body, getLimits().messageLength)
+          && message.mentions.size() <= getLimits().mentionsPerMessage
+          && message.mentions.removeAll(earlierMentions)
+            .hasOnly(getProject(message.projectId).memberIds);
+      }
+
+      function isValidNewMessage(message) {
+        return hasExactFields(message, [
+            'itemId', 'projectId', 'clientId', 'authorId', 'body', 'mentions', 'replyToId',
+            'deleted', 'sentAt', 'editedAt', 'updatedAt'
+          ])
+          && isId(messageId)
+          && message.clientId == messageId
+          && message.itemId == itemId
+          && hasValidContent(message, [])
+          && (message.replyToId == null || isId(message.replyToId))
+          && message.deleted == false
+          && message.sentAt == request.time
+          && message.editedAt == null
+          && message.updatedAt == request.time;
+      }
+
+      function isValidEdit(message) {
+        return changesOnly(['body', 'mentions', 'editedAt', 'updatedAt'])
+          && hasValidContent(message, resource.data.mentions);
+      }
+
+      function isValidDeletion(message) {
+        return changesOnly(['body', 'mentions', 'deleted', 'editedAt', 'updatedAt'])
+          && message.deleted == true
+          && message.body == ''
+          && message.mentions == [];
+      }
+
+      allow read: if isInProject(getItem(itemId).projectId);
+      allow create: if canWriteAsAuthor(request.resource.data)
+        && isValidNewMessage(request.resource.data);
+      allow update: if canWriteAsAuthor(resource.data)
+        && !resource.data.deleted
+        && request.resource.data.editedAt == request.time
+        && request.resource.data.updatedAt == request.time
+        && (isValidEdit(request.resource.data) || isValidDeletion(request.resource.data));
+    }
+
+    match /comments/{commentId} {
+      function isValidNewComment(comment) {
+        return hasExactFields(comment, [
+            'itemId', 'projectId', 'authorId', 'kind', 'body', 'createdAt', 'editedAt'
+          ])
+          && isId(commentId)
+          && comment.kind in ['comment', 'status']
+          && isText(comment.body, getLimits().commentLength)
+          && comment.createdAt == request.time
+          && comment.editedAt == null;
+      }
+
+      allow read: if isInProject(resource.data.projectId);
+      allow create: if canWriteAsAuthor(request.resource.data)
+        && isValidNewComment(request.resource.data);
+      allow update: if canWriteAsAuthor(resource.data)
+        && changesOnly(['body', 'editedAt'])
+        && isText(request.resource.data.body, getLimits().commentLength)
+        && request.resource.data.editedAt == request.time;
+      allow delete: if canWriteAsAuthor(resource.data);
+      // After a lost acknowledgement, the outbox repeats a deletion or reads a comment back.
+      allow get, delete: if resource == null && isActiveUser();
+    }
+
+    match /readMarks/{markId} {
+      function getStoredValue(field, fallback) {
+        return resource == null ? fallback : resource.data.get(field, fallback);
+      }
+
+      // The margin covers times that came from the functions' clock.
+      function isValidSeenTime(mark, field) {
+        let epoch = timestamp.value(0);
+        return mark.get(field, epoch) >= getStoredValue(field, epoch)
+          && mark.get(field, epoch) <= request.time + duration.value(5, 'm');
+      }
+
+      function isValidMark(mark) {
+        return mark.keys().hasOnly([
+            'itemId', 'projectId', 'userId', 'seenAssignedAt', 'seenThroughAt', 'typingAt',
+            'updatedAt'
+          ])
+          && mark.userId == request.auth.uid
+          && markId == mark.userId + '_' + mark.itemId
+          && isValidSeenTime(mark, 'seenAssignedAt')
+          && isValidSeenTime(mark, 'seenThroughAt')
+          && mark.get('typingAt', null) in [null, request.time, getStoredValue('typingAt', null)]
+          && mark.updatedAt == request.time;
+      }
+
+      allow read: if isOwner(resource.data.userId);
+      allow read: if isInProject(resource.data.projectId);
+      allow create, update: if canAccessParentItem(request.resource.data)
+        && isValidMark(request.resource.data);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isOwner(resource.data.userId);
+      allow update: if isOwner(resource.data.userId)
+        && changesOnly(['read'])
+        && request.resource.data.read is bool;
+    }
+
+    match /pins/{pinId} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /shares/{shareId} {
+      allow read: if isOwner(resource.data.fromUserId);
+      allow read: if isActiveUser() && request.auth.uid in resource.data.toUserIds;
+    }
+  }
+}
