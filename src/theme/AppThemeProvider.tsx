@@ -3,6 +3,7 @@ import { createContext, useContext, useMemo, type ComponentProps, type ReactNode
 import { StatusBar } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { getPaperTheme } from './libraryThemes';
+import { ReducedMotionProvider } from './ReducedMotionProvider';
 import { themes, type AppTheme, type ColorScheme } from './tokens';
 
 const AppThemeContext = createContext(themes.light);
@@ -26,7 +27,7 @@ export function AppThemeProvider({ scheme, children }: AppThemeProviderProps) {
     <AppThemeContext value={theme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <PaperProvider theme={paperTheme} settings={paperSettings}>
-        {children}
+        <ReducedMotionProvider>{children}</ReducedMotionProvider>
       </PaperProvider>
     </AppThemeContext>
   );

@@ -1,4 +1,5 @@
 export { AppThemeProvider, useAppTheme } from './AppThemeProvider';
 export { createThemedStyles } from './createThemedStyles';
 export { getNavigationTheme } from './libraryThemes';
+export { useReducedMotion } from './ReducedMotionProvider';
 export type { AppTheme, ColorScheme, TextVariant, Tone, ToneColors } from './tokens';

@@ -107,7 +107,7 @@ export type AppTheme = typeof metrics & {
   colors: typeof lightColors;
   tones: Record<Tone, ToneColors>;
   /** Values for the `boxShadow` style. */
-  shadows: { card: string; raised: string };
+  shadows: { card: string; thumb: string; raised: string };
 };
 
 export const themes: Record<ColorScheme, AppTheme> = {
@@ -118,6 +118,7 @@ export const themes: Record<ColorScheme, AppTheme> = {
     tones: lightTones,
     shadows: {
       card: '0 1px 2px rgba(17, 24, 39, 0.07)',
+      thumb: '0 1px 3px rgba(17, 24, 39, 0.2)',
       raised: '0 4px 14px rgba(17, 24, 39, 0.14)',
     },
   },
@@ -126,6 +127,10 @@ export const themes: Record<ColorScheme, AppTheme> = {
     scheme: 'dark',
     colors: darkColors,
     tones: darkTones,
-    shadows: { card: '0 1px 2px rgba(0, 0, 0, 0.2)', raised: '0 4px 14px rgba(0, 0, 0, 0.45)' },
+    shadows: {
+      card: '0 1px 2px rgba(0, 0, 0, 0.2)',
+      thumb: '0 1px 3px rgba(0, 0, 0, 0.3)',
+      raised: '0 4px 14px rgba(0, 0, 0, 0.45)',
+    },
   },
 };

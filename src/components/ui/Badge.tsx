@@ -1,0 +1,37 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+  const styles = useStyles();
+  const { tones } = useAppTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }, style]}>
+      {icon && <Icon name={icon} size={13} color={tone} />}
+      <AppText variant="metaStrong" color={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.badge,
+  },
+  label: { flexShrink: 1 },
+}));

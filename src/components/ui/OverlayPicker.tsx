@@ -1,0 +1,52 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { ChooserDisplay, type ChooserDisplayProps } from './ChooserDisplay';
+import type { SelectOption } from './types';
+
+export interface PlatformPickerProps {
+  display: ChooserDisplayProps;
+  options: readonly SelectOption<string>[];
+  value: string;
+  onChange(value: string): void;
+}
+
+/** Lays the platform's picker invisibly over the themed display, so a tap opens its own list. */
+export function OverlayPicker({ display, options, value, onChange }: PlatformPickerProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.container}>
+      <ChooserDisplay {...display} isFocused={isFocused} />
+      <Picker
+        accessibilityLabel={display.label}
+        prompt={display.label}
+        enabled={!display.isDisabled}
+        selectedValue={value}
+        onValueChange={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.picker}
+      >
+        {options.map(option => (
+          <Picker.Item key={option.value} label={option.label} value={option.value} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, typography }) => ({
+  container: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  picker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.002,
+    color: colors.text,
+    backgroundColor: colors.raised,
+    fontSize: typography.input.fontSize,
+  },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Shown before the title, such as an `Avatar`. */
+  leading?: ReactNode;
+  value?: string;
+  isDanger?: boolean;
+}
+
+/** The icon and text that list, switch and selectable rows share. */
+export function RowContent({ title, subtitle, icon, leading, value, isDanger }: RowContentProps) {
+  const styles = useRowStyles();
+  return (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={22} color={isDanger ? 'red' : 'secondary'} />}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText variant="bodyMedium" color={isDanger ? 'red' : 'text'} numberOfLines={2}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="faint">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {!!value && (
+          <AppText
+            variant="small"
+            color="faint"
+            align="right"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.value}
+          >
+            {value}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+export const useRowStyles = createThemedStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  value: { maxWidth: '45%' },
+}));

@@ -1,0 +1,65 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import type { SelectOption } from './types';
+
+const THUMB_INSET = 3;
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly SelectOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <AppText variant="smallMedium" color={isSelected ? 'text' : 'faint'} align="center">
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.control + THUMB_INSET,
+    backgroundColor: colors.recessed,
+  },
+  segment: { flexGrow: 1, minWidth: '27%', maxWidth: '100%', padding: THUMB_INSET },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.control,
+  },
+  selectedThumb: { backgroundColor: colors.page, boxShadow: shadows.thumb },
+}));

@@ -1,0 +1,45 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Icon } from './Icon';
+import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  radio: { selected: 'radio-button-on', idle: 'radio-button-off' },
+  checkbox: { selected: 'checkbox', idle: 'square-outline' },
+} as const;
+
+interface SelectableRowProps extends Omit<RowContentProps, 'isDanger'> {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress(): void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SelectableRow({
+  role,
+  isSelected,
+  onPress,
+  isDisabled,
+  style,
+  ...contentProps
+}: SelectableRowProps) {
+  const rowStyles = useRowStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      feedback="highlight"
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[rowStyles.row, style]}
+    >
+      <RowContent {...contentProps} />
+      <Icon
+        name={ICONS[role][isSelected ? 'selected' : 'idle']}
+        size={24}
+        color={isSelected ? 'brand' : 'faint'}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { DiscardPrompt } from './DiscardPrompt';
+import { ModalFrame } from './ModalFrame';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+export interface SheetProps extends SheetPanelProps {
+  isVisible: boolean;
+  /** Called after the sheet has gone, when another modal can be shown. */
+  onHidden?(): void;
+  /** Asks before the user closes the sheet and loses typed text. */
+  isDirty?: boolean;
+  /** Pass `false` when `children` bring their own list. They then have no padding. */
+  isScrollable?: boolean;
+  /** Stays in view under the body and above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Sheet({
+  isVisible,
+  onClose,
+  onHidden,
+  isDirty,
+  isScrollable = true,
+  footer,
+  contentStyle,
+  children,
+  ...panelProps
+}: SheetProps) {
+  const styles = useStyles();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  if (isConfirmingDiscard && !(isVisible && isDirty)) {
+    setIsConfirmingDiscard(false);
+  }
+
+  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const footerContent = isConfirmingDiscard ? (
+    <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
+
+  return (
+    <ModalFrame
+      position="bottom"
+      isVisible={isVisible}
+      label={panelProps.title}
+      onRequestClose={requestClose}
+      onHidden={onHidden}
+    >
+      <SheetPanel {...panelProps} onClose={requestClose}>
+        {isScrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrollContent, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, contentStyle]}>{children}</View>
+        )}
+        {!!footerContent && <View style={styles.footer}>{footerContent}</View>}
+      </SheetPanel>
+    </ModalFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { flexGrow: 1, flexShrink: 1 },
+  scrollContent: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+}));

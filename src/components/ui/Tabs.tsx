@@ -1,0 +1,75 @@
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+import { Touchable } from './Touchable';
+import type { SelectOption } from './types';
+
+export interface TabOption<Value extends string> extends SelectOption<Value> {
+  badge?: number | string;
+  /** Replaces the accessible name, to say what `badge` counts. */
+  accessibilityLabel?: string;
+}
+
+interface TabsProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly TabOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** Underlined tabs. They scroll when their labels do not fit. */
+export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceHorizontal={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" aria-label={label} style={styles.list}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-label={option.accessibilityLabel}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
+            >
+              <View style={[styles.tabContent, isSelected && styles.selectedContent]}>
+                <AppText variant="smallMedium" color={isSelected ? 'brand' : 'faint'}>
+                  {option.label}
+                </AppText>
+                <CountBadge count={option.badge ?? 0} />
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, tones }) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
+  scrollContent: { flexGrow: 1 },
+  list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  tab: { flexGrow: 1, alignItems: 'center' },
+  tabContent: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  selectedContent: { borderBottomColor: tones.brand.text },
+}));

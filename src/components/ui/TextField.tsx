@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme';
+import { AppText } from './AppText';
+import { AutoGrowInput } from './AutoGrowInput';
+import { BaseInput, type BaseInputProps } from './BaseInput';
+import { CharacterCounter } from './CharacterCounter';
+import { FieldError } from './FieldError';
+import { FieldLabel } from './FieldLabel';
+import { IconButton } from './IconButton';
+
+export interface TextFieldProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
+  label: string;
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  isPassword?: boolean;
+  error?: string;
+  hint?: string;
+  /** Shows a counter near this length. Longer text is kept: the form's schema refuses it. */
+  limit?: number;
+  /** The initial height of a `multiline` field. */
+  minLines?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Styles the text of a single-line field. */
+  inputStyle?: StyleProp<TextStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isOptional,
+  isPassword,
+  error,
+  hint,
+  limit,
+  multiline,
+  minLines = 3,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...otherProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  const inputProps: BaseInputProps = {
+    'aria-label': label,
+    accessibilityHint: error ?? hint,
+    ...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false }),
+    ...otherProps,
+    onFocus: event => {
+      setIsFocused(true);
+      onFocus?.(event);
+    },
+    onBlur: event => {
+      setIsFocused(false);
+      onBlur?.(event);
+    },
+  };
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
+      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+        {multiline ? (
+          <AutoGrowInput
+            {...inputProps}
+            aria-invalid={!!error}
+            minLines={minLines}
+            maxLines={8}
+            style={styles.multilineInput}
+          />
+        ) : (
+          <BaseInput {...inputProps} aria-invalid={!!error} style={[styles.input, inputStyle]} />
+        )}
+        {isPassword && (
+          <IconButton
+            variant="plain"
+            color="faint"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? 'Hide password' : 'Show password'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      <FieldError message={error} />
+      {!error && !!hint && (
+        <AppText variant="caption" color="faint">
+          {hint}
+        </AppText>
+      )}
+      {limit !== undefined && (
+        <CharacterCounter count={inputProps.value.trim().length} limit={limit} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing, tones }) => ({
+  field: { gap: 6 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.control,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radii.control,
+    backgroundColor: colors.recessed,
+  },
+  focused: { borderColor: tones.brand.text },
+  invalid: { borderColor: tones.red.text },
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  multilineInput: { flex: 1 },
+}));

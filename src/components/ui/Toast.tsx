@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { IconCircle } from './IconCircle';
+import type { LabelledAction } from './types';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ToastProps {
+  title?: string;
+  /** Text, or text with nested spans. */
+  message: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  action?: LabelledAction;
+  onDismiss?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A floating message. The caller positions it and decides how long it stays. */
+export function Toast({ title, message, icon, tone, action, onDismiss, style }: ToastProps) {
+  const styles = useStyles();
+  useAnnouncement([title, message].filter(part => typeof part === 'string').join('. '));
+
+  return (
+    <Card variant="raised" style={[styles.toast, style]}>
+      <View accessible role="status" style={styles.content}>
+        {icon && <IconCircle icon={icon} tone={tone} size={title ? 40 : 32} />}
+        <View style={styles.texts}>
+          {!!title && (
+            <AppText variant="smallStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+          )}
+          <AppText
+            variant={title ? 'small' : 'smallMedium'}
+            color={title ? 'secondary' : 'text'}
+            numberOfLines={title ? 2 : undefined}
+          >
+            {message}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {action && <Button {...action} variant="text" />}
+        {onDismiss && (
+          <IconButton
+            variant="plain"
+            color="faint"
+            icon="close"
+            label="Dismiss"
+            onPress={onDismiss}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  content: {
+    flexGrow: 1,
+    flexBasis: '60%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+  },
+  texts: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,9 @@
+export interface LabelledAction {
+  label: string;
+  onPress(): void;
+}
+
+export interface SelectOption<Value extends string> {
+  value: Value;
+  label: string;
+}
