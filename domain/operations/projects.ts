@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idField, idListField, projectKeyField, projectNameField, stateNameField } from '../fields';
+import { idField, idListField, projectKeyField, projectNameField } from '../fields';
 import { LIMITS } from '../limits';
-import { STATE_CATEGORIES } from '../models';
+import { workflowField } from '../workflow';
 
 const projectInput = z.strictObject({ projectId: idField });
 
@@ -24,20 +24,14 @@ export const projectInputs = {
   }),
   /** Fails on the field `successorId` when it is null and the member holds open items. */
   removeProjectMember: projectInput.extend({ userId: idField, successorId: idField.nullable() }),
+  /** Only a project member with the role `lead` or `admin` can become a lead. */
   setProjectLead: projectInput.extend({ userId: idField, isLead: z.boolean() }),
   /**
    * Replaces the project's states, in the given order. `replacements` maps each deleted state's id
    * to the state that takes its items; a missing entry for a state in use fails on that field.
    */
   saveWorkflow: projectInput.extend({
-    states: z
-      .array(
-        z.strictObject({ id: idField, name: stateNameField, category: z.enum(STATE_CATEGORIES) }),
-      )
-      .max(
-        LIMITS.statesPerProject,
-        `A project can have at most ${LIMITS.statesPerProject} states.`,
-      ),
+    states: workflowField,
     replacements: z.record(idField, idField),
   }),
 };

@@ -40,7 +40,9 @@ export type Dashboard = z.infer<typeof dashboardSchema>;
 const cursorField = z.string().max(2000).nullable().default(null);
 
 export const queryInputs = {
+  /** Reads per page are bounded, so a page can be short or empty while `nextCursor` is set. */
   searchItems: z.strictObject({ query: searchQueryField, cursor: cursorField }),
+  /** Newest first, or earliest due date first for the status `overdue`. */
   listItems: z.strictObject({
     filter: itemFilterSchema,
     timeZone: timeZoneField,
