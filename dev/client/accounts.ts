@@ -12,11 +12,13 @@ export interface Profile {
 /** A verified, signed-in user and their client. */
 export interface Account extends Profile, BackendClient {
   id: string;
+  /** Signs further clients in as this user, for one hour. */
+  customToken: string;
 }
 
 async function completeSignIn(client: BackendClient, profile: Profile, customToken: string) {
   const { user } = await signInWithCustomToken(client.firebase.auth, customToken);
-  return { ...profile, ...client, id: user.uid };
+  return { ...profile, ...client, id: user.uid, customToken };
 }
 
 /** Signs up and verifies the address with the code from the mail catcher. */

@@ -6,10 +6,12 @@ import { readPortBase } from '../../dev/readPortBase';
 /** Keeps the test backend clear of the ports of `npm run dev`. */
 const TEST_PORT_OFFSET = 20;
 
-const ports = getPorts(readPortBase() + TEST_PORT_OFFSET);
+const portBase = readPortBase() + TEST_PORT_OFFSET;
+const ports = getPorts(portBase);
 
 export const testBackend = {
   host: LOOPBACK_HOST,
+  portBase,
   ports,
   projectId: EMULATOR_PROJECT_ID,
   functionsUrl: getFunctionsUrl(ports),

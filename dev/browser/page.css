@@ -1,0 +1,67 @@
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone reserves no space for scroll bars and draws no outline around a focused field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+#root.framed {
+  display: grid;
+  grid-template-columns: 1fr auto 1fr;
+  gap: 24px;
+  align-items: center;
+  background: light-dark(#dde1e7, #05080f);
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
+  --phone-height: min(844px, 100vh - 48px);
+}
+
+.phone {
+  grid-column: 2;
+  width: 390px;
+  height: var(--phone-height);
+  border: 8px solid light-dark(#111827, #374151);
+  border-radius: 28px;
+  box-shadow: 0 24px 60px rgb(0 0 0 / 25%);
+}
+
+#tray {
+  height: var(--phone-height);
+  max-width: 320px;
+  overflow-y: auto;
+}
+
+#tray button {
+  display: grid;
+  width: 100%;
+  margin-bottom: 8px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: light-dark(#ffffff, #1f2937);
+  font: inherit;
+  text-align: start;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}

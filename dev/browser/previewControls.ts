@@ -1,0 +1,16 @@
+import type { TrayAlert } from '../../src/services/NotificationTray';
+import type { TrayControls } from './browserTray';
+
+/** Available as `window.intray`, to browser tests and in the developer console. */
+export interface PreviewControls {
+  tray: TrayControls;
+  /** The arguments of every `PushService.show` call since launch. */
+  getPushes(): TrayAlert[];
+  signIn(customToken: string): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    intray: PreviewControls;
+  }
+}

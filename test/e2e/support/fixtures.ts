@@ -1,0 +1,47 @@
+import { test as baseTest, expect } from '@playwright/test';
+import type { Account } from '../../../dev/client/accounts';
+import { closeClients, createTeam, type Team } from '../../support/team';
+import { createDevice, type Device, type DeviceOptions } from './device';
+
+interface Fixtures {
+  /** A new organization for this test alone. */
+  team: Team;
+  /**
+   * Launches the app on a new device, signed in as `account` unless that is null. A console error
+   * or an uncaught exception on any device fails the test.
+   */
+  openDevice(account: Account | null, options?: DeviceOptions): Promise<Device>;
+  clientCleanup: void;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  team: async ({}, provide) => {
+    await provide(await createTeam());
+  },
+
+  openDevice: async ({ browser }, provide) => {
+    const devices: Device[] = [];
+    await provide(async (account, options) => {
+      const device = await createDevice(browser, options);
+      devices.push(device);
+      await device.launch();
+      if (account) {
+        await device.signIn(account);
+      }
+      return device;
+    });
+    const errors = devices.flatMap(device => device.unexpectedErrors);
+    await Promise.all(devices.map(device => device.close()));
+    expect(errors, 'console errors and uncaught exceptions').toEqual([]);
+  },
+
+  clientCleanup: [
+    async ({}, provide) => {
+      await provide();
+      await closeClients();
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
