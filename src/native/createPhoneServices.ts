@@ -1,0 +1,23 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import type { FirebaseClient } from '../repositories/firebaseClient';
+import { createKeyValueStorage } from '../repositories/keyValueStorage';
+import type { AppServices } from '../services/AppServices';
+import { createDeviceMonitor } from '../services/createDeviceMonitor';
+import { installationStorage } from './persistence';
+import { PhoneDatePicker } from './PhoneDatePicker';
+import { createNotifeeTray } from './tray/createNotifeeTray';
+
+/**
+ * Call once, at an entry point's top level: Android can deliver a notification press before any
+ * component mounts, and notifee keeps only one background handler.
+ */
+export function createPhoneServices(firebase: FirebaseClient): AppServices {
+  return {
+    firebase,
+    storage: createKeyValueStorage(),
+    device: createDeviceMonitor(),
+    tray: createNotifeeTray(installationStorage),
+    clipboard: Clipboard,
+    DatePicker: PhoneDatePicker,
+  };
+}

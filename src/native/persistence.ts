@@ -1,0 +1,7 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+
+/** State of this installation. It has its own database, so clearing user data never removes it. */
+export const installationStorage = createAsyncStorage('intray-installation');
+
+export const authPersistence = getReactNativePersistence(installationStorage);
