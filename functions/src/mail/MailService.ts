@@ -1,0 +1,12 @@
+export interface Mail {
+  /** Exactly one address. */
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface MailService {
+  /** Resolves once the server has accepted `mail`. Rejects with a `mailUnavailable` `AppError`. */
+  send(mail: Mail): Promise<void>;
+}
