@@ -2,6 +2,8 @@ rules_version = '2';
 
 // Denies everything that is not listed. docs/security.md gives the same rules in prose.
 // A request reads at most three documents: the caller, the item and the project.
+// An evaluation error denies, so reading a field also requires it, and calling a method on it
+// also checks its type. A signed-out request fails in the same way, on request.auth.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -28,8 +30,8 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/projects/$(projectId)).data;
     }
 
-    // The server issues custom tokens only to verified, active users. A password reset sets
-    // validAfter. Without a sign-in, request.auth is null, and the resulting error denies.
+    // The server issues custom tokens only to verified, active users.
+    // A password reset sets validAfter, which ends the sessions that began before it.
     function hasValidSession() {
       return request.auth.token.firebase.sign_in_provider == 'custom'
         && request.auth.token.auth_time >= getCaller().validAfter;
@@ -63,21 +65,17 @@ service cloud.firestore {
         && !getProject(post.projectId).archived;
     }
 
-    function hasExactFields(data, fields) {
-      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
-    }
-
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
-    // trim() raises an error for any type other than string.
     function isText(value, maxLength) {
-      return value.trim() != '' && value.size() <= maxLength;
+      return !value.matches('\\s*') && value.size() <= maxLength;
     }
 
+    // Repeats idField of domain/fields.ts.
     function isId(value) {
-      return value.matches('[A-Za-z0-9_-]{1,128}');
+      return value.matches('[A-Za-z0-9][\\w-]{0,199}');
     }
 
     match /organizations/{orgId} {
@@ -156,7 +154,7 @@ service cloud.firestore {
       }
 
       function isValidNewMessage(message) {
-        return hasExactFields(message, [
+        return message.keys().hasOnly([
             'itemId', 'projectId', 'clientId', 'authorId', 'body', 'mentions', 'replyToId',
             'deleted', 'sentAt', 'editedAt', 'updatedAt'
           ])
@@ -172,7 +170,8 @@ service cloud.firestore {
       }
 
       function isValidEdit(message) {
-        return changesOnly(['body', 'mentions', 'editedAt', 'updatedAt'])
+        return !resource.data.deleted
+          && changesOnly(['body', 'mentions', 'editedAt', 'updatedAt'])
           && hasValidContent(message, resource.data.mentions);
       }
 
@@ -187,7 +186,6 @@ service cloud.firestore {
       allow create: if canWriteAsAuthor(request.resource.data)
         && isValidNewMessage(request.resource.data);
       allow update: if canWriteAsAuthor(resource.data)
-        && !resource.data.deleted
         && request.resource.data.editedAt == request.time
         && request.resource.data.updatedAt == request.time
         && (isValidEdit(request.resource.data) || isValidDeletion(request.resource.data));
@@ -195,7 +193,7 @@ service cloud.firestore {
 
     match /comments/{commentId} {
       function isValidNewComment(comment) {
-        return hasExactFields(comment, [
+        return comment.keys().hasOnly([
             'itemId', 'projectId', 'authorId', 'kind', 'body', 'createdAt', 'editedAt'
           ])
           && isId(commentId)

@@ -1,0 +1,19 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { PROJECT_ROOT } from '../../../dev/projectRoot';
+
+export const RULES_SOURCE = readFileSync(path.join(PROJECT_ROOT, 'firestore.rules'), 'utf8');
+
+/** Reads the TypeScript files under `directory`, without tests. `file` is an absolute path. */
+export function readSourceFiles(directory: string): { file: string; text: string }[] {
+  const root = path.join(PROJECT_ROOT, directory);
+  return readdirSync(root, { recursive: true, encoding: 'utf8' })
+    .filter(name => name.endsWith('.ts') && !name.endsWith('.test.ts'))
+    .map(name => path.join(root, name))
+    .map(file => ({ file, text: readFileSync(file, 'utf8') }));
+}
+
+/** The id of the collection that holds `documentPath`, which may contain wildcards. */
+export function getCollectionId(documentPath: string): string {
+  return path.posix.basename(path.posix.dirname(documentPath));
+}
