@@ -8,6 +8,12 @@ import { waitUntil } from '../waitUntil';
 import { readLog, START_TIMEOUT_MS, waitForFunctions } from './emulatorLog';
 import type { Workspace } from './workspace';
 
+/**
+ * Runs the CLI with a watchdog that terminates its process group when file descriptor 3 closes,
+ * so the emulators also stop when this process is killed.
+ */
+const CLI_WITH_WATCHDOG = '(read -r line <&3; kill 0) & exec firebase "$@"';
+
 /** Keeps the Firebase CLI off the network, on its own ports, and apart from other instances. */
 function getCliEnvironment(workspace: Workspace, ports: Ports): NodeJS.ProcessEnv {
   return {
@@ -40,8 +46,11 @@ function getDataArguments(dataDirectory: string | undefined): string[] {
 export function spawnEmulators(workspace: Workspace, ports: Ports, dataDirectory?: string) {
   const logDescriptor = openSync(workspace.logFile, 'w');
   const cli = spawn(
-    'firebase',
+    'sh',
     [
+      '-c',
+      CLI_WITH_WATCHDOG,
+      'firebase',
       'emulators:start',
       '--only=auth,firestore,functions',
       `--project=${EMULATOR_PROJECT_ID}`,
@@ -50,7 +59,7 @@ export function spawnEmulators(workspace: Workspace, ports: Ports, dataDirectory
     {
       cwd: workspace.directory,
       env: getCliEnvironment(workspace, ports),
-      stdio: ['ignore', logDescriptor, logDescriptor],
+      stdio: ['ignore', logDescriptor, logDescriptor, 'pipe'],
       // Keeps the terminal's Ctrl-C from the CLI, which skips its export on a second signal.
       detached: true,
     },

@@ -28,6 +28,7 @@ export async function runBackend<Result>(
   const interrupted = once(signal, 'abort');
   assertToolsInstalled();
   await assertPortsFree(ports);
+  console.log('Starting the emulators…');
   const workspace = await createWorkspace(ports);
   await buildFunctions(workspace);
   const mailCatcher = await startMailCatcher(ports);

@@ -3,6 +3,10 @@
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
 }
 
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body,
 #root {

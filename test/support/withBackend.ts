@@ -32,6 +32,5 @@ runCommand(async signal => {
     await reloadFunctions(workspace);
     return runChild(command, args, signal);
   }
-  console.log(`Starting the test backend. Log: ${workspace.logFile}`);
   return runBackend({ ports, signal }, () => runChild(command, args, signal));
 });
