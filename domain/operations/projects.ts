@@ -5,10 +5,9 @@ import { workflowField } from '../workflow';
 
 const projectInput = z.strictObject({ projectId: idField });
 
-const memberIdsField = idListField.max(
-  LIMITS.membersPerProject,
-  `A project can have at most ${LIMITS.membersPerProject} members.`,
-);
+export const MEMBER_LIMIT_MESSAGE = `A project can have at most ${LIMITS.membersPerProject} members.`;
+
+const memberIdsField = idListField.max(LIMITS.membersPerProject, MEMBER_LIMIT_MESSAGE);
 
 export const projectInputs = {
   /** The caller becomes a member and a lead. The project gets the default states. */

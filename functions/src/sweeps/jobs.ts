@@ -1,3 +1,4 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { STATE_CATEGORIES } from '../../../domain/models';
 import { createCollection } from '../core/collections';
@@ -16,6 +17,8 @@ const sweepJobSchema = z.discriminatedUnion('kind', [
   }),
   projectJobSchema.extend({
     kind: z.literal('handOverItems'),
+    /** The items that `userId` held at removal and that are still to be handed over. */
+    itemIds: z.array(z.string()),
     userId: z.string(),
     successorId: z.string(),
     actorId: z.string(),
@@ -39,3 +42,33 @@ export type SweepJobOf<Kind extends SweepJob['kind']> = Extract<SweepJob, { kind
 
 /** `sweepJobs/{id}`: server-only. A job's document exists until its work is complete. */
 export const sweepJobs = createCollection('sweepJobs', sweepJobSchema);
+
+function isJobOfKind<Kind extends SweepJob['kind']>(
+  job: SweepJob | undefined,
+  kind: Kind,
+): job is SweepJobOf<Kind> {
+  return job?.kind === kind;
+}
+
+/** Reads the unfinished jobs of `projectId`, so that a later change can redirect them. */
+export async function getPendingJobs<Kind extends SweepJob['kind']>(
+  transaction: Transaction,
+  kind: Kind,
+  projectId: string,
+): Promise<{ reference: DocumentReference<SweepJob>; job: SweepJobOf<Kind> }[]> {
+  const snapshots = await transaction.get(sweepJobs.where('projectId', '==', projectId));
+  return snapshots.docs.flatMap(snapshot => {
+    const job = snapshot.data();
+    return isJobOfKind(job, kind) ? [{ reference: snapshot.ref, job }] : [];
+  });
+}
+
+/** Reads the current version of a job, or returns null when another run has completed it. */
+export async function getPendingJob<Kind extends SweepJob['kind']>(
+  transaction: Transaction,
+  kind: Kind,
+  jobId: string,
+): Promise<SweepJobOf<Kind> | null> {
+  const job = (await transaction.get(sweepJobs.doc(jobId))).data();
+  return isJobOfKind(job, kind) ? job : null;
+}

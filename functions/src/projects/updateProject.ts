@@ -1,0 +1,19 @@
+import { AppError } from '../../../domain/errors';
+import { collections } from '../core/collections';
+import { withTransaction } from '../core/handlers';
+import { getManagedProject } from './access';
+import { requireUnusedKey } from './projectKeys';
+
+export const updateProject = withTransaction<'updateProject'>(
+  async ({ projectId, name, key }, { caller, transaction }) => {
+    const project = await getManagedProject(transaction, caller, projectId);
+    if (key !== project.key) {
+      if (project.hasItems) {
+        throw new AppError('invalidInput', 'The key is fixed once a project has items.', 'key');
+      }
+      await requireUnusedKey(transaction, project.orgId, key);
+    }
+    transaction.update(collections.projects.doc(projectId), { name, key });
+    return null;
+  },
+);

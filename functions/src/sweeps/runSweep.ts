@@ -1,0 +1,40 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import { deleteItemData } from './deleteItemData';
+import { deleteOrganizationData } from './deleteOrganizationData';
+import { deleteUserData } from './deleteUserData';
+import { handOverItems } from './handOverItems';
+import { sweepJobs, type SweepJob } from './jobs';
+import { recategorizeState, replaceState } from './moveStateItems';
+import { revokeProjectAccess } from './revokeProjectAccess';
+
+function runJob(jobId: string, job: SweepJob, createTime: Timestamp): Promise<void> {
+  switch (job.kind) {
+    case 'deleteItem':
+      return deleteItemData(job.itemId);
+    case 'deleteUser':
+      return deleteUserData(job);
+    case 'deleteOrganization':
+      return deleteOrganizationData(job.orgId);
+    case 'revokeProjectAccess':
+      return revokeProjectAccess(job, createTime);
+    case 'handOverItems':
+      return handOverItems(jobId);
+    case 'replaceState':
+      return replaceState(jobId);
+    case 'recategorizeState':
+      return recategorizeState(job);
+  }
+}
+
+/**
+ * Completes the job `jobId` and deletes it. Every job commits page by page and is idempotent, so a
+ * run can be interrupted, repeated, or concurrent with another.
+ */
+export async function runSweep(jobId: string): Promise<void> {
+  const snapshot = await sweepJobs.doc(jobId).get();
+  const job = snapshot.data();
+  if (job && snapshot.createTime) {
+    await runJob(jobId, job, snapshot.createTime);
+    await snapshot.ref.delete();
+  }
+}
