@@ -17,6 +17,8 @@ import { itemEditSchema } from '../itemEdits';
 import { LIMITS } from '../limits';
 import { ITEM_TYPES, PRIORITIES } from '../models';
 
+export const PIN_LIMIT_MESSAGE = `You can pin at most ${LIMITS.pinsPerUser} items. Unpin one first.`;
+
 const itemInput = z.strictObject({ itemId: idField });
 const versionedItemInput = itemInput.extend({ version: versionField });
 const timeEntryFields = {
@@ -38,7 +40,9 @@ export const itemInputs = {
     dueDate: calendarDayField.nullable().default(null),
     estimateHours: estimateHoursField.nullable().default(null),
   }),
+  /** Refuses a move to the rejected state. An edit that changes nothing keeps the version. */
   updateItem: versionedItemInput.extend({ edit: itemEditSchema }),
+  /** A null `stateId` keeps the state. Refuses a move to the rejected state. */
   routeItem: versionedItemInput.extend({
     toUserId: idField,
     stateId: idField.nullable().default(null),
@@ -58,6 +62,7 @@ export const itemInputs = {
     toUserId: idField,
   }),
   deleteItem: itemInput,
+  /** Recipients are active members of the project other than the caller. */
   shareItem: itemInput.extend({
     toUserIds: idListField
       .min(1, 'Choose at least one person.')
@@ -67,6 +72,7 @@ export const itemInputs = {
       ),
     message: shareMessageField.default(''),
   }),
+  /** Unpinning always succeeds, also for an archived, deleted or unreadable item. */
   setPin: itemInput.extend({ pinned: z.boolean() }),
   /** The new entry's id is the request's `clientId`. */
   logTime: itemInput.extend(timeEntryFields),

@@ -1,1 +1,4 @@
-export {};
+import { createCallable } from '../core/callable';
+import { itemHandlers } from './handlers';
+
+export const items = createCallable(itemHandlers);

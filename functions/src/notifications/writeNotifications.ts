@@ -35,19 +35,17 @@ export const storedNotifications = createCollection(
   notificationSchema.extend({ eventId: z.string(), mailGroupId: z.string() }),
 );
 
-/** The id is deterministic, so one event gives one person one notification. */
-export function getNotificationReference(eventId: string, userId: string) {
-  return storedNotifications.doc(`${eventId}_${userId}`);
-}
-
-/** Notifies each of `userIds` except the actor, and queues mail for every type but `shared`. */
+/**
+ * Notifies each of `userIds` except the actor, and queues mail for every type but `shared`. Ids
+ * are deterministic, so one event gives one person one notification.
+ */
 export function writeNotifications(
   transaction: Transaction,
   { eventId, type, cause, actor, item, preview, at, bulkId }: NotificationEvent,
   userIds: string[],
 ): void {
   for (const userId of without(uniq(userIds), actor.id)) {
-    const reference = getNotificationReference(eventId, userId);
+    const reference = storedNotifications.doc(`${eventId}_${userId}`);
     transaction.create(reference, {
       id: reference.id,
       itemId: item.id,
