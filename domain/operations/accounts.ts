@@ -1,8 +1,20 @@
 import { z } from 'zod';
 import { displayNameField, emailField, passwordField, verificationCodeField } from '../fields';
 
+/** The hourly and daily limits are per address, and count sign-up and reset codes together. */
+export const CODE_LIMITS = {
+  lifetimeMinutes: 10,
+  resendDelaySeconds: 60,
+  mailsPerHour: 10,
+  wrongTriesPerCode: 5,
+  wrongTriesPerDay: 10,
+} as const;
+
 export const accountInputs = {
-  /** Creates an unverified account and mails its code. Calling it again resends the code. */
+  /**
+   * Creates an unverified account and mails its code. Calling it again resends the code. An address
+   * that has a verified account gets the same reply, and a mail that says to sign in.
+   */
   signUp: z.strictObject({
     displayName: displayNameField,
     email: emailField,
@@ -10,16 +22,19 @@ export const accountInputs = {
   }),
   /** Mails a new code to the caller, who is signed in with an unverified account's password. */
   resendCode: z.strictObject({}),
+  /** A code works once. After a lost reply, repeat the `clientId` to get a token again. */
   verifyEmail: z.strictObject({
     email: emailField,
     code: verificationCodeField,
     password: passwordField,
-    /** Defaults to the name given at sign-up. */
+    /** Defaults to the name of the latest sign-up with this address. Send it whenever it is known. */
     displayName: displayNameField.optional(),
   }),
   /** Exchanges a password sign-in for a custom token. */
   issueToken: z.strictObject({}),
+  /** An unknown address gets the same reply, and a mail that says it has no account. */
   requestPasswordReset: z.strictObject({ email: emailField }),
+  /** Ends every earlier sign-in. After a lost reply, repeat the `clientId`. */
   resetPassword: z.strictObject({
     email: emailField,
     code: verificationCodeField,

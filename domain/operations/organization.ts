@@ -4,6 +4,12 @@ import { emailField, idField, idListField, organizationNameField } from '../fiel
 import { LIMITS } from '../limits';
 import { ROLES } from '../models';
 
+export const INVITATION_LIMITS = {
+  lifetimeDays: 14,
+  /** Counted per organization, so the limit reveals nothing about other organizations. */
+  mailsPerAddressPerHour: 5,
+} as const;
+
 const invitationInput = z.strictObject({ invitationId: idField });
 
 export const organizationInputs = {
@@ -28,7 +34,10 @@ export const organizationInputs = {
   setUserActive: z.strictObject({ userId: idField, active: z.boolean() }),
 };
 
-/** After `mailFailed` the invitation exists and can be resent. */
+/**
+ * `alreadyInvited` leaves the pending invitation unchanged. After `mailFailed` the invitation exists
+ * and can be resent. A member of another organization is `invited` like anyone else.
+ */
 export type InvitationOutcome = 'invited' | 'alreadyInvited' | 'alreadyMember' | 'mailFailed';
 
 export interface OrganizationResults {
