@@ -7,6 +7,9 @@ export interface Mail {
 }
 
 export interface MailService {
-  /** Resolves once the server has accepted `mail`. Rejects with a `mailUnavailable` `AppError`. */
+  /**
+   * Resolves once the server has accepted `mail`. Rejects with a `mailUnavailable` `AppError` whose
+   * `cause` is the transport's error.
+   */
   send(mail: Mail): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { compact, escape } from 'es-toolkit';
 import { collapseWhitespace } from '../../../domain/text';
 import type { Mail } from './MailService';
 
@@ -8,12 +8,19 @@ export interface MailBlock {
   text: string;
 }
 
+interface MailAction {
+  label: string;
+  url: string;
+}
+
 /** Every string is plain text. `renderMail` escapes it. */
 export interface MailContent {
   to: string;
   subject: string;
   heading: string;
   blocks: MailBlock[];
+  /** A button after the blocks. */
+  action?: MailAction;
   /** Why the recipient got this mail. */
   footer: string;
 }
@@ -30,6 +37,8 @@ const STYLES = {
   quote:
     'margin:0 0 16px;padding:12px 16px;background:#F9FAFB;border-left:4px solid #E5E7EB;color:#111827;font-size:15px;line-height:22px',
   code: 'margin:0 0 16px;padding:16px;background:#E3F6EB;border-radius:8px;color:#007A3D;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center',
+  button:
+    'display:inline-block;margin:0 0 16px;padding:12px 20px;background:#007A3D;border-radius:8px;color:#FFFFFF;font-size:15px;font-weight:700;line-height:20px;text-decoration:none',
   footer: 'margin:16px 0 0;color:#5F6775;font-size:12px;line-height:18px',
 };
 
@@ -37,7 +46,11 @@ function renderParagraph(style: string, text: string): string {
   return `<p style="${style}">${escape(text).replace(/\r?\n/g, '<br>')}</p>`;
 }
 
-function renderHtml({ subject, heading, blocks, footer }: MailContent): string {
+function renderButton({ label, url }: MailAction): string {
+  return `<a href="${escape(url)}" style="${STYLES.button}">${escape(label)}</a>`;
+}
+
+function renderHtml({ subject, heading, blocks, action, footer }: MailContent): string {
   return `<!doctype html>
 <html lang="en">
 <head>
@@ -51,6 +64,7 @@ ${renderParagraph(STYLES.brand, 'Intray')}
 <div style="${STYLES.card}">
 <h1 style="${STYLES.heading}">${escape(heading)}</h1>
 ${blocks.map(block => renderParagraph(STYLES[block.kind], block.text)).join('\n')}
+${action ? renderButton(action) : ''}
 </div>
 ${renderParagraph(STYLES.footer, footer)}
 </div>
@@ -58,8 +72,13 @@ ${renderParagraph(STYLES.footer, footer)}
 </html>`;
 }
 
-function renderText({ heading, blocks, footer }: MailContent): string {
-  return [heading, ...blocks.map(block => block.text), `-- \nIntray\n${footer}\n`].join('\n\n');
+function renderText({ heading, blocks, action, footer }: MailContent): string {
+  return compact([
+    heading,
+    ...blocks.map(block => block.text),
+    action && `${action.label}: ${action.url}`,
+    `-- \nIntray\n${footer}\n`,
+  ]).join('\n\n');
 }
 
 export function renderMail(content: MailContent): Mail {

@@ -50,7 +50,7 @@ export function createSmtpMailService(getSettings: () => SmtpSettings): MailServ
         });
       } catch (error) {
         logger.error(`SMTP delivery through ${settings.host}:${settings.port} failed`, error);
-        throw new AppError('mailUnavailable');
+        throw Object.assign(new AppError('mailUnavailable'), { cause: error });
       }
     },
   };
