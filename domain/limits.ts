@@ -38,3 +38,5 @@ export const LIMITS = {
 
 /** Firestore accepts at most this many values in one `in` filter. */
 export const IN_FILTER_SIZE = 30;
+
+export const PIN_LIMIT_MESSAGE = `You can pin up to ${LIMITS.pinsPerUser} items. Unpin one first.`;

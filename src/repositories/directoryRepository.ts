@@ -39,6 +39,9 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
     watchProjects: (projectIds: string[]) =>
       watchQuery(query(projects, where('projectId', 'in', projectIds)), projectSchema),
 
+    fetchProject: (projectId: string) =>
+      trackRequest(fetchDocument(doc(projects, projectId), projectSchema)),
+
     watchSentInvitations: (orgId: string) =>
       watchQuery(query(invitations, where('orgId', '==', orgId)), invitationSchema),
 

@@ -1,0 +1,80 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { chatMessageSchema, type ChatMessage } from './models';
+import { PAGE_SIZE, type Page } from './page';
+
+/** A device's copy of the newest part of one chat. */
+export const threadSchema = z.object({
+  /** In the server's order: oldest first by `sentAt`, then by id. */
+  messages: z.array(chatMessageSchema),
+  hasOlder: z.boolean(),
+  /** No message that was sent between `messages[0]` and this server time is missing. */
+  syncedThroughAt: z.number(),
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+export const EMPTY_THREAD: Thread = { messages: [], hasOlder: true, syncedThroughAt: 0 };
+
+/** Keeps the latest version of each message. Returns `messages` itself when nothing is newer. */
+function mergeMessages(messages: ChatMessage[], incoming: ChatMessage[]): ChatMessage[] {
+  const messagesById = new Map(messages.map(message => [message.id, message]));
+  const newerMessages = incoming.filter(
+    message => message.updatedAt > (messagesById.get(message.id)?.updatedAt ?? -1),
+  );
+  if (newerMessages.length === 0) {
+    return messages;
+  }
+  newerMessages.forEach(message => messagesById.set(message.id, message));
+  return sortBy([...messagesById.values()], ['sentAt', 'id']);
+}
+
+/** Drops the cached messages before `page` when others may be missing between the two. */
+export function mergeNewestPage(thread: Thread, page: Page<ChatMessage>): Thread {
+  const pageStartAt = page.records.at(-1)?.sentAt ?? 0;
+  const mayHaveGap = page.hasMore && pageStartAt > thread.syncedThroughAt;
+  const keptMessages = mayHaveGap
+    ? thread.messages.filter(message => message.sentAt >= pageStartAt)
+    : thread.messages;
+  const startsBeforePage = (keptMessages[0]?.sentAt ?? Infinity) < pageStartAt;
+  return {
+    messages: mergeMessages(keptMessages, page.records),
+    hasOlder: page.hasMore && (thread.hasOlder || !startsBeforePage),
+    syncedThroughAt: Math.max(
+      thread.syncedThroughAt,
+      ...page.records.map(message => message.updatedAt),
+    ),
+  };
+}
+
+/** Ignores `page` unless the thread still starts at `beforeId`, the message it was fetched for. */
+export function mergeOlderPage(thread: Thread, beforeId: string, page: Page<ChatMessage>): Thread {
+  if (thread.messages[0]?.id !== beforeId) {
+    return thread;
+  }
+  const messages = mergeMessages(thread.messages, page.records);
+  return { ...thread, messages, hasOlder: page.hasMore };
+}
+
+/** Ignores changes to messages that are older than the cached range. */
+export function mergeChangedMessages(
+  thread: Thread,
+  changedMessages: ChatMessage[],
+  syncedThroughAt: number,
+): Thread {
+  const rangeStartAt = thread.hasOlder ? (thread.messages[0]?.sentAt ?? 0) : 0;
+  return {
+    ...thread,
+    messages: mergeMessages(
+      thread.messages,
+      changedMessages.filter(message => message.sentAt >= rangeStartAt),
+    ),
+    syncedThroughAt: Math.max(thread.syncedThroughAt, syncedThroughAt),
+  };
+}
+
+/** Keeps the newest page. */
+export function trimThread(thread: Thread): Thread {
+  return thread.messages.length > PAGE_SIZE
+    ? { ...thread, messages: thread.messages.slice(-PAGE_SIZE), hasOlder: true }
+    : thread;
+}

@@ -1,0 +1,55 @@
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
+import { sessionCleared } from './events';
+import { coalescedWritesSlice } from './slices/coalescedWrites';
+import { connectionSlice } from './slices/connection';
+import { dashboardsSlice } from './slices/dashboards';
+import { deviceSlice } from './slices/device';
+import { directorySlice } from './slices/directory';
+import { draftsSlice } from './slices/drafts';
+import { inboxPrefsSlice } from './slices/inboxPrefs';
+import { itemDetailsSlice } from './slices/itemDetails';
+import { itemsSlice } from './slices/items';
+import { notificationsSlice } from './slices/notifications';
+import { outboxSlice } from './slices/outbox';
+import { ownTimeEntriesSlice } from './slices/ownTimeEntries';
+import { pinsSlice } from './slices/pins';
+import { presenceSlice } from './slices/presence';
+import { readMarksSlice } from './slices/readMarks';
+import { sessionSlice } from './slices/session';
+import { settingsSlice } from './slices/settings';
+import { sharesSlice } from './slices/shares';
+import { threadsSlice } from './slices/threads';
+import { toastSlice } from './slices/toast';
+import { watchesSlice } from './slices/watches';
+
+const combinedReducer = combineSlices(
+  coalescedWritesSlice,
+  connectionSlice,
+  dashboardsSlice,
+  deviceSlice,
+  directorySlice,
+  draftsSlice,
+  inboxPrefsSlice,
+  itemDetailsSlice,
+  itemsSlice,
+  notificationsSlice,
+  outboxSlice,
+  ownTimeEntriesSlice,
+  pinsSlice,
+  presenceSlice,
+  readMarksSlice,
+  sessionSlice,
+  settingsSlice,
+  sharesSlice,
+  threadsSlice,
+  toastSlice,
+  watchesSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const rootReducer: Reducer<RootState> = (state, action) =>
+  combinedReducer(
+    sessionCleared.match(action) ? { device: state?.device, session: state?.session } : state,
+    action,
+  );

@@ -1,0 +1,54 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { difference, orderBy, uniq } from 'es-toolkit';
+import type { RootState } from '../rootReducer';
+import { selectPinnedItemIds } from './pins';
+import { selectShares } from './shares';
+
+/** How many chats are cached besides those of visible and recently opened items. */
+const BACKGROUND_THREAD_LIMIT = 200;
+
+const selectListenedItemIds = createSelector(
+  [
+    (state: RootState) => state.items.assignedIds,
+    (state: RootState) => state.items.conversationIds,
+  ],
+  (assignedIds, conversationIds) => [...(assignedIds ?? []), ...(conversationIds ?? [])],
+);
+
+/** Pinned and shared items that neither the inbox listener nor the conversation listener covers. */
+export const selectFetchedItemIds = createSelector(
+  [selectPinnedItemIds, selectShares, selectListenedItemIds],
+  (pinnedIds, shares, listenedIds) =>
+    difference(uniq([...pinnedIds, ...shares.map(share => share.itemId)]), listenedIds),
+);
+
+/** Cached items that no list shows, that were not opened recently and that have no unsent work. */
+export function selectEvictableItemIds(state: RootState): string[] {
+  const draftKeys = Object.keys(state.drafts);
+  return difference(Object.keys(state.items.byId), [
+    ...selectListenedItemIds(state),
+    ...selectFetchedItemIds(state),
+    ...state.watches.recentItemIds,
+    ...Object.values(state.outbox.entries).map(entry => entry.itemId),
+  ]).filter(itemId => !draftKeys.some(key => key.endsWith(`:${itemId}`)));
+}
+
+const selectRecentlyChangedChatIds = createSelector(
+  [(state: RootState) => state.items.byId],
+  items => {
+    const chats = Object.values(items).flatMap(({ id, chat }) => (chat ? [{ id, ...chat }] : []));
+    return orderBy(chats, ['changedAt'], ['desc'])
+      .slice(0, BACKGROUND_THREAD_LIMIT)
+      .map(chat => chat.id);
+  },
+);
+
+/** The items whose chats are kept on the device, in the order in which they are fetched. */
+export const selectCachedChatIds = createSelector(
+  [
+    (state: RootState) => state.watches.visibleItemIds,
+    (state: RootState) => state.watches.recentItemIds,
+    selectRecentlyChangedChatIds,
+  ],
+  (visibleIds, recentIds, changedIds) => uniq([...visibleIds, ...recentIds, ...changedIds]),
+);

@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { User } from '../../../domain/models';
+import { FORMER_MEMBER_NAME } from '../../../domain/people';
+import type { RootState } from '../rootReducer';
+import { selectUserId } from './session';
+
+function sortByName(users: User[]): User[] {
+  return [...users].sort((left, right) => left.displayName.localeCompare(right.displayName));
+}
+
+export const selectUsersById = (state: RootState) => state.directory.users;
+
+export const selectUserName = (state: RootState, userId: string) =>
+  state.directory.users[userId]?.displayName ?? FORMER_MEMBER_NAME;
+
+/** By name. Complete only while the `members` topic is watched. */
+export const selectUsers = createSelector([selectUsersById], users =>
+  sortByName(Object.values(users)),
+);
+
+export const selectProjectsById = (state: RootState) => state.directory.projects;
+
+export const selectProject = (state: RootState, projectId: string | undefined) =>
+  projectId === undefined ? undefined : state.directory.projects[projectId];
+
+/** Every readable project by name, archived ones included. */
+export const selectProjects = createSelector([selectProjectsById], projects =>
+  Object.values(projects).sort((left, right) => left.name.localeCompare(right.name)),
+);
+
+/** By name, inactive members included. */
+export const selectProjectMembers = createSelector(
+  [selectProject, selectUsersById],
+  (project, users) => sortByName(project?.memberIds.flatMap(userId => users[userId] ?? []) ?? []),
+);
+
+/** The projects that list the user as a member. An admin can read more. */
+export const selectOwnProjects = createSelector(
+  [selectProjects, selectUserId],
+  (projects, userId) => projects.filter(project => project.memberIds.includes(userId)),
+);

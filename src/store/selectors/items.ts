@@ -1,0 +1,69 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { uniq } from 'es-toolkit';
+import { applyItemEdit } from '../../../domain/itemEdits';
+import { canReadProject } from '../../../domain/rights';
+import type { RootState } from '../rootReducer';
+import { selectProjectsById } from './directory';
+import { createEntrySelector } from './outbox';
+import { selectUserId } from './session';
+
+export const selectItemEditEntries = createEntrySelector('updateItem');
+
+/** Cached items with the user's unsent edits applied. */
+export const selectItemsById = createSelector(
+  [(state: RootState) => state.items.byId, selectItemEditEntries, selectProjectsById],
+  (serverItems, entries, projects) => {
+    const unsentEntries = entries.filter(entry => entry.status !== 'refused');
+    if (unsentEntries.length === 0) {
+      return serverItems;
+    }
+    const items = { ...serverItems };
+    for (const { itemId, projectId, write, queuedAt } of unsentEntries) {
+      const item = items[itemId];
+      const project = projects[projectId];
+      if (item && project) {
+        items[itemId] = applyItemEdit(item, write.edit, project, queuedAt);
+      }
+    }
+    return items;
+  },
+);
+
+export const selectItem = (state: RootState, itemId: string) => selectItemsById(state)[itemId];
+
+/** The open items assigned to the user in unarchived projects, in no particular order. */
+export const selectAssignedItems = createSelector(
+  [
+    (state: RootState) => state.items.assignedIds,
+    selectItemEditEntries,
+    selectItemsById,
+    selectProjectsById,
+    selectUserId,
+  ],
+  (assignedIds, editEntries, items, projects, userId) =>
+    // An unsent edit can reopen an item that the inbox query does not return yet.
+    uniq([...(assignedIds ?? []), ...editEntries.map(entry => entry.itemId)])
+      .flatMap(itemId => items[itemId] ?? [])
+      .filter(
+        item =>
+          item.isOpen && item.assigneeId === userId && projects[item.projectId]?.archived === false,
+      ),
+);
+
+/**
+ * Why the server refuses to read an item, or null if it does not. The rules answer alike for a
+ * deleted item and a foreign one, so the cause is `unknown` for an item that was never cached.
+ */
+export function selectItemDenial(
+  { items, session }: RootState,
+  itemId: string,
+): 'deleted' | 'noAccess' | 'unknown' | null {
+  const denial = items.deniedItems[itemId];
+  if (!denial) {
+    return null;
+  }
+  if (denial.projectId === null || !session.profile) {
+    return 'unknown';
+  }
+  return canReadProject(session.profile, denial.projectId) ? 'deleted' : 'noAccess';
+}

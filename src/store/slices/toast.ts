@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+
+export interface ToastContent {
+  message: string;
+  /** A button, such as Undo, and the action that it dispatches. */
+  button?: { label: string; action: UnknownAction };
+}
+
+const initialState: { current: ToastContent | null } = { current: null };
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    toastShown(state, { payload }: PayloadAction<ToastContent>) {
+      state.current = payload;
+    },
+    toastDismissed(state) {
+      state.current = null;
+    },
+  },
+});
+
+export const { toastShown, toastDismissed } = toastSlice.actions;
