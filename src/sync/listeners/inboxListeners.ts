@@ -1,0 +1,51 @@
+import { put, take } from 'typed-redux-saga';
+import type { RootState } from '../../store/rootReducer';
+import { selectFetchedItemIds } from '../../store/selectors/cache';
+import { selectProjectIdChunks } from '../../store/selectors/session';
+import { syncRequested } from '../../store/slices/connection';
+import {
+  assignedItemsReceived,
+  conversationsReceived,
+  itemDenied,
+  itemReceived,
+} from '../../store/slices/items';
+import { pinsReceived } from '../../store/slices/pins';
+import { sharesReceived } from '../../store/slices/shares';
+import { forkForEach, getRepositories } from '../effects';
+import { forkListener } from '../forkListener';
+import { requestWithRetry } from '../requestWithRetry';
+
+function selectConversationQueries(state: RootState) {
+  const pageSize = state.items.conversationPageSize;
+  return selectProjectIdChunks(state).map(projectIds => ({ projectIds, pageSize }));
+}
+
+function* fetchItemOnEachSync(itemId: string) {
+  const { items } = yield* getRepositories();
+  while (true) {
+    const item = yield* requestWithRetry(() => items.fetchItem(itemId));
+    yield* put(item ? itemReceived(item) : itemDenied(itemId));
+    yield* take(syncRequested.match);
+  }
+}
+
+/** The items on Home and in Chats. The number of listeners is independent of the item count. */
+export function* listenToInbox(userId: string) {
+  const repository = (yield* getRepositories()).items;
+  yield* forkForEach(selectProjectIdChunks, projectIds =>
+    forkListener(repository.watchAssignedItems(userId, projectIds), items =>
+      assignedItemsReceived({ projectIds, items }),
+    ),
+  );
+  yield* forkForEach(selectConversationQueries, ({ projectIds, pageSize }) =>
+    forkListener(repository.watchConversations(userId, projectIds, pageSize), page =>
+      conversationsReceived({ projectIds, items: page.records }),
+    ),
+  );
+  yield* forkListener(repository.watchPins(userId), pinsReceived);
+  yield* forkForEach(
+    state => [state.shares.pageSize],
+    pageSize => forkListener(repository.watchShares(userId, pageSize), sharesReceived),
+  );
+  yield* forkForEach(selectFetchedItemIds, fetchItemOnEachSync);
+}

@@ -1,0 +1,43 @@
+import { select } from 'typed-redux-saga';
+import type { RootState } from '../../store/rootReducer';
+import { selectCurrentWeek } from '../../store/selectors/device';
+import { selectProjectIdChunks } from '../../store/selectors/session';
+import { selectWatchedTopics } from '../../store/selectors/watches';
+import {
+  recentNotificationsReceived,
+  unreadNotificationsReceived,
+} from '../../store/slices/notifications';
+import { ownTimeEntriesReceived } from '../../store/slices/ownTimeEntries';
+import { ownMarksReceived } from '../../store/slices/readMarks';
+import { settingsReceived } from '../../store/slices/settings';
+import { forkForEach, getRepositories } from '../effects';
+import { forkListener } from '../forkListener';
+import { rewindCursor } from './cursor';
+
+function selectOwnTimeQueries(state: RootState) {
+  const isWatched = selectWatchedTopics(state).some(topic => topic.name === 'ownTimeEntries');
+  const { firstDay } = selectCurrentWeek(state);
+  return isWatched
+    ? selectProjectIdChunks(state).map(projectIds => ({ projectIds, firstDay }))
+    : [];
+}
+
+/** The user's settings, read marks, notifications and time entries. */
+export function* listenToPersonalData(userId: string) {
+  const { history, notifications, readMarks, settings } = yield* getRepositories();
+  const markCursor = yield* select((state: RootState) => state.readMarks.cursor ?? 0);
+
+  yield* forkListener(settings.watchSettings(userId), settingsReceived);
+  yield* forkListener(readMarks.watchOwnMarks(userId, rewindCursor(markCursor)), ownMarksReceived);
+  yield* forkListener(notifications.watchUnread(userId), unreadNotificationsReceived);
+  yield* forkForEach(
+    state => [state.notifications.pageSize],
+    pageSize =>
+      forkListener(notifications.watchRecent(userId, pageSize), recentNotificationsReceived),
+  );
+  yield* forkForEach(selectOwnTimeQueries, ({ projectIds, firstDay }) =>
+    forkListener(history.watchOwnTimeEntries(userId, projectIds, firstDay), entries =>
+      ownTimeEntriesReceived({ projectIds, entries }),
+    ),
+  );
+}

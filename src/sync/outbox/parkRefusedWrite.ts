@@ -1,0 +1,58 @@
+import { fork, put } from 'typed-redux-saga';
+import { AppError, toFailure, type Failure } from '../../../domain/errors';
+import { getTargetId, isDocumentWrite } from '../../../domain/queuedWrites';
+import { createOutboxEntry, type OutboxEntry } from '../../store/outboxEntry';
+import { itemReceived } from '../../store/slices/items';
+import { writeQueued, writeRefused } from '../../store/slices/outbox';
+import { toastShown } from '../../store/slices/toast';
+import { getRepositories, waitUntil } from '../effects';
+import { requestWithRetry } from '../requestWithRetry';
+
+/** The security rules give no cause for a denial, so this reads the item and project to find it. */
+function* explainDenial({ itemId, projectId, write }: OutboxEntry) {
+  const { directory, items } = yield* getRepositories();
+  const project = yield* requestWithRetry(() => directory.fetchProject(projectId));
+  if (!project) {
+    return new AppError('noAccess');
+  }
+  if (!(yield* requestWithRetry(() => items.fetchItem(itemId)))) {
+    return new AppError('notFound');
+  }
+  if (project.archived) {
+    return new AppError('archived');
+  }
+  if ('mentions' in write && write.mentions.some(userId => !project.memberIds.includes(userId))) {
+    return new AppError('invalidInput', 'Someone you mentioned is no longer in this project.');
+  }
+  return getTargetId(write) === null
+    ? new AppError('forbidden')
+    : new AppError('notFound', 'What you were changing has been deleted.');
+}
+
+function* reportRefusal({ id, itemId, itemKey, write }: OutboxEntry, failure: Failure) {
+  if (write.kind !== 'updateItem' || failure.reason !== 'conflict') {
+    yield* put(toastShown({ message: `Not saved on ${itemKey}: ${failure.message}` }));
+    return;
+  }
+  const { items } = yield* getRepositories();
+  const item = yield* requestWithRetry(() => items.fetchItem(itemId));
+  if (item) {
+    yield* put(itemReceived(item));
+  }
+  // A fetch of a watched item returns the listener's copy, which can lag behind the refusal.
+  const reloadedItem = yield* waitUntil(state => {
+    const cachedItem = state.items.byId[itemId];
+    return cachedItem && cachedItem.version !== write.version && cachedItem;
+  });
+  const entry = createOutboxEntry(reloadedItem, { ...write, version: reloadedItem.version });
+  const button = { label: 'Apply mine', action: writeQueued({ ...entry, replacesId: id }) };
+  yield* put(toastShown({ message: failure.message, button }));
+}
+
+/** Parks `entry` with the cause of its refusal, and tells the user. */
+export function* parkRefusedWrite(entry: OutboxEntry, refusal: Failure) {
+  const isRulesDenial = isDocumentWrite(entry.write) && refusal.reason === 'noAccess';
+  const failure = isRulesDenial ? toFailure(yield* explainDenial(entry)) : refusal;
+  yield* put(writeRefused({ entryId: entry.id, failure }));
+  yield* fork(reportRefusal, entry, failure);
+}

@@ -1,0 +1,61 @@
+import { difference, intersection } from 'es-toolkit';
+import { fork, put, select, takeEvery, throttle } from 'typed-redux-saga';
+import { PAGE_SIZE } from '../../domain/page';
+import { itemsEvicted, projectsRevoked } from '../store/events';
+import type { RootState } from '../store/rootReducer';
+import { selectCachedChatIds, selectEvictableItemIds } from '../store/selectors/cache';
+import { selectOpenChatIds, selectOpenItemIds } from '../store/selectors/watches';
+import { syncConfirmed } from '../store/slices/connection';
+import { itemDenied } from '../store/slices/items';
+import { threadClosed, threadsEvicted } from '../store/slices/threads';
+import { watchStopped } from '../store/slices/watches';
+import { waitForChange } from './effects';
+
+const EVICTION_INTERVAL_MS = 5000;
+
+const selectState = (state: RootState) => state;
+const selectProjectIds = (state: RootState) => state.session.profile?.projectIds ?? [];
+
+function* evictUnusedData() {
+  const state = yield* select(selectState);
+  const closedChatIds = difference(Object.keys(state.threads), selectOpenChatIds(state));
+  yield* put(itemsEvicted(selectEvictableItemIds(state)));
+  yield* put(threadsEvicted(difference(closedChatIds, selectCachedChatIds(state))));
+  for (const itemId of closedChatIds) {
+    if ((state.threads[itemId]?.messages.length ?? 0) > PAGE_SIZE) {
+      yield* put(threadClosed({ itemId }));
+    }
+  }
+}
+
+function* evictProjects(projectIds: string[]) {
+  const state = yield* select(selectState);
+  const itemIds = Object.values(state.items.byId)
+    .filter(item => projectIds.includes(item.projectId))
+    .map(item => item.id);
+  for (const itemId of intersection(itemIds, selectOpenItemIds(state))) {
+    yield* put(itemDenied(itemId));
+  }
+  yield* put(itemsEvicted(itemIds));
+  yield* put(projectsRevoked(projectIds));
+}
+
+/** Other listeners learn of a revocation only at their next change, so the profile decides. */
+function* evictRevokedProjects() {
+  let projectIds = yield* select(selectProjectIds);
+  while (true) {
+    const nextProjectIds = yield* waitForChange(selectProjectIds, projectIds);
+    const revokedIds = difference(projectIds, nextProjectIds);
+    projectIds = nextProjectIds;
+    if (revokedIds.length > 0) {
+      yield* evictProjects(revokedIds);
+    }
+  }
+}
+
+/** Bounds the cache and removes what the user may no longer read. Unsent work is never touched. */
+export function* pruneCache() {
+  yield* fork(evictRevokedProjects);
+  yield* takeEvery(itemDenied.match, ({ payload: itemId }) => put(itemsEvicted([itemId])));
+  yield* throttle(EVICTION_INTERVAL_MS, [syncConfirmed.type, watchStopped.type], evictUnusedData);
+}

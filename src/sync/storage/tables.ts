@@ -1,0 +1,62 @@
+import type { RootState } from '../../store/rootReducer';
+import { selectStoredItemDetails, selectStoredThreads } from '../../store/selectors/storedPages';
+import type { StoredState } from '../../store/storedState';
+
+export type TableName = keyof StoredState;
+
+interface Table<Name extends TableName> {
+  select(state: RootState): StoredState[Name];
+  /**
+   * - `work`: typed or chosen by the user. Saved at once, and kept after signing out.
+   * - `launchCache`: server data that the inbox needs, restored before the first screen.
+   * - `cache`: other server data, restored afterwards.
+   */
+  kind: 'work' | 'launchCache' | 'cache';
+  /** Spreads a map's records over this many keys. Without it, each record has its own key. */
+  shardCount?: number;
+}
+
+export type TableKind = Table<TableName>['kind'];
+
+export const TABLES: { [Name in TableName]: Table<Name> } = {
+  coalescedWrites: { kind: 'work', select: state => state.coalescedWrites, shardCount: 8 },
+  drafts: { kind: 'work', select: state => state.drafts },
+  inboxPrefs: { kind: 'work', select: state => state.inboxPrefs },
+  outbox: { kind: 'work', select: state => state.outbox.entries },
+
+  assignedIds: { kind: 'launchCache', select: state => state.items.assignedIds },
+  items: { kind: 'launchCache', select: state => state.items.byId, shardCount: 64 },
+  lastSyncedAt: { kind: 'launchCache', select: state => state.connection.lastSyncedAt },
+  organization: { kind: 'launchCache', select: state => state.directory.organization },
+  pins: { kind: 'launchCache', select: state => state.pins },
+  profile: { kind: 'launchCache', select: state => state.session.profile },
+  projects: { kind: 'launchCache', select: state => state.directory.projects },
+  readMarkCursor: { kind: 'launchCache', select: state => state.readMarks.cursor },
+  readMarks: { kind: 'launchCache', select: state => state.readMarks.byItemId, shardCount: 16 },
+  recentItemIds: { kind: 'launchCache', select: state => state.watches.recentItemIds },
+  settings: { kind: 'launchCache', select: state => state.settings },
+  shares: { kind: 'launchCache', select: state => state.shares.page },
+
+  conversationIds: { kind: 'cache', select: state => state.items.conversationIds },
+  dashboards: { kind: 'cache', select: state => state.dashboards },
+  itemDetails: { kind: 'cache', select: selectStoredItemDetails },
+  ownTimeEntries: { kind: 'cache', select: state => state.ownTimeEntries },
+  recentNotifications: {
+    kind: 'cache',
+    select: state => state.notifications.recent,
+    shardCount: 8,
+  },
+  threads: { kind: 'cache', select: selectStoredThreads },
+  unreadNotifications: {
+    kind: 'cache',
+    select: state => state.notifications.unread,
+    shardCount: 8,
+  },
+  users: { kind: 'cache', select: state => state.directory.users, shardCount: 8 },
+};
+
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export function getTableNames(...kinds: TableKind[]): TableName[] {
+  return TABLE_NAMES.filter(name => kinds.includes(TABLES[name].kind));
+}
