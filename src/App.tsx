@@ -1,0 +1,42 @@
+import type { ComponentType } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ServicesContext } from './hooks/useServices';
+import { useAppSelector } from './hooks/useStore';
+import { AppNavigator } from './navigation/AppNavigator';
+import type { AppServices } from './services/AppServices';
+import type { AppStore } from './store/createStore';
+import { startSync } from './sync/startSync';
+import { AppThemeProvider } from './theme';
+
+function ThemedApp() {
+  const themeChoice = useAppSelector(state => state.device.themeChoice);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <AppThemeProvider scheme={themeChoice === 'system' ? systemScheme : themeChoice}>
+      <AppNavigator />
+    </AppThemeProvider>
+  );
+}
+
+export function App({ services, store }: { services: AppServices; store: AppStore }) {
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ThemedApp />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+/** Starts restoring and syncing at once, and returns the root component. */
+export function createApp(services: AppServices): ComponentType {
+  const { store } = startSync(services);
+  return () => <App services={services} store={store} />;
+}

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { toastDismissed } from '../store/slices/toast';
+import { Toast } from './ui';
+
+const DURATION_MS = 5000;
+const DURATION_WITH_BUTTON_MS = 8000;
+
+export function ToastHost() {
+  const dispatch = useAppDispatch();
+  const toast = useAppSelector(state => state.toast.current);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const durationMs = toast.button ? DURATION_WITH_BUTTON_MS : DURATION_MS;
+    const timer = setTimeout(() => dispatch(toastDismissed()), durationMs);
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const { message, button } = toast;
+  const dismissToast = () => dispatch(toastDismissed());
+  const action = button && {
+    label: button.label,
+    onPress: () => {
+      dismissToast();
+      dispatch(button.action);
+    },
+  };
+  return <Toast message={message} action={action} onDismiss={dismissToast} />;
+}

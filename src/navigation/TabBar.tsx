@@ -1,0 +1,98 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { AppText, CountBadge, Icon, Touchable, type IconName } from '../components/ui';
+import { useAppSelector } from '../hooks/useStore';
+import type { RootState } from '../store/rootReducer';
+import { selectUnreadNotificationCount } from '../store/selectors/notifications';
+import { selectUnreadConversationCount } from '../store/selectors/unreadChat';
+import { createThemedStyles } from '../theme';
+import type { TabRoutes } from './routes';
+
+interface TabAppearance {
+  icon: IconName;
+  activeIcon: IconName;
+  selectUnreadCount?(state: RootState): number;
+}
+
+const TABS: Record<keyof TabRoutes, TabAppearance> = {
+  Inbox: { icon: 'file-tray-outline', activeIcon: 'file-tray' },
+  Chats: {
+    icon: 'chatbubbles-outline',
+    activeIcon: 'chatbubbles',
+    selectUnreadCount: selectUnreadConversationCount,
+  },
+  Notifications: {
+    icon: 'notifications-outline',
+    activeIcon: 'notifications',
+    selectUnreadCount: selectUnreadNotificationCount,
+  },
+  Dashboards: { icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
+  More: { icon: 'grid-outline', activeIcon: 'grid' },
+};
+
+interface TabButtonProps {
+  name: keyof TabRoutes;
+  isActive: boolean;
+  onPress(): void;
+}
+
+function TabButton({ name, isActive, onPress }: TabButtonProps) {
+  const styles = useStyles();
+  const { icon, activeIcon, selectUnreadCount } = TABS[name];
+  const unreadCount = useAppSelector(state => selectUnreadCount?.(state) ?? 0);
+  const color = isActive ? 'brand' : 'faint';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
+      style={styles.tab}
+      onPress={onPress}
+    >
+      <View>
+        <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
+        <View style={styles.badge}>
+          <CountBadge count={unreadCount} tone="red" />
+        </View>
+      </View>
+      <AppText variant="tiny" color={color} numberOfLines={1} allowFontScaling={false}>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Sizes each tab to its label, so that all five labels fit on a 320 px screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" aria-label="Main" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabRoutes}
+            isActive={index === state.index}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.maxContentWidth },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  badge: { position: 'absolute', top: -spacing.xs, left: 14, width: 40, alignItems: 'flex-start' },
+}));

@@ -1,0 +1,5 @@
+import { Screen, TitleHeader } from '../../components/ui';
+
+export function MembersScreen() {
+  return <Screen header={<TitleHeader title="Members" />}>{null}</Screen>;
+}

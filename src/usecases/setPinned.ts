@@ -1,0 +1,35 @@
+import { LIMITS, PIN_LIMIT_MESSAGE } from '../../domain/limits';
+import type { WorkItem } from '../../domain/models';
+import type { AppThunk } from '../store/createStore';
+import { createOutboxEntry } from '../store/outboxEntry';
+import { selectPinnedItemIds } from '../store/selectors/pins';
+import { itemFound } from '../store/slices/items';
+import { writeQueued } from '../store/slices/outbox';
+import { toastShown } from '../store/slices/toast';
+import { queueWrite } from './queueWrite';
+
+/** Pins or unpins `item`, and offers Undo. */
+export function setPinned(item: WorkItem, pinned: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const pinnedIds = selectPinnedItemIds(getState());
+    if (pinnedIds.includes(item.id) === pinned) {
+      return;
+    }
+    const refusal =
+      pinned && pinnedIds.length >= LIMITS.pinsPerUser
+        ? PIN_LIMIT_MESSAGE
+        : dispatch(queueWrite(item, { kind: 'setPin', pinned }));
+    if (refusal) {
+      dispatch(toastShown({ message: refusal }));
+      return;
+    }
+    dispatch(itemFound(item));
+    const undo = writeQueued(createOutboxEntry(item, { kind: 'setPin', pinned: !pinned }));
+    dispatch(
+      toastShown({
+        message: `${item.key} ${pinned ? 'pinned' : 'unpinned'}`,
+        button: { label: 'Undo', action: undo },
+      }),
+    );
+  };
+}
