@@ -51,6 +51,11 @@ export async function createRulesEnvironment(name: string, rules = RULES_SOURCE)
       storedDocuments[path] = { invalidated: true };
     },
 
+    async clearDocuments(): Promise<void> {
+      await testEnvironment.clearFirestore();
+      storedDocuments = {};
+    },
+
     async close(): Promise<void> {
       await testEnvironment.cleanup();
       await adminFirestore.terminate();

@@ -1,0 +1,100 @@
+import { difference, omit, without } from 'es-toolkit';
+import { EDIT_COMMENT, EDIT_MESSAGE, MARK_NOTIFICATION } from './cases/clientWrites';
+import { createActor } from './support/actors';
+import { ITEM_ADDRESS, OWNER_ID, PAST } from './support/documents';
+import {
+  ARGUMENTS_BY_METHOD,
+  callMethod,
+  connectRepositories,
+  readFirstValue,
+  REPOSITORY_USER,
+} from './support/repositoryCalls';
+import { createRulesEnvironment } from './support/rulesEnvironment';
+
+const METHODS = Object.keys(ARGUMENTS_BY_METHOD);
+const ADMIN_METHOD = 'directory.watchSentInvitations';
+const METHODS_WITHOUT_REQUEST = ['connection.watchStalls', 'connection.restartStreams'];
+
+const STORED_DOCUMENTS = Object.fromEntries(
+  [EDIT_MESSAGE, EDIT_COMMENT, MARK_NOTIFICATION].map(write => [write.path, write.storedFields]),
+);
+
+let environment;
+let repositories;
+
+beforeAll(async () => {
+  environment = await createRulesEnvironment('repositories');
+  repositories = connectRepositories(environment);
+});
+beforeEach(async () => {
+  await environment.clearDocuments();
+  await environment.resetDocuments({ ...REPOSITORY_USER.documents, ...STORED_DOCUMENTS });
+});
+afterAll(() => environment.close());
+
+test('ARGUMENTS_BY_METHOD lists every repository method that reaches Firestore', () => {
+  const allMethods = Object.entries(omit(repositories, ['auth', 'operations'])).flatMap(
+    ([name, repository]) => Object.keys(repository).map(method => `${name}.${method}`),
+  );
+
+  expect(new Set(METHODS)).toEqual(new Set(difference(allMethods, METHODS_WITHOUT_REQUEST)));
+});
+
+test.each(without(METHODS, ADMIN_METHOD))('%s is allowed to a member of 30 projects', method =>
+  expect(callMethod(repositories, method)).resolves.toBeUndefined(),
+);
+
+test(`${ADMIN_METHOD} is allowed to an admin`, async () => {
+  await environment.resetDocuments(createActor({ role: 'admin' }).documents);
+
+  await expect(callMethod(repositories, ADMIN_METHOD)).resolves.toBeUndefined();
+});
+
+test('a denied listener reports noAccess', async () => {
+  await expect(callMethod(repositories, ADMIN_METHOD)).rejects.toMatchObject({
+    reason: 'noAccess',
+  });
+});
+
+test.each(['chat.createMessage', 'comments.createComment'])(
+  'a repeated %s reports noAccess',
+  async method => {
+    await callMethod(repositories, method);
+
+    await expect(callMethod(repositories, method)).rejects.toMatchObject({ reason: 'noAccess' });
+  },
+);
+
+test('the connection probe succeeds', async () => {
+  expect(await repositories.connection.probeServer(OWNER_ID)).toBe(true);
+});
+
+test('separate writes merge into one read mark', async () => {
+  const { readMarks } = repositories;
+
+  await readMarks.setTyping(OWNER_ID, ITEM_ADDRESS, true);
+  await readMarks.advanceMark(OWNER_ID, ITEM_ADDRESS, 'seenAssignedAt', PAST);
+  await readMarks.advanceMark(OWNER_ID, ITEM_ADDRESS, 'seenThroughAt', PAST + 1);
+  await readMarks.setTyping(OWNER_ID, ITEM_ADDRESS, false);
+
+  expect(await readFirstValue(readMarks.watchOwnMarks(OWNER_ID, PAST))).toMatchObject([
+    { seenAssignedAt: PAST, seenThroughAt: PAST + 1, typingAt: null },
+  ]);
+});
+
+test('separate writes merge into one settings document', async () => {
+  const { settings } = repositories;
+
+  await settings.saveSetting(OWNER_ID, { group: 'toggles', name: 'mail', value: false });
+  await settings.saveSetting(OWNER_ID, { group: 'dismissedShares', name: 'share-1', value: true });
+  await settings.saveSetting(OWNER_ID, { group: 'mutedItems', name: 'item-1', value: true });
+  await settings.saveSetting(OWNER_ID, { group: 'mutedItems', name: 'item-1', value: false });
+  await settings.savePushToken(OWNER_ID, null);
+
+  expect(await readFirstValue(settings.watchSettings(OWNER_ID))).toEqual({
+    toggles: { mail: false },
+    dismissedShares: { 'share-1': true },
+    mutedItems: {},
+    pushToken: null,
+  });
+});
