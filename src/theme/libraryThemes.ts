@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
 import type { AppTheme } from './tokens';
 
 export function getNavigationTheme({ scheme, colors, tones }: AppTheme): NavigationTheme {
@@ -17,12 +17,13 @@ export function getNavigationTheme({ scheme, colors, tones }: AppTheme): Navigat
   };
 }
 
+/** Both schemes extend the default theme: importing `MD3DarkTheme` bundles all of Paper. */
 export function getPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: scheme === 'dark',
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       primary: tones.brand.text,
       onPrimary: colors.onTone,
       primaryContainer: tones.brand.tint,
@@ -39,6 +40,8 @@ export function getPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
       onSurfaceVariant: colors.secondary,
       outline: colors.faint,
       outlineVariant: colors.line,
+      surfaceDisabled: colors.recessed,
+      onSurfaceDisabled: colors.faint,
       backdrop: colors.backdrop,
     },
   };
