@@ -23,7 +23,8 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
     const dayKey = day.format(DAY_FORMAT);
     const isSelected = dayKey === value;
     const isToday = day.isSame(moment(), 'day');
-    const idleColor = day.isSame(month, 'month') ? 'text' : 'faint';
+    const isInMonth = day.isSame(month, 'month');
+    const idleColor = isInMonth ? 'text' : 'faint';
     return (
       <Touchable
         key={dayKey}
@@ -35,7 +36,7 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
       >
         <View style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}>
           <AppText
-            variant={idleColor === 'text' ? 'bodyMedium' : 'small'}
+            variant={isInMonth ? 'bodyMedium' : 'small'}
             color={isSelected ? 'onTone' : idleColor}
           >
             {day.date()}

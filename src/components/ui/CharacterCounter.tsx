@@ -7,9 +7,13 @@ interface CharacterCounterProps {
   limit: number;
 }
 
+export function isNearLimit(count: number, limit: number): boolean {
+  return count >= limit * VISIBLE_FROM_RATIO;
+}
+
 /** Counts down once `count` is near `limit`, and shows the excess beyond it. */
 export function CharacterCounter({ count, limit }: CharacterCounterProps) {
-  if (count < limit * VISIBLE_FROM_RATIO) {
+  if (!isNearLimit(count, limit)) {
     return null;
   }
 

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing, tones }) 
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.chip,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: radii.pill,
   },

@@ -60,6 +60,7 @@ export function Chooser<Value extends string>({
         options={selectedOption ? options : [shownOption, ...options]}
         value={shownOption.value}
         onChange={selectValue}
+        style={appearance === 'tile' && styles.tile}
       />
       <FieldError message={error} />
     </View>
@@ -69,4 +70,6 @@ export function Chooser<Value extends string>({
 const styles = StyleSheet.create({
   chooser: { gap: 6 },
   pill: { flexShrink: 1 },
+  // Tiles in one row have the same height.
+  tile: { flexGrow: 1 },
 });

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -11,9 +13,10 @@ interface DiscardPromptProps {
 }
 
 export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
+  const styles = useStyles();
   useAnnouncement(QUESTION);
   return (
-    <>
+    <View style={styles.prompt}>
       <AppText role="alert" variant="cardTitle">
         {QUESTION}
       </AppText>
@@ -21,6 +24,15 @@ export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
         <Button variant="secondary" tone="red" label="Discard" onPress={onDiscard} />
         <Button label="Keep editing" onPress={onKeep} />
       </ButtonRow>
-    </>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
+  prompt: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: tones.amber.tint,
+  },
+}));

@@ -35,7 +35,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, variant !== 'plain' && styles[variant], style]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={variant === 'plain' && color === 'text' ? 26 : 22} color={color} />
       <CountBadge count={count} style={styles.badge} />
     </Touchable>
   );

@@ -12,7 +12,6 @@ interface ListRowProps extends RowContentProps {
   /** Controls at the end of the row. They are siblings of its touch target, never nested in it. */
   actions?: ReactNode;
   hasChevron?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,7 +29,7 @@ export function ListRow({
   const rowStyle = [useRowStyles().row, styles.main, style];
   const content = (
     <>
-      <RowContent {...contentProps} isDanger={isDanger} />
+      <RowContent {...contentProps} isDanger={isDanger} isDisabled={isDisabled} />
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="faint" />}
     </>

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { ChooserDisplay, type ChooserDisplayProps } from './ChooserDisplay';
 import type { SelectOption } from './types';
@@ -10,14 +10,15 @@ export interface PlatformPickerProps {
   options: readonly SelectOption<string>[];
   value: string;
   onChange(value: string): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Lays the platform's picker invisibly over the themed display, so a tap opens its own list. */
-export function OverlayPicker({ display, options, value, onChange }: PlatformPickerProps) {
+export function OverlayPicker({ display, options, value, onChange, style }: PlatformPickerProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <ChooserDisplay {...display} isFocused={isFocused} />
       <Picker
         accessibilityLabel={display.label}
@@ -38,13 +39,13 @@ export function OverlayPicker({ display, options, value, onChange }: PlatformPic
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, typography }) => ({
-  container: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  container: { justifyContent: 'center', minHeight: sizes.touchTarget },
   picker: {
     position: 'absolute',
     width: '100%',
     height: '100%',
-    // TalkBack skips a view whose opacity is 0.
-    opacity: 0.002,
+    // TalkBack skips a view whose opacity is 0. This value is too low to change any pixel.
+    opacity: 0.001,
     color: colors.text,
     backgroundColor: colors.raised,
     fontSize: typography.input.fontSize,

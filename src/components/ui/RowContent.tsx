@@ -12,18 +12,35 @@ export interface RowContentProps {
   leading?: ReactNode;
   value?: string;
   isDanger?: boolean;
+  isDisabled?: boolean;
 }
 
 /** The icon and text that list, switch and selectable rows share. */
-export function RowContent({ title, subtitle, icon, leading, value, isDanger }: RowContentProps) {
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  isDanger,
+  isDisabled,
+}: RowContentProps) {
   const styles = useRowStyles();
+  const dimmedStyle = isDisabled && styles.dimmed;
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} color={isDanger ? 'red' : 'secondary'} />}
+      {icon && (
+        <Icon name={icon} size={22} color={isDanger ? 'red' : 'secondary'} style={dimmedStyle} />
+      )}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <AppText variant="bodyMedium" color={isDanger ? 'red' : 'text'} numberOfLines={2}>
+          <AppText
+            variant="bodyMedium"
+            color={isDanger ? 'red' : 'text'}
+            numberOfLines={2}
+            style={dimmedStyle}
+          >
             {title}
           </AppText>
           {!!subtitle && (
@@ -49,7 +66,7 @@ export function RowContent({ title, subtitle, icon, leading, value, isDanger }: 
   );
 }
 
-export const useRowStyles = createThemedStyles(({ spacing }) => ({
+export const useRowStyles = createThemedStyles(({ opacity, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -57,7 +74,10 @@ export const useRowStyles = createThemedStyles(({ spacing }) => ({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    // A disabled row dims only its icon and title: its subtitle gives the reason.
+    opacity: 1,
   },
+  dimmed: { opacity: opacity.disabled },
   texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
   value: { maxWidth: '45%' },

@@ -47,16 +47,22 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.control + THUMB_INSET,
     backgroundColor: colors.recessed,
   },
-  segment: { flexGrow: 1, minWidth: '27%', maxWidth: '100%', padding: THUMB_INSET },
-  thumb: {
+  segment: {
     flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: '27%',
+    maxWidth: '100%',
+    padding: THUMB_INSET,
+  },
+  thumb: {
+    minHeight: sizes.touchTarget - 2 * THUMB_INSET,
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radii.control,

@@ -12,7 +12,6 @@ interface SelectableRowProps extends Omit<RowContentProps, 'isDanger'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress(): void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,10 +33,11 @@ export function SelectableRow({
       onPress={() => onPress()}
       style={[rowStyles.row, style]}
     >
-      <RowContent {...contentProps} />
+      <RowContent {...contentProps} isDisabled={isDisabled} />
       <Icon
         name={ICONS[role][isSelected ? 'selected' : 'idle']}
         size={24}
+        style={isDisabled && rowStyles.dimmed}
         color={isSelected ? 'brand' : 'faint'}
       />
     </Touchable>

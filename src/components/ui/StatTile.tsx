@@ -46,5 +46,5 @@ export function StatTile({ label, value, tone, icon, onPress }: StatTileProps) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   tile: { flex: 1, minWidth: 130, justifyContent: 'space-between', gap: spacing.xs },
   header: { flexDirection: 'row', gap: spacing.xs },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));

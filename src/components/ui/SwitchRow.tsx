@@ -7,7 +7,6 @@ import { Touchable } from './Touchable';
 interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'isDanger'> {
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The text extends the touch target. Screen readers and keyboards operate the switch itself. */
@@ -24,7 +23,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
         onPress={() => onChange(!value)}
         style={[rowStyles.row, styles.label]}
       >
-        <RowContent {...contentProps} />
+        <RowContent {...contentProps} isDisabled={isDisabled} />
       </Touchable>
       <View>
         <Switch

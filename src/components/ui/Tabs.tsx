@@ -1,9 +1,13 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useReducedMotion } from '../../theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
 import type { SelectOption } from './types';
+
+/** How much of the previous tab stays in view beside the selected one. */
+const SCROLL_MARGIN = 48;
 
 export interface TabOption<Value extends string> extends SelectOption<Value> {
   badge?: number | string;
@@ -22,8 +26,21 @@ interface TabsProps<Value extends string> {
 /** Underlined tabs. They scroll when their labels do not fit. */
 export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>) {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
+      animated: !isMotionReduced,
+    });
+  }, [selectedOffset, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -41,6 +58,9 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
               aria-label={option.accessibilityLabel}
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsByValue(offsets => ({ ...offsets, [option.value]: layout.x }))
+              }
               style={styles.tab}
             >
               <View style={[styles.tabContent, isSelected && styles.selectedContent]}>
@@ -57,13 +77,13 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, tones }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, spacing, tones }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
   scrollContent: { flexGrow: 1 },
   list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
   tab: { flexGrow: 1, alignItems: 'center' },
   tabContent: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

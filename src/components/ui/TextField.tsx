@@ -4,7 +4,7 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { AutoGrowInput } from './AutoGrowInput';
 import { BaseInput, type BaseInputProps } from './BaseInput';
-import { CharacterCounter } from './CharacterCounter';
+import { CharacterCounter, isNearLimit } from './CharacterCounter';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { IconButton } from './IconButton';
@@ -45,6 +45,10 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  const characterCount = otherProps.value.trim().length;
+  const hasCounter = limit !== undefined && isNearLimit(characterCount, limit);
+  const hasNotes = hasCounter || Boolean(error || hint);
+
   const inputProps: BaseInputProps = {
     'aria-label': label,
     accessibilityHint: error ?? hint,
@@ -70,7 +74,7 @@ export function TextField({
             aria-invalid={!!error}
             minLines={minLines}
             maxLines={8}
-            style={styles.multilineInput}
+            style={styles.fill}
           />
         ) : (
           <BaseInput {...inputProps} aria-invalid={!!error} style={[styles.input, inputStyle]} />
@@ -85,14 +89,18 @@ export function TextField({
           />
         )}
       </View>
-      <FieldError message={error} />
-      {!error && !!hint && (
-        <AppText variant="caption" color="faint">
-          {hint}
-        </AppText>
-      )}
-      {limit !== undefined && (
-        <CharacterCounter count={inputProps.value.trim().length} limit={limit} />
+      {hasNotes && (
+        <View style={styles.notes}>
+          <View style={styles.fill}>
+            <FieldError message={error} />
+            {!error && !!hint && (
+              <AppText variant="caption" color="faint">
+                {hint}
+              </AppText>
+            )}
+          </View>
+          {hasCounter && <CharacterCounter count={characterCount} limit={limit} />}
+        </View>
       )}
     </View>
   );
@@ -117,5 +125,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing, tones }) 
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  multilineInput: { flex: 1 },
+  notes: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
 }));

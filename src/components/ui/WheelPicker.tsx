@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
  * The iOS picker is an inline wheel. On a screen it opens in a sheet, and Done applies the value.
  * Inside a modal it unfolds under its button, and applies each value that it stops on.
  */
-export function WheelPicker({ display, options, value, onChange }: PlatformPickerProps) {
+export function WheelPicker({ display, options, value, onChange, style }: PlatformPickerProps) {
   const styles = useStyles();
   const isInline = useContext(InsideModalContext);
   const [isOpen, setIsOpen] = useState(false);
@@ -54,7 +54,7 @@ export function WheelPicker({ display, options, value, onChange }: PlatformPicke
 
   return (
     <>
-      <ChooserButton {...display} isExpanded={isOpen} onPress={toggleWheel} style={styles.button} />
+      <ChooserButton {...display} isExpanded={isOpen} onPress={toggleWheel} style={style} />
       {isInline ? (
         isOpen && wheel
       ) : (
@@ -74,7 +74,6 @@ export function WheelPicker({ display, options, value, onChange }: PlatformPicke
 }
 
 const useStyles = createThemedStyles(({ colors, typography }) => ({
-  button: { flexGrow: 1 },
   wheel: { minWidth: 160 },
   item: { color: colors.text, fontSize: typography.title.fontSize },
 }));
