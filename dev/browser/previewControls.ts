@@ -1,4 +1,5 @@
 import type { TrayAlert } from '../../src/services/NotificationTray';
+import type { AppStore } from '../../src/store/createStore';
 import type { TrayControls } from './browserTray';
 
 /** Available as `window.intray`, to browser tests and in the developer console. */
@@ -6,6 +7,7 @@ export interface PreviewControls {
   tray: TrayControls;
   /** The arguments of every `PushService.show` call since launch. */
   getPushes(): TrayAlert[];
+  getSession(): ReturnType<AppStore['getState']>['session'];
   signIn(customToken: string): Promise<void>;
 }
 

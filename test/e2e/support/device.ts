@@ -51,7 +51,9 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
   }
 
   async function signIn({ customToken }: Account): Promise<void> {
+    await page.waitForFunction(() => window.intray.getSession().status === 'signedOut');
     await page.evaluate(token => window.intray.signIn(token), customToken);
+    await page.waitForFunction(() => window.intray.getSession().profile);
   }
 
   async function setOffline(offline: boolean): Promise<void> {

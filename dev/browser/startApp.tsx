@@ -1,11 +1,14 @@
 import './enableChartGradients';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
-import { createApp } from '../../src/App';
+import { App } from '../../src/App';
 import { createKeyValueStorage } from '../../src/repositories/keyValueStorage';
+import type { AppServices } from '../../src/services/AppServices';
 import { createDeviceMonitor } from '../../src/services/createDeviceMonitor';
 import type { TrayAlert } from '../../src/services/NotificationTray';
 import type { PushService } from '../../src/services/PushService';
+import { signedIn } from '../../src/store/slices/session';
+import { startSync } from '../../src/sync/startSync';
 import { createEmulatorClient } from '../createEmulatorClient';
 import { createLocalPushService } from '../localPushService';
 import { getPorts, LOOPBACK_HOST } from '../ports';
@@ -32,7 +35,7 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     },
   };
 
-  const App = createApp({
+  const services: AppServices = {
     firebase,
     storage: createKeyValueStorage(),
     device: createDeviceMonitor(),
@@ -40,15 +43,19 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     clipboard: { setString: text => navigator.clipboard.writeText(text) },
     DatePicker: BrowserDatePicker,
     push: options.push ? recordingPush : undefined,
-  });
-  AppRegistry.registerComponent('Intray', () => App);
+  };
+  const { store } = startSync(services);
+  const Root = () => <App services={services} store={store} />;
+  AppRegistry.registerComponent('Intray', () => Root);
   AppRegistry.runApplication('Intray', { rootTag: root });
 
   window.intray = {
     tray: controls,
     getPushes: () => pushes,
+    getSession: () => store.getState().session,
     async signIn(customToken) {
-      await signInWithCustomToken(firebase.auth, customToken);
+      const { user } = await signInWithCustomToken(firebase.auth, customToken);
+      store.dispatch(signedIn(user.uid));
     },
   };
 }
