@@ -50,9 +50,10 @@ async function scheduleHandOver(
     ),
     getPendingJobs(transaction, 'handOverItems', projectId),
   ]);
-  const scheduledItemIds = new Set(pendingJobs.flatMap(({ job }) => job.itemIds));
-  const itemIds = openItems.docs.map(item => item.id).filter(id => !scheduledItemIds.has(id));
+  const outgoingJobs = pendingJobs.filter(({ job }) => job.userId === userId);
   const incomingJobs = pendingJobs.filter(({ job }) => job.successorId === userId);
+  const scheduledItemIds = new Set(outgoingJobs.flatMap(({ job }) => job.itemIds));
+  const itemIds = openItems.docs.map(item => item.id).filter(id => !scheduledItemIds.has(id));
   const itemCount = [...itemIds, ...incomingJobs.flatMap(({ job }) => job.itemIds)].length;
   if (itemCount === 0) {
     return;

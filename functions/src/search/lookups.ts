@@ -3,7 +3,7 @@ import type { User } from '../../../domain/models';
 import { isAdmin } from '../../../domain/rights';
 import { getQueryTerms, type SearchQuery } from '../../../domain/search';
 import { chunkProjectIds } from '../queries/projectChunks';
-import { searchTerms } from './searchTerms';
+import { getTermKey, searchTerms } from './searchTerms';
 
 /** Each term shrinks a query's share of projects. `matchesQuery` checks the remaining ones. */
 const MAX_FILTER_TERMS = 6;
@@ -27,7 +27,7 @@ function getTiers(searchQuery: SearchQuery): Condition[][] {
     return [];
   }
   const createConditions = (field: 'titleTerms' | 'allTerms') =>
-    terms.map((term): Condition => ({ path: new FieldPath(field, term), value: true }));
+    terms.map((term): Condition => ({ path: new FieldPath(field, getTermKey(term)), value: true }));
 
   const textTiers = [createConditions('titleTerms'), createConditions('allTerms')];
   if (searchQuery.itemKey === null) {

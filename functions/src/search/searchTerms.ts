@@ -25,8 +25,13 @@ function getTermsReference(item: WorkItem): DocumentReference<SearchTerms> {
   return searchTerms.doc(`${Number.MAX_SAFE_INTEGER - item.createdAt}_${item.id}`);
 }
 
+/** Without the prefix, the SDK reads an absent term `constructor` from `Object.prototype`. */
+export function getTermKey(term: string): string {
+  return `_${term}`;
+}
+
 function createTermSet(terms: string[]): Record<string, true> {
-  return Object.fromEntries(terms.map(term => [term, true]));
+  return Object.fromEntries(terms.map(term => [getTermKey(term), true]));
 }
 
 /** Call it when `item` is created and when its title or description changes. */

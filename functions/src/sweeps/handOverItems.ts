@@ -11,7 +11,7 @@ import { runPagedTransactions, TRANSACTION_PAGE_SIZE } from './paging';
 export function handOverItems(jobId: string): Promise<void> {
   return runPagedTransactions(async transaction => {
     const job = await getPendingJob(transaction, 'handOverItems', jobId);
-    if (!job || job.successorId === job.userId) {
+    if (!job) {
       return 0;
     }
     const pageIds = job.itemIds.slice(0, TRANSACTION_PAGE_SIZE);
@@ -19,7 +19,7 @@ export function handOverItems(jobId: string): Promise<void> {
     const snapshots = await transaction.getAll(...pageIds.map(id => collections.workItems.doc(id)));
 
     for (const item of snapshots.map(snapshot => snapshot.data())) {
-      if (item?.isOpen && item.assigneeId === job.userId) {
+      if (item?.isOpen && item.assigneeId === job.userId && job.successorId !== job.userId) {
         handOverItem(transaction, item, {
           kind: 'assign',
           actor: { id: job.actorId, displayName: job.actorName },
