@@ -258,7 +258,9 @@ service cloud.firestore {
     }
 
     match /shares/{shareId} {
-      allow read: if isOwner(resource.data.fromUserId);
+      // A share outlives its sender's membership. A removed recipient is taken off toUserIds.
+      allow read: if isInProject(resource.data.projectId)
+        && request.auth.uid == resource.data.fromUserId;
       allow read: if isActiveUser() && request.auth.uid in resource.data.toUserIds;
     }
   }

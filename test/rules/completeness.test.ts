@@ -1,13 +1,9 @@
 import path from 'node:path';
 import { ACCESS_TABLE } from './cases/accessTable';
-import { getCollectionId, readSourceFiles, RULES_SOURCE } from './support/sources';
+import { findCaptures, getCollectionId, readSourceFiles, RULES_SOURCE } from './support/sources';
 
 const MATCH_STATEMENT = /match \/(?!databases\/)(\S+) \{/g;
 const COLLECTION_CALL = /(?:createCollection|\.collection(?:Group)?)(?:<.*>)?\(\s*['`](.+?)['`]/g;
-
-function findCaptures(text, pattern) {
-  return [...text.matchAll(pattern)].map(match => match[1]);
-}
 
 test('the access table has a row for exactly the collections of the rules and the functions', () => {
   const ruleCollections = findCaptures(RULES_SOURCE, MATCH_STATEMENT).map(getCollectionId);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idField } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import { COMMENT_KINDS, TOGGLE_NAMES } from '../../domain/models';
-import { RULES_SOURCE } from './support/sources';
+import { findCaptures, RULES_SOURCE } from './support/sources';
 
 /** Parses the literal that the first group of `pattern` captures in the rules. */
 function readLiteral(pattern) {
@@ -31,7 +31,7 @@ test("the rules' id pattern equals the domain's", () => {
 });
 
 test('the rules read only the caller, the item and the project', () => {
-  const lookups = RULES_SOURCE.matchAll(/\$\(database\)\/documents\/(\w+)/g);
+  const lookups = findCaptures(RULES_SOURCE, /\$\(database\)\/documents\/(\w+)/g);
 
-  expect([...lookups].map(match => match[1])).toEqual(['users', 'workItems', 'projects']);
+  expect(lookups).toEqual(['users', 'workItems', 'projects']);
 });

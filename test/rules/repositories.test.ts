@@ -1,5 +1,4 @@
 import { difference, omit, without } from 'es-toolkit';
-import { EDIT_COMMENT, EDIT_MESSAGE, MARK_NOTIFICATION } from './cases/clientWrites';
 import { createActor } from './support/actors';
 import { ITEM_ADDRESS, OWNER_ID, PAST } from './support/documents';
 import {
@@ -7,17 +6,13 @@ import {
   callMethod,
   connectRepositories,
   readFirstValue,
-  REPOSITORY_USER,
+  REPOSITORY_DOCUMENTS,
 } from './support/repositoryCalls';
 import { createRulesEnvironment } from './support/rulesEnvironment';
 
 const METHODS = Object.keys(ARGUMENTS_BY_METHOD);
 const ADMIN_METHOD = 'directory.watchSentInvitations';
 const METHODS_WITHOUT_REQUEST = ['connection.watchStalls', 'connection.restartStreams'];
-
-const STORED_DOCUMENTS = Object.fromEntries(
-  [EDIT_MESSAGE, EDIT_COMMENT, MARK_NOTIFICATION].map(write => [write.path, write.storedFields]),
-);
 
 let environment;
 let repositories;
@@ -28,7 +23,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   await environment.clearDocuments();
-  await environment.resetDocuments({ ...REPOSITORY_USER.documents, ...STORED_DOCUMENTS });
+  await environment.resetDocuments(REPOSITORY_DOCUMENTS);
 });
 afterAll(() => environment.close());
 

@@ -118,11 +118,14 @@ const CLIENT_ROWS: AccessRow[] = [
 /** Collections that only the functions use. */
 const SERVER_COLLECTIONS = [
   'assignmentCounters',
+  'formerMembers',
+  'invitationMailLogs',
   'itemCounters',
   'mailJobs',
   'receipts',
   'searchTerms',
   'sweepJobs',
+  'verificationCodes',
 ];
 
 /** Each document carries the id and the fields by which other collections grant access. */

@@ -49,10 +49,6 @@ const SESSION_CASES = [
     actor: createActor({ role: 'admin', active: false }),
     sendRequest: createListRequest(where('orgId', '==', 'org-1')),
   }),
-  createReadCase('denied', "a deactivated sender's get of a share", 'shares/share-1', {
-    actor: ACTORS.deactivated,
-    documents: { 'shares/share-1': toFields(createShare({ fromUserId: OWNER_ID, toUserIds: [] })) },
-  }),
 ];
 
 const NO_ORGANIZATION_CASES = [
@@ -106,6 +102,10 @@ const QUERY_CASES = [
 ];
 
 const LIFECYCLE_CASES = [
+  createReadCase('denied', "a removed sender's get of a share", 'shares/share-1', {
+    actor: ACTORS.removedMember,
+    documents: { 'shares/share-1': toFields(createShare({ fromUserId: OWNER_ID, toUserIds: [] })) },
+  }),
   createReadCase('allowed', 'a get of the absent probe', `${PROFILE_PATH}/private/probe`),
   createReadCase('denied', 'a get of an unknown private document', `${PROFILE_PATH}/private/other`),
   createReadCase('allowed', 'a get of an absent comment', CREATE_COMMENT.path),

@@ -1,4 +1,4 @@
-import { getCollectionId } from '../support/sources';
+import { getCollectionId, getLineNumber } from '../support/sources';
 
 /** The rules with one condition replaced by `true`. */
 export interface Mutant {
@@ -72,7 +72,7 @@ export function createMutants(rules: string): Mutant[] {
     )
     .sort((left, right) => left.start - right.start)
     .map(({ start, text }) => ({
-      line: rules.slice(0, start).split('\n').length,
+      line: getLineNumber(rules, start),
       condition: text.replace(/\s+/g, ' '),
       rules: `${rules.slice(0, start)}true${rules.slice(start + text.length)}`,
       collectionIds: findAffectedCollections(code, start),

@@ -1,4 +1,9 @@
-/** Weakens each condition of firestore.rules in turn. Fails if no test case notices. */
+/**
+ * Usage: `npm run test:rules:mutation [-- COLLECTION]`
+ *
+ * Weakens each condition of firestore.rules in turn, or only those in the match blocks of
+ * COLLECTION. Fails if a weakened condition passes every test case.
+ */
 import { CommandError, runCommand } from '../../../dev/cli/runCommand';
 import { CASES_BY_TOPIC } from '../cases';
 import { runCase, type RuleCase } from '../support/ruleCase';
@@ -33,7 +38,15 @@ async function findFailingCase(
 }
 
 runCommand(async signal => {
-  const mutants = createMutants(RULES_SOURCE);
+  const [selectedId] = process.argv.slice(2);
+  const mutants = createMutants(RULES_SOURCE).filter(
+    ({ collectionIds }) => !selectedId || collectionIds.every(id => id === selectedId),
+  );
+  if (mutants.length === 0) {
+    throw new CommandError(
+      `firestore.rules has no match block for the collection "${selectedId}".`,
+    );
+  }
   const allCollectionIds = mutants.flatMap(mutant => mutant.collectionIds);
   const baselineFailure = await findFailingCase(RULES_SOURCE, allCollectionIds, signal);
   if (baselineFailure) {

@@ -5,6 +5,7 @@ import { createRepositories } from '../../../src/repositories';
 import type { FirebaseClient } from '../../../src/repositories/firebaseClient';
 import type { Subscribe } from '../../../src/repositories/Subscribe';
 import { createMessage, createUser, TODAY } from '../../support/factories';
+import { EDIT_COMMENT, EDIT_MESSAGE, MARK_NOTIFICATION } from '../cases/clientWrites';
 import { createActor } from './actors';
 import { ITEM_ADDRESS, LEAD_ID, OWNER_ID, PAST } from './documents';
 import type { RulesEnvironment } from './rulesEnvironment';
@@ -12,7 +13,15 @@ import type { RulesEnvironment } from './rulesEnvironment';
 const PROJECT_IDS = range(IN_FILTER_SIZE).map(index => `project-${index + 1}`);
 
 /** The owner, as a member of as many projects as one query can name. */
-export const REPOSITORY_USER = createActor({ projectIds: PROJECT_IDS });
+const REPOSITORY_USER = createActor({ projectIds: PROJECT_IDS });
+
+/** The documents that `ARGUMENTS_BY_METHOD` refers to. */
+export const REPOSITORY_DOCUMENTS = {
+  ...REPOSITORY_USER.documents,
+  [EDIT_MESSAGE.path]: EDIT_MESSAGE.storedFields,
+  [EDIT_COMMENT.path]: EDIT_COMMENT.storedFields,
+  [MARK_NOTIFICATION.path]: MARK_NOTIFICATION.storedFields,
+};
 
 const POST = { ...ITEM_ADDRESS, id: 'new-post', authorId: OWNER_ID, body: 'On my way.' };
 
@@ -41,6 +50,7 @@ export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'directory.watchProjectUsers': ['org-1', PROJECT_IDS],
   'directory.watchOrganization': ['org-1'],
   'directory.watchProjects': [PROJECT_IDS],
+  'directory.fetchProject': ['project-1'],
   'directory.watchSentInvitations': ['org-1'],
   'directory.watchReceivedInvitations': [createUser().email],
   'history.watchRouteEvents': [ITEM_ADDRESS, PAGE_SIZE],

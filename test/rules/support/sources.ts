@@ -17,3 +17,12 @@ export function readSourceFiles(directory: string): { file: string; text: string
 export function getCollectionId(documentPath: string): string {
   return path.posix.basename(path.posix.dirname(documentPath));
 }
+
+/** The first group of each match of the global `pattern`. */
+export function findCaptures(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].flatMap(match => match[1] ?? []);
+}
+
+export function getLineNumber(text: string, offset: number): number {
+  return text.slice(0, offset).split('\n').length;
+}

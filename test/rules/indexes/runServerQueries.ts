@@ -1,0 +1,57 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { queryInputs } from '../../../domain/operations/queries';
+import { collections } from '../../../functions/src/core/collections';
+import { changeRole } from '../../../functions/src/organization/changeRole';
+import { queryHandlers } from '../../../functions/src/queries/handlers';
+import { deleteUserData } from '../../../functions/src/sweeps/deleteUserData';
+import { revokeProjectAccess } from '../../../functions/src/sweeps/revokeProjectAccess';
+import { createOperationCaller } from '../../functions/support/callOperation';
+import { seedItem, seedTeam } from '../../functions/support/seedTeam';
+
+const callOperation = createOperationCaller({ ...queryHandlers, changeRole });
+
+/** Every combination of the optional fields of an item filter. */
+function createItemFilters(projectId: string, assigneeId: string) {
+  const { projectId: _, ...optionalFields } = queryInputs.listItems.shape.filter.shape;
+  const valuesByField = {
+    stateId: ['open'],
+    stateCategory: ['open'],
+    assigneeId: [assigneeId],
+    status: optionalFields.status.unwrap().options,
+  };
+  expect(Object.keys(valuesByField)).toEqual(Object.keys(optionalFields));
+
+  let filters = [{ projectId }];
+  for (const [field, values] of Object.entries(valuesByField)) {
+    filters = filters.flatMap(filter => [
+      filter,
+      ...values.map(value => ({ ...filter, [field]: value })),
+    ]);
+  }
+  return filters;
+}
+
+/** Runs the real code behind every query of the functions that has more than equality filters. */
+export async function runServerQueries(): Promise<void> {
+  const team = await seedTeam();
+  const { admin, member, project, organization } = team;
+  // The status `inactive` queries items only for inactive users who hold one.
+  await seedItem(team);
+  await collections.users.doc(member.id).update({ active: false });
+
+  for (const filter of createItemFilters(project.id, member.id)) {
+    await callOperation(admin, 'listItems', { filter, timeZone: 'UTC' });
+  }
+  for (const projectId of [project.id, null]) {
+    await callOperation(admin, 'getDashboard', { projectId, timeZone: 'UTC' });
+  }
+  for (const caller of [admin, team.lead]) {
+    await callOperation(caller, 'searchItems', { query: 'OPS-1' });
+  }
+  await callOperation(admin, 'changeRole', { userId: team.lead.id, role: 'member' });
+  await revokeProjectAccess(
+    { kind: 'revokeProjectAccess', userId: member.id, projectIds: [project.id] },
+    Timestamp.now(),
+  );
+  await deleteUserData({ kind: 'deleteUser', userId: member.id, orgId: organization.id });
+}
