@@ -1,0 +1,37 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
+import { formatRecentTime } from '../../../domain/timeText';
+import type { RootState } from '../rootReducer';
+import { selectIsOnline, selectToday } from './device';
+import { selectRefusedEntries, selectWaitingEntries } from './outbox';
+
+export interface ConnectionStatus {
+  kind: 'offline' | 'refused' | 'waiting';
+  message: string;
+}
+
+/** Null while all is well. Online, a write on its first attempt is not worth a mention. */
+export const selectConnectionStatus = createSelector(
+  [
+    selectIsOnline,
+    (state: RootState) => state.connection.lastSyncedAt,
+    selectToday,
+    selectWaitingEntries,
+    selectRefusedEntries,
+  ],
+  (isOnline, lastSyncedAt, today, waitingEntries, refusedEntries): ConnectionStatus | null => {
+    const hasBacklog = waitingEntries.some(entry => !isOnline || entry.failedAttemptCount > 0);
+    const hasRefusal = refusedEntries.length > 0;
+    const message = compact([
+      !isOnline && 'Offline',
+      !isOnline && lastSyncedAt !== null && `Last synced ${formatRecentTime(lastSyncedAt, today)}`,
+      hasBacklog && `${waitingEntries.length} waiting to send`,
+      hasRefusal && `${refusedEntries.length} could not be sent`,
+    ]).join(' · ');
+
+    if (!isOnline) {
+      return { kind: 'offline', message };
+    }
+    return message ? { kind: hasRefusal ? 'refused' : 'waiting', message } : null;
+  },
+);
