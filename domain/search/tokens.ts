@@ -23,6 +23,9 @@ const SCRIPT_RUN = new RegExp(`[${UNSPACED_RANGES}]+|[^${UNSPACED_RANGES}]+`, 'g
 /** The last letter of a camelCase part: the `t` and the `L` of `getXMLParser`. */
 const CAMEL_CASE_PART_END = /\p{Ll}\p{M}*(?=\p{Lu})|\p{Lu}(?=\p{Lu}\p{Ll}{2})/gu;
 
+/** Most words have this form, which needs no splitting. */
+const SINGLE_PART_WORD = /^[A-Z]?[a-z0-9]*$/;
+
 export function isUnspacedWord(word: string): boolean {
   return word.search(UNSPACED_CHARACTER) === 0;
 }
@@ -35,27 +38,34 @@ export function foldWord(word: string): string {
   return foldText(word).replace(NON_WORD_CHARACTERS, '').replace(/ς/g, 'σ');
 }
 
+type Word = Pick<Token, 'start' | 'source'>;
+
 /** Splits `text` at punctuation and whitespace, and where an unspaced script begins or ends. */
-export function splitWords(text: string): Pick<Token, 'start' | 'source'>[] {
-  return [...text.matchAll(WORD)].flatMap(word =>
-    [...word[0].matchAll(SCRIPT_RUN)].map(run => ({
-      start: word.index + run.index,
-      source: run[0],
-    })),
+export function splitWords(text: string): Word[] {
+  return [...text.matchAll(WORD)].flatMap(({ 0: source, index: start }) =>
+    ASCII_WORD.test(source)
+      ? { start, source }
+      : [...source.matchAll(SCRIPT_RUN)].map(run => ({ start: start + run.index, source: run[0] })),
   );
+}
+
+function getPartOffsets(word: string): number[] {
+  if (SINGLE_PART_WORD.test(word)) {
+    return [0];
+  }
+  const partEnd = isUnspacedWord(word) ? UNSPACED_CHARACTER : CAMEL_CASE_PART_END;
+  const endOffsets = [...word.matchAll(partEnd)].map(match => match.index + match[0].length);
+  return [0, ...endOffsets.filter(offset => offset < word.length)];
 }
 
 /** A token begins at each word, each camelCase part and each character of an unspaced script. */
 export function tokenizeText(text: string): Token[] {
-  return splitWords(text).flatMap(word => {
-    const partEnd = isUnspacedWord(word.source) ? UNSPACED_CHARACTER : CAMEL_CASE_PART_END;
-    const partOffsets = [...word.source.matchAll(partEnd)]
-      .map(match => match.index + match[0].length)
-      .filter(offset => offset < word.source.length);
-
-    return [0, ...partOffsets].map(offset => {
+  const tokens: Token[] = [];
+  for (const word of splitWords(text)) {
+    for (const offset of getPartOffsets(word.source)) {
       const source = word.source.slice(offset, offset + LIMITS.searchQueryLength);
-      return { start: word.start + offset, source, folded: foldWord(source) };
-    });
-  });
+      tokens.push({ start: word.start + offset, source, folded: foldWord(source) });
+    }
+  }
+  return tokens;
 }
