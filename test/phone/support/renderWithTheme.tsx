@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppThemeProvider } from '../../src/theme';
+import { AppThemeProvider } from '../../../src/theme';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
