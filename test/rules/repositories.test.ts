@@ -18,7 +18,7 @@ let environment;
 let repositories;
 
 beforeAll(async () => {
-  environment = await createRulesEnvironment('repositories');
+  environment = await createRulesEnvironment();
   repositories = connectRepositories(environment);
 });
 beforeEach(async () => {

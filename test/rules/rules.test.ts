@@ -5,7 +5,7 @@ import { createRulesEnvironment } from './support/rulesEnvironment';
 let environment;
 
 beforeAll(async () => {
-  environment = await createRulesEnvironment('cases');
+  environment = await createRulesEnvironment();
 });
 afterAll(() => environment.close());
 

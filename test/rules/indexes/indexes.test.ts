@@ -38,7 +38,7 @@ let clauseStacks;
 let requiredIndexes;
 
 async function runClientQueries() {
-  const environment = await createRulesEnvironment('indexes', OPEN_RULES);
+  const environment = await createRulesEnvironment(OPEN_RULES);
   await environment.resetDocuments(REPOSITORY_DOCUMENTS);
   const repositories = connectRepositories(environment);
   for (const method of Object.keys(ARGUMENTS_BY_METHOD)) {

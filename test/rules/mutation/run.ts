@@ -23,7 +23,7 @@ async function findFailingCase(
   signal: AbortSignal,
 ): Promise<RuleCase | null> {
   const cases = DENIED_CASES.filter(({ path }) => collectionIds.includes(getCollectionId(path)));
-  const environment = await createRulesEnvironment('mutation', rules);
+  const environment = await createRulesEnvironment(rules);
   try {
     for (const ruleCase of cases) {
       signal.throwIfAborted();

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { isEqual, memoize, union } from 'es-toolkit';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
@@ -10,15 +11,14 @@ import { RULES_SOURCE } from './sources';
 export type RulesEnvironment = Awaited<ReturnType<typeof createRulesEnvironment>>;
 
 /**
- * Opens an empty emulator project with `rules` loaded. No trigger runs there. `name` must differ
- * between test files, which run in parallel.
+ * Opens a new emulator project with `rules` loaded. No trigger runs there. Projects are never
+ * reused, because `clearFirestore` can fail with CANCELLED after a client has disconnected.
  */
-export async function createRulesEnvironment(name: string, rules = RULES_SOURCE) {
+export async function createRulesEnvironment(rules = RULES_SOURCE) {
   // The SDK logs every denied write.
   setLogLevel('silent');
-  const projectId = `demo-rules-${name}`;
+  const projectId = `demo-rules-${randomBytes(8).toString('hex')}`;
   const testEnvironment = await initializeTestEnvironment({ projectId, firestore: { rules } });
-  await testEnvironment.clearFirestore();
   // `withSecurityRulesDisabled` would open a new connection for each of some thousand cases.
   const adminApp = initializeApp({ projectId }, projectId);
   const adminFirestore = getFirestore(adminApp);
@@ -52,7 +52,9 @@ export async function createRulesEnvironment(name: string, rules = RULES_SOURCE)
     },
 
     async clearDocuments(): Promise<void> {
-      await testEnvironment.clearFirestore();
+      for (const collection of await adminFirestore.listCollections()) {
+        await adminFirestore.recursiveDelete(collection);
+      }
       storedDocuments = {};
     },
 
