@@ -1,0 +1,19 @@
+import { countBy } from 'es-toolkit';
+import type { User } from './models';
+import { collapseWhitespace, foldText } from './text';
+
+/** The `users` whose name or e-mail contains every word of `text`, ignoring case and accents. */
+export function filterMembers(users: User[], text: string): User[] {
+  const words = collapseWhitespace(foldText(text)).split(' ');
+  return users.filter(({ displayName, email }) => {
+    const name = foldText(displayName);
+    // Colleagues share a mail domain, so only the start of an address is distinctive.
+    return words.every(word => name.includes(word) || email.startsWith(word));
+  });
+}
+
+/** The ids of the `users` whose name another of them also has. */
+export function findNamesakeIds(users: User[]): string[] {
+  const nameCounts = countBy(users, user => foldText(user.displayName));
+  return users.filter(user => nameCounts[foldText(user.displayName)] !== 1).map(user => user.id);
+}

@@ -1,0 +1,102 @@
+import { partition, xor } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { filterMembers, findNamesakeIds } from '../../domain/memberSearch';
+import type { User } from '../../domain/models';
+import { useAppSelector } from '../hooks/useStore';
+import { selectUserId } from '../store/selectors/session';
+import { createThemedStyles } from '../theme';
+import {
+  AppText,
+  Avatar,
+  Button,
+  FieldError,
+  FieldLabel,
+  ListGroup,
+  SearchField,
+  SelectableRow,
+} from './ui';
+
+/** Few enough that the fields under the picker stay within reach. */
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_STEP = 25;
+
+interface MemberPickerProps {
+  label: string;
+  users: User[];
+  selectedIds: string[];
+  onChange(selectedIds: string[]): void;
+  isMultiple?: boolean;
+  error?: string;
+}
+
+export function MemberPicker({
+  label,
+  users,
+  selectedIds,
+  onChange,
+  isMultiple,
+  error,
+}: MemberPickerProps) {
+  const styles = useStyles();
+  const ownId = useAppSelector(selectUserId);
+  const [searchText, setSearchText] = useState('');
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  // Only the initial selection is listed first, so a row never moves when it is pressed.
+  const [initialIds] = useState(selectedIds);
+
+  const namesakeIds = useMemo(() => findNamesakeIds(users), [users]);
+  const matches = useMemo(
+    () => partition(filterMembers(users, searchText), user => initialIds.includes(user.id)).flat(),
+    [users, searchText, initialIds],
+  );
+  const visibleUsers = matches.filter(
+    (user, index) => index < rowCount || selectedIds.includes(user.id),
+  );
+  const hiddenCount = matches.length - visibleUsers.length;
+
+  return (
+    <View style={styles.picker}>
+      <FieldLabel label={label} />
+      {users.length > INITIAL_ROW_COUNT && (
+        <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
+      )}
+      {visibleUsers.length === 0 ? (
+        <AppText variant="small" color="faint" align="center" style={styles.empty}>
+          {users.length === 0 ? 'Nobody to choose from.' : `Nobody matches “${searchText.trim()}”.`}
+        </AppText>
+      ) : (
+        <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+          <ListGroup>
+            {visibleUsers.map(({ id, displayName, email }) => (
+              <SelectableRow
+                key={id}
+                role={isMultiple ? 'checkbox' : 'radio'}
+                leading={<Avatar id={id} name={displayName} size="small" />}
+                title={displayName}
+                subtitle={namesakeIds.includes(id) ? email : undefined}
+                value={id === ownId ? 'You' : undefined}
+                isSelected={selectedIds.includes(id)}
+                onPress={() => onChange(isMultiple ? xor(selectedIds, [id]) : [id])}
+              />
+            ))}
+          </ListGroup>
+        </View>
+      )}
+      <FieldError message={error} />
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          isCompact
+          label={`Show more (${hiddenCount})`}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  picker: { gap: 6 },
+  empty: { paddingVertical: spacing.lg },
+}));
