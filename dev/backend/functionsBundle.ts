@@ -1,9 +1,25 @@
-import { readFile } from 'node:fs/promises';
-import { build, context, type BuildOptions } from 'esbuild';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { build, context, type BuildOptions, type Plugin } from 'esbuild';
 import { CommandError } from '../cli/runCommand';
 import { PROJECT_ROOT } from '../projectRoot';
 import { readLog, waitForFunctions } from './emulatorLog';
 import type { Workspace } from './workspace';
+
+/** The emulator restarts its warm function processes on every write, even of identical bytes. */
+const writeChangedOutput: Plugin = {
+  name: 'write-changed-output',
+  setup({ onEnd }) {
+    onEnd(({ outputFiles = [] }) => {
+      for (const { path, contents } of outputFiles) {
+        if (!existsSync(path) || !readFileSync(path).equals(contents)) {
+          mkdirSync(dirname(path), { recursive: true });
+          writeFileSync(path, contents);
+        }
+      }
+    });
+  },
+};
 
 /** Mirrors the `build:functions` script, with the workspace as its output. */
 function getBuildOptions({ bundleFile }: Workspace): BuildOptions {
@@ -16,6 +32,8 @@ function getBuildOptions({ bundleFile }: Workspace): BuildOptions {
     format: 'cjs',
     packages: 'external',
     logLevel: 'warning',
+    write: false,
+    plugins: [writeChangedOutput],
   };
 }
 
@@ -27,10 +45,10 @@ export async function buildFunctions(workspace: Workspace): Promise<void> {
 
 /** Rebuilds the functions of a running backend, and waits until the emulator has loaded them. */
 export async function reloadFunctions(workspace: Workspace): Promise<void> {
-  const previousBundle = await readFile(workspace.bundleFile);
+  const previousBundle = readFileSync(workspace.bundleFile);
   const logOffset = (await readLog(workspace)).length;
   await buildFunctions(workspace);
-  if (!previousBundle.equals(await readFile(workspace.bundleFile))) {
+  if (!previousBundle.equals(readFileSync(workspace.bundleFile))) {
     await waitForFunctions(workspace, logOffset);
   }
 }
