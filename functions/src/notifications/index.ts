@@ -2,6 +2,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { defineString } from 'firebase-functions/params';
 import { configuredMailService, MAIL_SECRETS } from '../mail/configuredMailService';
+import { mailJobs } from './mailJobs';
 import { renderOpenItemPage } from './renderOpenItemPage';
 import { runMailJob } from './sendNotificationMail';
 
@@ -12,7 +13,7 @@ const openItemUrl = defineString('OPEN_ITEM_URL', {
 export const onMailJobCreated = onDocumentCreated(
   { document: 'mailJobs/{jobId}', retry: true, secrets: MAIL_SECRETS },
   ({ params }) =>
-    runMailJob(params.jobId, {
+    runMailJob(mailJobs.doc(params.jobId), {
       mailService: configuredMailService,
       openItemUrl: openItemUrl.value(),
     }),

@@ -1,3 +1,4 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { DEFAULT_SETTINGS, isToggleOn } from '../../../domain/models';
@@ -5,7 +6,7 @@ import { isNotificationSilenced } from '../../../domain/notificationText';
 import { canReadProject } from '../../../domain/rights';
 import { collections, getSettingsReference } from '../core/collections';
 import type { MailService } from '../mail/MailService';
-import { mailJobs, type MailJob } from './mailJobs';
+import type { MailJob } from './mailJobs';
 import { renderNotificationMail } from './renderNotificationMail';
 import { storedNotifications } from './writeNotifications';
 
@@ -61,8 +62,10 @@ export async function sendNotificationMail(
 }
 
 /** Deletes the job only after sending, so a crash can repeat a mail but cannot lose one. */
-export async function runMailJob(jobId: string, options: MailOptions): Promise<void> {
-  const jobReference = mailJobs.doc(jobId);
+export async function runMailJob(
+  jobReference: DocumentReference<MailJob>,
+  options: MailOptions,
+): Promise<void> {
   const job = (await jobReference.get()).data();
   if (job) {
     await sendNotificationMail(job, options);

@@ -1,8 +1,12 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { collections, getSettingsReference } from '../../../functions/src/core/collections';
+import { firestore } from '../../../functions/src/core/firebase';
 import { createSmtpMailService } from '../../../functions/src/mail/smtpMailService';
-import { sendNotificationMail } from '../../../functions/src/notifications/sendNotificationMail';
+import {
+  runMailJob,
+  sendNotificationMail,
+} from '../../../functions/src/notifications/sendNotificationMail';
 import { storedNotifications } from '../../../functions/src/notifications/writeNotifications';
 import { readPortBase } from '../../../dev/readPortBase';
 import { testBackend } from '../../support/backend';
@@ -13,6 +17,7 @@ import { createRandomId, seedTeam } from '../support/seedTeam';
 jest.mock('firebase-functions/logger');
 
 const REFUSING_SMTP_PORT = readPortBase() + 47;
+const openItemUrl = `${testBackend.functionsUrl}/openItem`;
 
 let userId;
 let notificationId;
@@ -27,7 +32,6 @@ beforeEach(async () => {
 });
 
 function sendThrough(mailService) {
-  const openItemUrl = `${testBackend.functionsUrl}/openItem`;
   return sendNotificationMail({ userId, mailGroupId: 'group' }, { mailService, openItemUrl });
 }
 
@@ -54,6 +58,20 @@ test.each([
 ])('no mail is sent when %s', async (_description, arrange) => {
   await arrange();
   expect(await countSentMail()).toBe(0);
+});
+
+test('a job outlives a failed run, and sends nothing after a successful one', async () => {
+  // The job is outside `mailJobs`, so the deployed trigger does not run it.
+  const jobReference = firestore.collection('untriggeredMailJobs').doc();
+  await jobReference.set({ userId, mailGroupId: 'group' });
+  const send = jest.fn().mockRejectedValueOnce(new Error('Connection refused'));
+  const runJob = () => runMailJob(jobReference, { mailService: { send }, openItemUrl });
+
+  await expect(runJob()).rejects.toThrow('Connection refused');
+  await runJob();
+  await runJob();
+
+  expect(send).toHaveBeenCalledTimes(2);
 });
 
 describe('an SMTP refusal', () => {
