@@ -1,0 +1,59 @@
+import { formatDay, type CalendarDay } from '../../../../domain/calendar';
+import { formatHours } from '../../../../domain/hours';
+import { formatCount } from '../../../../domain/text';
+import { createThemedStyles } from '../../../theme';
+import { AppText, Touchable } from '../../ui';
+
+/** Seven days share one row at any width, so their text shrinks instead of wrapping. */
+const FITTED_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
+
+interface DayOptionProps {
+  day: CalendarDay;
+  loggedHours: number;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+export function DayOption({ day, loggedHours, isSelected, isDisabled, onPress }: DayOptionProps) {
+  const styles = useStyles();
+  const textProps = { ...FITTED_TEXT_PROPS, color: isSelected ? 'onTone' : 'text' } as const;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${formatDay(day, 'dddd D MMMM')}, ${formatCount(loggedHours, 'hour')} logged`}
+      aria-checked={isSelected}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.day, isSelected && styles.selected]}
+    >
+      <AppText {...textProps} variant="meta">
+        {formatDay(day, 'ddd')}
+      </AppText>
+      <AppText {...textProps} variant="cardTitle">
+        {formatDay(day, 'D')}
+      </AppText>
+      <AppText {...textProps} variant="tiny">
+        {loggedHours > 0 ? formatHours(loggedHours) : '–'}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, tones }) => ({
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: tones.brand.text, backgroundColor: tones.brand.text },
+}));

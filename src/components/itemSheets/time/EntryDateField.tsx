@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import type { CalendarDay } from '../../../../domain/calendar';
+import { sumHours } from '../../../../domain/timeEntries';
+import { formatDayWithWeekday } from '../../../../domain/timeText';
+import { useServices } from '../../../hooks/useServices';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectCurrentWeek, selectToday } from '../../../store/selectors/device';
+import { selectCountedWeekRows } from '../../../store/selectors/timeEntries';
+import { createThemedStyles } from '../../../theme';
+import { FieldError, FieldLabel, IconButton } from '../../ui';
+import { DayOption } from './DayOption';
+
+interface EntryDateFieldProps {
+  value: CalendarDay;
+  error?: string;
+  onChange(day: CalendarDay): void;
+}
+
+/** The days of the current week with the user's totals, and a picker that accepts any day. */
+export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) {
+  const styles = useStyles();
+  const { DatePicker } = useServices();
+  const today = useAppSelector(selectToday);
+  const { days } = useAppSelector(selectCurrentWeek);
+  const weekRows = useAppSelector(selectCountedWeekRows);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const selectWeekDay = (day: CalendarDay) => {
+    onChange(day);
+    setIsPickerOpen(false);
+  };
+  const selectPickerDay = (day: CalendarDay) => {
+    onChange(day);
+    // The inline calendar of iOS also reports each turn of its month wheel, so it stays open.
+    setIsPickerOpen(Platform.OS === 'ios');
+  };
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.heading}>
+        <FieldLabel
+          label={`Date · ${days.includes(value) ? 'this week' : formatDayWithWeekday(value, today)}`}
+        />
+        <IconButton
+          variant="plain"
+          color="brand"
+          icon={isPickerOpen ? 'calendar' : 'calendar-outline'}
+          label={isPickerOpen ? 'Hide calendar' : 'Show calendar'}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Date" style={styles.days}>
+        {days.map(day => (
+          <DayOption
+            key={day}
+            day={day}
+            loggedHours={sumHours(weekRows.filter(row => row.date === day))}
+            isSelected={day === value}
+            isDisabled={day > today}
+            onPress={() => selectWeekDay(day)}
+          />
+        ))}
+      </View>
+      <FieldError message={error} />
+      {isPickerOpen && (
+        <DatePicker
+          value={value}
+          onSelect={selectPickerDay}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  field: { gap: 6, marginTop: -spacing.xs },
+  // The margins align the icon, not its larger touch target, with the days.
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+  days: { flexDirection: 'row', gap: spacing.xs },
+}));

@@ -1,0 +1,19 @@
+import type { Project, WorkItem } from '../../../domain/models';
+
+export type ItemSheetRequest =
+  | { kind: 'route' | 'reject' | 'share' | 'logTime'; itemId: string }
+  /** Edits one of the user's time entries in the current week. */
+  | { kind: 'editTime'; timeEntryId: string }
+  /** Corrects a time entry, or an edit of one, that the server refused. */
+  | { kind: 'redoTime'; outboxEntryId: string };
+
+export interface SheetVisibility {
+  isVisible: boolean;
+  onClose(): void;
+  onHidden(): void;
+}
+
+export interface ItemSheetProps extends SheetVisibility {
+  item: WorkItem;
+  project: Project;
+}

@@ -1,0 +1,27 @@
+import { formatDayHeading } from '../../../domain/timeText';
+import { AppText, Avatar } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/selectors/device';
+import { selectUserName } from '../../store/selectors/directory';
+import { TimeEntryRow, type TimeEntryRowProps } from './TimeEntryRow';
+
+/** An entry in an item's Time tab, titled by its author and day. */
+export function AuthorTimeRow(props: Pick<TimeEntryRowProps, 'row' | 'onRequestSheet'>) {
+  const { userId, date } = props.row;
+  const today = useAppSelector(selectToday);
+  const authorName = useAppSelector(state => selectUserName(state, userId));
+  return (
+    <TimeEntryRow
+      {...props}
+      leading={<Avatar id={userId} name={authorName} size="small" />}
+      title={
+        <>
+          {authorName}
+          <AppText variant="caption" color="faint">
+            {` · ${formatDayHeading(date, today)}`}
+          </AppText>
+        </>
+      }
+    />
+  );
+}
