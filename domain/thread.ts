@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { chatMessageSchema, type ChatMessage } from './models';
 import { PAGE_SIZE, type Page } from './page';
 
+/** The most messages that a closed chat keeps in order to count its unread ones. */
+export const BACKFILL_LIMIT = 4 * PAGE_SIZE;
+
 /** A device's copy of the newest part of one chat. */
 export const threadSchema = z.object({
   /** In the server's order: oldest first by `sentAt`, then by id. */
@@ -10,6 +13,10 @@ export const threadSchema = z.object({
   hasOlder: z.boolean(),
   /** No message that was sent between `messages[0]` and this server time is missing. */
   syncedThroughAt: z.number(),
+  /** Messages before `messages[0]` that a reply quotes. */
+  quotedMessages: z.array(chatMessageSchema).optional(),
+  /** Whether the unread count needs more than the newest page. */
+  isBackfilled: z.boolean().optional(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 
@@ -35,10 +42,10 @@ export function mergeNewestPage(thread: Thread, page: Page<ChatMessage>): Thread
   const keptMessages = mayHaveGap
     ? thread.messages.filter(message => message.sentAt >= pageStartAt)
     : thread.messages;
-  const startsBeforePage = (keptMessages[0]?.sentAt ?? Infinity) < pageStartAt;
   return {
+    ...thread,
     messages: mergeMessages(keptMessages, page.records),
-    hasOlder: page.hasMore && (thread.hasOlder || !startsBeforePage),
+    hasOlder: page.hasMore && (thread.hasOlder || mayHaveGap),
     syncedThroughAt: Math.max(
       thread.syncedThroughAt,
       ...page.records.map(message => message.updatedAt),
@@ -55,26 +62,33 @@ export function mergeOlderPage(thread: Thread, beforeId: string, page: Page<Chat
   return { ...thread, messages, hasOlder: page.hasMore };
 }
 
-/** Ignores changes to messages that are older than the cached range. */
+export function mergeQuotedMessages(thread: Thread, messages: ChatMessage[]): Thread {
+  return messages.length > 0
+    ? { ...thread, quotedMessages: mergeMessages(thread.quotedMessages ?? [], messages) }
+    : thread;
+}
+
+/** Ignores changes to messages that are older than the cached range and are not quoted. */
 export function mergeChangedMessages(
   thread: Thread,
   changedMessages: ChatMessage[],
   syncedThroughAt: number,
 ): Thread {
   const rangeStartAt = thread.hasOlder ? (thread.messages[0]?.sentAt ?? 0) : 0;
+  const quotedIds = new Set(thread.quotedMessages?.map(message => message.id));
+  const changedQuotes = changedMessages.filter(message => quotedIds.has(message.id));
+  const changesInRange = changedMessages.filter(message => message.sentAt >= rangeStartAt);
   return {
-    ...thread,
-    messages: mergeMessages(
-      thread.messages,
-      changedMessages.filter(message => message.sentAt >= rangeStartAt),
-    ),
+    ...mergeQuotedMessages(thread, changedQuotes),
+    messages: mergeMessages(thread.messages, changesInRange),
     syncedThroughAt: Math.max(thread.syncedThroughAt, syncedThroughAt),
   };
 }
 
-/** Keeps the newest page. */
+/** Keeps the newest page or, in a backfilled thread, up to `BACKFILL_LIMIT` messages. */
 export function trimThread(thread: Thread): Thread {
-  return thread.messages.length > PAGE_SIZE
-    ? { ...thread, messages: thread.messages.slice(-PAGE_SIZE), hasOlder: true }
+  const maxLength = thread.isBackfilled ? BACKFILL_LIMIT : PAGE_SIZE;
+  return thread.messages.length > maxLength
+    ? { ...thread, messages: thread.messages.slice(-maxLength), hasOlder: true, quotedMessages: [] }
     : thread;
 }

@@ -13,10 +13,10 @@ const EMPTY_DRAFT: Draft = { text: '' };
  * Holds typed text in component state, and saves it as the draft `key` while typing, on leaving the
  * app and on unmount. Remount the component to change `key`.
  */
-export function useDraft(key: string) {
+export function useDraft(key: string, initialDraft = EMPTY_DRAFT) {
   const store = useStore<RootState>();
   const isForeground = useAppSelector(selectIsForeground);
-  const [draft, setDraft] = useState(() => store.getState().drafts[key] ?? EMPTY_DRAFT);
+  const [draft, setDraft] = useState(() => store.getState().drafts[key] ?? initialDraft);
   /** The latest draft. A submit handler reads this, so a double tap finds it already cleared. */
   const draftRef = useRef(draft);
 
@@ -45,3 +45,5 @@ export function useDraft(key: string) {
 
   return { draft, draftRef, changeDraft, clearDraft };
 }
+
+export type DraftControls = ReturnType<typeof useDraft>;

@@ -10,12 +10,12 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import type { MessageContent } from '../../domain/messageText';
 import { chatMessageSchema, type ChatMessage } from '../../domain/models';
 import { PAGE_SIZE } from '../../domain/page';
 import type { RepositoryContext } from './RepositoryContext';
 import { fetchDocument, fetchPage, watchPage, watchQuery } from './snapshots';
 
-type MessageContent = Pick<ChatMessage, 'body' | 'mentions'>;
 type NewMessage = MessageContent &
   Pick<ChatMessage, 'id' | 'itemId' | 'projectId' | 'authorId' | 'replyToId'>;
 
@@ -52,7 +52,7 @@ export function createChatRepository({ firestore, trackRequest }: RepositoryCont
         fetchPage(queryAfter(itemId, 'updatedAt', afterMs), PAGE_SIZE, chatMessageSchema),
       ),
 
-    fetchMessagesBefore({ itemId, sentAt, id }: ChatMessage, pageSize: number) {
+    fetchMessagesBefore({ itemId, sentAt, id }: ChatMessage, pageSize = PAGE_SIZE) {
       const source = query(queryNewestFirst(itemId), startAfter(new Date(sentAt), id));
       return trackRequest(fetchPage(source, pageSize, chatMessageSchema));
     },

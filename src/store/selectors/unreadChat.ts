@@ -1,38 +1,36 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { PAGE_SIZE } from '../../../domain/page';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit';
+import { summarizeUnread, type UnreadChat } from '../../../domain/unreadMessages';
 import type { RootState } from '../rootReducer';
 import { selectUserId } from './session';
 
-export interface UnreadChat {
-  /** The exact count below 50, then "50+". */
-  label: string;
-  hasMention: boolean;
-}
+export type { UnreadChat };
+
+// Memoized, so that a new message recounts its own thread only.
+const getUnreadSummary = weakMapMemoize(summarizeUnread);
+
+export const selectSeenThroughAt = (state: RootState, itemId: string) =>
+  state.readMarks.byItemId[itemId]?.seenThroughAt ?? 0;
 
 /** Has an entry for each chat with messages from others after the user's read mark. */
 export const selectUnreadChats = createSelector(
   [
     (state: RootState) => state.threads,
     (state: RootState) => state.readMarks.byItemId,
+    (state: RootState) => state.presence.readingItemId,
     selectUserId,
   ],
-  (threads, marks, userId) => {
+  (threads, marks, readingItemId, userId) => {
     const unreadChats: Record<string, UnreadChat> = {};
-    for (const [itemId, { messages }] of Object.entries(threads)) {
-      const seenThroughAt = marks[itemId]?.seenThroughAt ?? 0;
-      const unreadMessages = messages.filter(
-        ({ sentAt, authorId, deleted }) =>
-          sentAt > seenThroughAt && authorId !== userId && !deleted,
-      );
-      if (unreadMessages.length > 0) {
-        unreadChats[itemId] = {
-          label: unreadMessages.length < PAGE_SIZE ? `${unreadMessages.length}` : `${PAGE_SIZE}+`,
-          hasMention: unreadMessages.some(message => message.mentions.includes(userId)),
-        };
+    for (const [itemId, thread] of Object.entries(threads)) {
+      const unreadChat = getUnreadSummary(thread, userId, marks[itemId]?.seenThroughAt ?? 0);
+      if (unreadChat && itemId !== readingItemId) {
+        unreadChats[itemId] = unreadChat;
       }
     }
     return unreadChats;
   },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
 /** Compare the result with `shallowEqual`. */

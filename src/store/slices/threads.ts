@@ -1,4 +1,5 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { ChatMessage } from '../../../domain/models';
 import type { Page } from '../../../domain/page';
 import {
@@ -6,6 +7,7 @@ import {
   mergeChangedMessages,
   mergeNewestPage,
   mergeOlderPage,
+  mergeQuotedMessages,
   trimThread,
   type Thread,
 } from '../../../domain/thread';
@@ -13,11 +15,21 @@ import { itemsEvicted, stateRestored } from '../events';
 
 type ThreadsState = Record<string, Thread>;
 type ThreadAction<Fields = unknown> = PayloadAction<{ itemId: string } & Fields>;
+type OlderPageAction = ThreadAction<{ beforeId: string; page: Page<ChatMessage> }>;
 
 const initialState: ThreadsState = {};
 
+/** An unchanged thread keeps its identity, so that it is neither rendered nor saved again. */
 function updateThread(state: ThreadsState, itemId: string, update: (thread: Thread) => Thread) {
-  state[itemId] = update(current(state)[itemId] ?? EMPTY_THREAD);
+  const thread = current(state)[itemId];
+  const updatedThread = update(thread ?? EMPTY_THREAD);
+  if (!shallowEqual(thread, updatedThread)) {
+    state[itemId] = updatedThread;
+  }
+}
+
+function deleteThreads(state: ThreadsState, { payload: itemIds }: PayloadAction<string[]>) {
+  itemIds.forEach(itemId => delete state[itemId]);
 }
 
 export const threadsSlice = createSlice({
@@ -27,12 +39,32 @@ export const threadsSlice = createSlice({
     newestMessagesReceived(state, { payload }: ThreadAction<{ page: Page<ChatMessage> }>) {
       updateThread(state, payload.itemId, thread => mergeNewestPage(thread, payload.page));
     },
-    olderMessagesReceived(
+    /** Discards the cached messages, whose edits up to `syncedThroughAt` were not all fetched. */
+    threadReloaded(
       state,
-      { payload }: ThreadAction<{ beforeId: string; page: Page<ChatMessage> }>,
+      { payload }: ThreadAction<{ page: Page<ChatMessage>; syncedThroughAt: number }>,
     ) {
-      const { itemId, beforeId, page } = payload;
-      updateThread(state, itemId, thread => mergeOlderPage(thread, beforeId, page));
+      const thread = mergeNewestPage(EMPTY_THREAD, payload.page);
+      state[payload.itemId] = mergeChangedMessages(thread, [], payload.syncedThroughAt);
+    },
+    olderMessagesReceived(state, { payload: { itemId, beforeId, page } }: OlderPageAction) {
+      if (state[itemId]) {
+        updateThread(state, itemId, thread => mergeOlderPage(thread, beforeId, page));
+      }
+    },
+    /** An older page that the unread count needs, and that trimming therefore keeps. */
+    threadBackfilled(state, { payload: { itemId, beforeId, page } }: OlderPageAction) {
+      if (state[itemId]) {
+        updateThread(state, itemId, thread => ({
+          ...mergeOlderPage(thread, beforeId, page),
+          isBackfilled: true,
+        }));
+      }
+    },
+    quotedMessageReceived(state, { payload: message }: PayloadAction<ChatMessage>) {
+      if (state[message.itemId]) {
+        updateThread(state, message.itemId, thread => mergeQuotedMessages(thread, [message]));
+      }
     },
     /** Pass `syncedThroughAt` only when `messages` holds every change up to that time. */
     messagesChanged(
@@ -49,21 +81,20 @@ export const threadsSlice = createSlice({
         updateThread(state, payload.itemId, trimThread);
       }
     },
-    threadsEvicted(state, { payload: itemIds }: PayloadAction<string[]>) {
-      itemIds.forEach(itemId => delete state[itemId]);
-    },
+    threadsEvicted: deleteThreads,
   },
   extraReducers: builder =>
     builder
-      .addCase(itemsEvicted, (state, { payload: itemIds }) => {
-        itemIds.forEach(itemId => delete state[itemId]);
-      })
+      .addCase(itemsEvicted, deleteThreads)
       .addCase(stateRestored, (state, { payload }) => payload.threads ?? state),
 });
 
 export const {
   newestMessagesReceived,
+  threadReloaded,
   olderMessagesReceived,
+  threadBackfilled,
+  quotedMessageReceived,
   messagesChanged,
   threadClosed,
   threadsEvicted,

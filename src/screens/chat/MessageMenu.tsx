@@ -1,0 +1,105 @@
+import { compact, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import type { MessageContent } from '../../../domain/messageText';
+import type { WorkItem } from '../../../domain/models';
+import { createPreview, truncateText } from '../../../domain/text';
+import { formatClockTime } from '../../../domain/timeText';
+import { ActionSheet, ConfirmDialog, type SheetAction } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { DisplayedMessage } from '../../store/selectors/chatMessages';
+import { selectUserName } from '../../store/selectors/directory';
+import { selectUserId } from '../../store/selectors/session';
+import { toastShown } from '../../store/slices/toast';
+import { deleteMessage } from '../../usecases/deleteMessage';
+import { useMessageSpans, useOpenLink } from './useMessageSpans';
+
+const NO_CONTENT: MessageContent = { body: '', mentions: [] };
+const LINK_LABEL_LENGTH = 40;
+
+interface MessageMenuProps {
+  item: WorkItem;
+  /** Null hides the menu. */
+  message: DisplayedMessage | null;
+  canWrite: boolean;
+  onReply(messageId: string): void;
+  onEdit(messageId: string): void;
+  onClose(): void;
+}
+
+export function MessageMenu({
+  item,
+  message,
+  canWrite,
+  onReply,
+  onEdit,
+  onClose,
+}: MessageMenuProps) {
+  const dispatch = useAppDispatch();
+  const { clipboard } = useServices();
+  const openLink = useOpenLink();
+  const userId = useAppSelector(selectUserId);
+  const authorName = useAppSelector(state => message && selectUserName(state, message.authorId));
+  const spans = useMessageSpans(message ?? NO_CONTENT);
+  const [deletionId, setDeletionId] = useState<string | null>(null);
+
+  const copyText = (text: string) => {
+    clipboard.setString(text);
+    dispatch(toastShown({ message: 'Message copied' }));
+  };
+
+  const listActions = ({ id, authorId, body, sendEntry }: DisplayedMessage): SheetAction[] => {
+    const isOwn = authorId === userId;
+    const isRefused = sendEntry?.status === 'refused';
+    return compact<SheetAction | false>([
+      canWrite &&
+        !isRefused && { label: 'Reply', icon: 'arrow-undo-outline', onPress: () => onReply(id) },
+      { label: 'Copy', icon: 'copy-outline', onPress: () => copyText(body) },
+      isOwn && canWrite && { label: 'Edit', icon: 'create-outline', onPress: () => onEdit(id) },
+      isOwn &&
+        (canWrite || isRefused) && {
+          label: 'Delete',
+          icon: 'trash-outline',
+          isDanger: true,
+          onPress: () => setDeletionId(id),
+        },
+    ]);
+  };
+
+  // A link inside a bubble is a small target, and a screen reader cannot reach it there.
+  const linkActions = uniqBy(spans, span => span.text)
+    .filter(span => span.kind === 'url' || span.kind === 'itemKey')
+    .map((link): SheetAction => ({
+      label: `Open ${truncateText(link.text, LINK_LABEL_LENGTH)}`,
+      icon: 'open-outline',
+      onPress: () => openLink(link),
+    }));
+
+  const confirmDeletion = () => {
+    if (deletionId !== null) {
+      dispatch(deleteMessage(item, deletionId));
+    }
+    setDeletionId(null);
+  };
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={message !== null}
+        title={message ? `${authorName}, ${formatClockTime(message.sentAt)}` : ''}
+        subtitle={message && createPreview(message.body)}
+        actions={message ? [...linkActions, ...listActions(message)] : []}
+        onClose={onClose}
+      />
+      <ConfirmDialog
+        isVisible={deletionId !== null}
+        title="Delete this message?"
+        message="Its text is removed for everyone in this chat."
+        confirmLabel="Delete"
+        isDanger
+        onConfirm={confirmDeletion}
+        onCancel={() => setDeletionId(null)}
+      />
+    </>
+  );
+}

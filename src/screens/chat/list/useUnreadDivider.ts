@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import {
+  coversTime,
+  formatNewMessages,
+  isUnread,
+  summarizeUnread,
+} from '../../../../domain/unreadMessages';
+import { useAppSelector } from '../../../hooks/useStore';
+import { selectThread } from '../../../store/selectors/chatMessages';
+import { selectUserId } from '../../../store/selectors/session';
+import { selectSeenThroughAt, selectUnreadChat } from '../../../store/selectors/unreadChat';
+
+export interface UnreadDivider {
+  /** The read mark before these messages were read. It identifies the divider. */
+  afterAt: number;
+  /** The first new message, or null while it is older than the loaded ones. */
+  messageId: string | null;
+  label: string;
+}
+
+interface UnreadRange {
+  afterAt: number;
+  /** Infinite until the user has read to the end. */
+  throughAt: number;
+}
+
+/**
+ * The latest run of messages that arrived while the user was not reading the end of the chat. It
+ * stays in place after they are read, until another run begins or the chat is closed.
+ */
+export function useUnreadDivider(itemId: string): UnreadDivider | null {
+  const userId = useAppSelector(selectUserId);
+  const thread = useAppSelector(state => selectThread(state, itemId));
+  const unreadAfterAt = useAppSelector(state =>
+    state.readMarks.cursor !== null && selectUnreadChat(state, itemId)
+      ? selectSeenThroughAt(state, itemId)
+      : null,
+  );
+  const [range, setRange] = useState<UnreadRange | null>(null);
+
+  const isRangeOpen = range?.throughAt === Infinity;
+  if (unreadAfterAt !== null && !isRangeOpen) {
+    setRange({ afterAt: unreadAfterAt, throughAt: Infinity });
+  } else if (unreadAfterAt === null && isRangeOpen) {
+    setRange({ ...range, throughAt: thread.messages.at(-1)?.sentAt ?? 0 });
+  }
+
+  return useMemo(() => {
+    if (!range) {
+      return null;
+    }
+    const { afterAt, throughAt } = range;
+    const messages = thread.messages.filter(message => message.sentAt <= throughAt);
+    const unread = summarizeUnread({ ...thread, messages }, userId, afterAt);
+    const firstMessage = coversTime(thread, afterAt)
+      ? messages.find(message => isUnread(message, userId, afterAt))
+      : undefined;
+    return (
+      unread && { afterAt, messageId: firstMessage?.id ?? null, label: formatNewMessages(unread) }
+    );
+  }, [range, thread, userId]);
+}
