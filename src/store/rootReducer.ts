@@ -20,6 +20,7 @@ import { settingsSlice } from './slices/settings';
 import { sharesSlice } from './slices/shares';
 import { threadsSlice } from './slices/threads';
 import { toastSlice } from './slices/toast';
+import { trayPermissionSlice } from './slices/trayPermission';
 import { watchesSlice } from './slices/watches';
 
 const combinedReducer = combineSlices(
@@ -43,6 +44,7 @@ const combinedReducer = combineSlices(
   sharesSlice,
   threadsSlice,
   toastSlice,
+  trayPermissionSlice,
   watchesSlice,
 );
 
