@@ -9,7 +9,7 @@ import { messageTyped, typingExpired } from '../../store/slices/presence';
 import { forkForEach, getRepositories } from '../effects';
 
 /** A message that is sent sooner than this needs no signal, and does not queue behind one. */
-export const TYPING_DELAY_MS = 500;
+const TYPING_DELAY_MS = 500;
 export const TYPING_INTERVAL_MS = 3000;
 /** Counted from receipt, so that it does not depend on any device's clock. */
 export const TYPING_TIMEOUT_MS = 6000;

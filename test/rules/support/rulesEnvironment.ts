@@ -25,6 +25,8 @@ export async function createRulesEnvironment(rules = RULES_SOURCE) {
   let storedDocuments: Documents = {};
 
   return {
+    projectId,
+
     getClient: memoize(({ userId, token }: Actor) => {
       const context = userId
         ? testEnvironment.authenticatedContext(userId, token)
