@@ -1,14 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import { xor } from 'es-toolkit';
+import { NO_FILTERS, type InboxPrefs } from '../../../domain/inbox/prefs';
 import { stateRestored } from '../events';
 
-export const inboxPrefsSchema = z.object({
-  groupBy: z.enum(['none', 'project', 'state', 'priority', 'due']),
-  sort: z.enum(['due', 'priority', 'updated']),
-});
-export type InboxPrefs = z.infer<typeof inboxPrefsSchema>;
+export { inboxPrefsSchema } from '../../../domain/inbox/prefs';
 
-const initialState: InboxPrefs = { groupBy: 'due', sort: 'due' };
+const initialState: InboxPrefs = {
+  groupBy: 'due',
+  sort: 'due',
+  filters: NO_FILTERS,
+  foldedGroupIds: [],
+};
 
 export const inboxPrefsSlice = createSlice({
   name: 'inboxPrefs',
@@ -18,9 +20,12 @@ export const inboxPrefsSlice = createSlice({
       ...state,
       ...payload,
     }),
+    groupToggled(state, { payload: groupId }: PayloadAction<string>) {
+      state.foldedGroupIds = xor(state.foldedGroupIds, [groupId]);
+    },
   },
   extraReducers: builder =>
     builder.addCase(stateRestored, (state, { payload }) => payload.inboxPrefs ?? state),
 });
 
-export const { inboxPrefsChanged } = inboxPrefsSlice.actions;
+export const { inboxPrefsChanged, groupToggled } = inboxPrefsSlice.actions;

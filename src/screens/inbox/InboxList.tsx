@@ -1,0 +1,57 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type RefObject } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { useAppDispatch } from '../../hooks/useStore';
+import { visibleItemsChanged } from '../../store/slices/watches';
+import { useAppTheme } from '../../theme';
+import { useItemActions } from './itemActions';
+import { RefreshFooter } from './RefreshFooter';
+import { useRefresh } from './useRefresh';
+
+/** Anchoring would scroll along with a card that is pinned, and hide one that arrives on top. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface InboxListProps<Row> extends FlashListProps<Row> {
+  listRef?: RefObject<FlashListRef<Row> | null>;
+  /** The id of the item that `row` shows, if any. The chats of visible items are fetched first. */
+  getItemId(row: Row): string | null;
+}
+
+/** The list of every segment, with pull to refresh and a Refresh button at its end. */
+export function InboxList<Row>({ listRef, getItemId, ...listProps }: InboxListProps<Row>) {
+  const dispatch = useAppDispatch();
+  const { colors, tones } = useAppTheme();
+  const { setSwipedRow } = useItemActions();
+  const { isRefreshing, startRefresh } = useRefresh();
+  const defaultRef = useRef<FlashListRef<Row>>(null);
+  const ref = listRef ?? defaultRef;
+  useScrollToTop(ref);
+
+  return (
+    <FlashList
+      ref={ref}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={startRefresh}
+          tintColor={colors.faint}
+          colors={[tones.brand.text]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      ListFooterComponent={RefreshFooter}
+      contentContainerStyle={styles.content}
+      onScrollBeginDrag={() => setSwipedRow(null)}
+      onViewableItemsChanged={({ viewableItems }) =>
+        dispatch(visibleItemsChanged(viewableItems.flatMap(token => getItemId(token.item) ?? [])))
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,35 @@
+import { AppError, toFailure } from '../../../domain/errors';
+import { createItem } from '../../../test/support/factories';
+import { createInboxStore } from '../../../test/support/inboxStore';
+import { createOutboxEntry } from '../outboxEntry';
+import { networkChanged } from '../slices/device';
+import { writePostponed, writeQueued, writeRefused } from '../slices/outbox';
+import { selectConnectionStatus } from './connectionStatus';
+
+const createFailure = reason => ({ entryId: 'entry-1', failure: toFailure(new AppError(reason)) });
+
+test.each([
+  ['on its first attempt', networkChanged(true), null],
+  [
+    'offline',
+    networkChanged(false),
+    { kind: 'offline', message: 'Offline · Last synced 09:12 · 1 waiting to send' },
+  ],
+  [
+    'after a server error',
+    writePostponed(createFailure('server')),
+    { kind: 'waiting', message: '1 waiting to send' },
+  ],
+  [
+    'refused',
+    writeRefused(createFailure('archived')),
+    { kind: 'refused', message: '1 could not be sent' },
+  ],
+])('the status with one write %s', (_name, action, expected) => {
+  const store = createInboxStore([], { lastSyncedAt: new Date(2027, 0, 13, 9, 12).getTime() });
+  store.dispatch(
+    writeQueued(createOutboxEntry(createItem(), { kind: 'setPin', pinned: true }, 'entry-1')),
+  );
+  store.dispatch(action);
+  expect(selectConnectionStatus(store.getState())).toEqual(expected);
+});
