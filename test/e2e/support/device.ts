@@ -38,6 +38,8 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
   /** Kills the app if it is running, and starts it. Storage and the network state are kept. */
   async function launch(overrides: Partial<LaunchOptions> = {}): Promise<void> {
     if (isOffline) {
+      // Chromium treats a fulfilled page as a public site, which may not call loopback addresses.
+      await context.grantPermissions(['local-network-access']);
       // A phone has the app installed, so Node fetches its files on behalf of the offline page.
       await page.route('/**', async route => {
         const isAppFile = !['fetch', 'xhr'].includes(route.request().resourceType());
