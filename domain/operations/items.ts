@@ -17,8 +17,6 @@ import { itemEditSchema } from '../itemEdits';
 import { LIMITS } from '../limits';
 import { ITEM_TYPES, PRIORITIES } from '../models';
 
-export const PIN_LIMIT_MESSAGE = `You can pin at most ${LIMITS.pinsPerUser} items. Unpin one first.`;
-
 const itemInput = z.strictObject({ itemId: idField });
 const versionedItemInput = itemInput.extend({ version: versionField });
 const timeEntryFields = {

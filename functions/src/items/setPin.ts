@@ -1,7 +1,6 @@
 import { AppError } from '../../../domain/errors';
-import { LIMITS } from '../../../domain/limits';
+import { LIMITS, PIN_LIMIT_MESSAGE } from '../../../domain/limits';
 import { getUserItemId } from '../../../domain/models';
-import { PIN_LIMIT_MESSAGE } from '../../../domain/operations/items';
 import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
 import { getUnarchivedItem } from './access';
