@@ -19,6 +19,7 @@ interface ChooserProps<Value extends string> extends Pick<
   value: Value | null | undefined;
   /** Called only with a value that differs from `value`. */
   onChange(value: Value): void;
+  onOpen?(): void;
   placeholder?: string;
   isOptional?: boolean;
   error?: string;
@@ -29,6 +30,7 @@ export function Chooser<Value extends string>({
   options,
   value,
   onChange,
+  onOpen,
   appearance = 'field',
   placeholder = 'Choose…',
   isOptional,
@@ -60,6 +62,7 @@ export function Chooser<Value extends string>({
         options={selectedOption ? options : [shownOption, ...options]}
         value={shownOption.value}
         onChange={selectValue}
+        onOpen={onOpen}
         style={appearance === 'tile' && styles.tile}
       />
       <FieldError message={error} />

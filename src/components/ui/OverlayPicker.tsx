@@ -10,11 +10,19 @@ export interface PlatformPickerProps {
   options: readonly SelectOption<string>[];
   value: string;
   onChange(value: string): void;
+  onOpen?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Lays the platform's picker invisibly over the themed display, so a tap opens its own list. */
-export function OverlayPicker({ display, options, value, onChange, style }: PlatformPickerProps) {
+export function OverlayPicker({
+  display,
+  options,
+  value,
+  onChange,
+  onOpen,
+  style,
+}: PlatformPickerProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -26,7 +34,10 @@ export function OverlayPicker({ display, options, value, onChange, style }: Plat
         enabled={!display.isDisabled}
         selectedValue={value}
         onValueChange={onChange}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onOpen?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.picker}
       >

@@ -12,7 +12,14 @@ import { Sheet } from './Sheet';
  * The iOS picker is an inline wheel. On a screen it opens in a sheet, and Done applies the value.
  * Inside a modal it unfolds under its button, and applies each value that it stops on.
  */
-export function WheelPicker({ display, options, value, onChange, style }: PlatformPickerProps) {
+export function WheelPicker({
+  display,
+  options,
+  value,
+  onChange,
+  onOpen,
+  style,
+}: PlatformPickerProps) {
   const styles = useStyles();
   const isInline = useContext(InsideModalContext);
   const [isOpen, setIsOpen] = useState(false);
@@ -23,6 +30,9 @@ export function WheelPicker({ display, options, value, onChange, style }: Platfo
     Keyboard.dismiss();
     setDraftValue(value);
     setIsOpen(!isOpen);
+    if (!isOpen) {
+      onOpen?.();
+    }
   };
 
   const confirmDraft = () => {

@@ -50,3 +50,4 @@ export { Toast } from './Toast';
 export { Touchable } from './Touchable';
 export type { LabelledAction, SelectOption } from './types';
 export type { ContentColor } from './useContentColor';
+export { useIsKeyboardVisible } from './useIsKeyboardVisible';
