@@ -17,7 +17,7 @@ export function matchesQuery(item: WorkItem, { words }: SearchQuery): boolean {
   );
 }
 
-function hasExactKey(item: WorkItem, { itemKey }: SearchQuery): boolean {
+export function hasExactKey(item: WorkItem, { itemKey }: SearchQuery): boolean {
   if (itemKey?.number !== item.number) {
     return false;
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import type { CalendarDay } from '../../../../domain/calendar';
-import { sumHours } from '../../../../domain/timeEntries';
+import { sumHoursByDay } from '../../../../domain/timesheet';
 import { formatDayWithWeekday } from '../../../../domain/timeText';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -51,11 +51,11 @@ export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) 
         />
       </View>
       <View role="radiogroup" aria-label="Date" style={styles.days}>
-        {days.map(day => (
+        {sumHoursByDay(weekRows, days).map(({ day, hours }) => (
           <DayOption
             key={day}
             day={day}
-            loggedHours={sumHours(weekRows.filter(row => row.date === day))}
+            loggedHours={hours}
             isSelected={day === value}
             isDisabled={day > today}
             onPress={() => selectWeekDay(day)}
