@@ -33,3 +33,10 @@ export function formatRecentTime(epochMs: number, today: CalendarDay): string {
   }
   return ageInDays < 7 ? formatDay(day, 'ddd') : formatShortDay(day, today);
 }
+
+/** "09:12" today, and otherwise "Yesterday, 09:12" or "Fri 8 Jan, 09:12". */
+export function formatDayAndTime(epochMs: number, today: CalendarDay): string {
+  const day = getLocalDay(epochMs);
+  const clockTime = formatClockTime(epochMs);
+  return day >= today ? clockTime : `${formatDayHeading(day, today)}, ${clockTime}`;
+}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { WorkItem } from '../../../domain/models';
+import type { Project, WorkItem } from '../../../domain/models';
 import {
   AppText,
   Icon,
@@ -9,10 +9,13 @@ import {
   type IconName,
 } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../store/rootReducer';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectIsPinned } from '../../store/selectors/pins';
 import { createThemedStyles } from '../../theme';
 import { setPinned } from '../../usecases/setPinned';
+
+export type ActionBarSheet = 'route' | 'reject' | 'share';
 
 interface ActionButtonProps {
   label: string;
@@ -40,46 +43,67 @@ function ActionButton({ label, icon, color = 'secondary', blocker, onPress }: Ac
   );
 }
 
-interface ItemActionBarProps {
-  item: WorkItem;
-  onOpenSheet(kind: 'route' | 'reject' | 'share'): void;
+/** One line that explains every disabled control on the screen, or null if there is none. */
+function selectBlockerSummary(state: RootState, itemId: string, project: Project): string | null {
+  const editBlocker = selectItemActionBlocker(state, itemId, 'edit');
+  const shareBlocker = selectItemActionBlocker(state, itemId, 'share');
+  if (project.archived) {
+    return editBlocker;
+  }
+  if (editBlocker) {
+    const rightsText = 'Only the assignee or a project lead can edit, route or reject.';
+    return shareBlocker ? `${rightsText} ${shareBlocker}` : rightsText;
+  }
+  return shareBlocker && 'You need a connection to route, reject or share.';
 }
 
-export function ItemActionBar({ item, onOpenSheet }: ItemActionBarProps) {
+interface ItemActionBarProps {
+  item: WorkItem;
+  project: Project;
+  onOpenSheet(kind: ActionBarSheet): void;
+}
+
+export function ItemActionBar({ item, project, onOpenSheet }: ItemActionBarProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isPinned = useAppSelector(state => selectIsPinned(state, item.id));
-  const route = useAppSelector(state => selectItemActionBlocker(state, item.id, 'route'));
-  const reject = useAppSelector(state => selectItemActionBlocker(state, item.id, 'reject'));
-  const share = useAppSelector(state => selectItemActionBlocker(state, item.id, 'share'));
+  const routeBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'route'));
+  const rejectBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'reject'));
+  const shareBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'share'));
+  const blockerSummary = useAppSelector(state => selectBlockerSummary(state, item.id, project));
 
   return (
     <StickyFooter style={styles.footer}>
+      {blockerSummary !== null && (
+        <AppText variant="meta" color="faint" align="center" maxFontSizeMultiplier={1.5}>
+          {blockerSummary}
+        </AppText>
+      )}
       <View role="toolbar" aria-label="Item actions" style={styles.row}>
         <ActionButton
           label="Route"
           icon="arrow-redo-outline"
           color="brand"
-          blocker={route}
+          blocker={routeBlocker}
           onPress={() => onOpenSheet('route')}
         />
         <ActionButton
           label="Reject"
           icon="arrow-undo-outline"
           color="red"
-          blocker={reject}
+          blocker={rejectBlocker}
           onPress={() => onOpenSheet('reject')}
         />
         <ActionButton
           label="Share"
           icon="share-social-outline"
-          blocker={share}
+          blocker={shareBlocker}
           onPress={() => onOpenSheet('share')}
         />
         <ActionButton
           label={isPinned ? 'Unpin' : 'Pin'}
           icon={isPinned ? 'bookmark' : 'bookmark-outline'}
-          blocker={null}
+          blocker={project.archived && !isPinned ? blockerSummary : null}
           onPress={() => dispatch(setPinned(item, !isPinned))}
         />
       </View>

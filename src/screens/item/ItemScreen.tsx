@@ -1,70 +1,75 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { DeleteItemDialog } from '../../components/DeleteItemDialog';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { StateBadge } from '../../components/StateBadge';
-import { CardListSkeleton, Screen, StackHeader } from '../../components/ui';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import type { StackScreenProps } from '../../navigation/routes';
-import { selectItem } from '../../store/selectors/items';
-import { createThemedStyles } from '../../theme';
-import { ChatThread } from '../chat/ChatThread';
-import { ItemTimeTab } from '../time/ItemTimeTab';
-import { ItemActionBar } from './ItemActionBar';
-import { ItemTabs } from './ItemTabs';
+import { selectProject } from '../../store/selectors/directory';
+import { selectItem, selectItemDenial } from '../../store/selectors/items';
+import { CommentModals, type CommentRequest } from './comments/CommentModals';
+import { DeniedItem } from './DeniedItem';
+import { ItemDetail } from './ItemDetail';
+import { UncachedItem } from './UncachedItem';
 
-export function ItemScreen({ navigation, route }: StackScreenProps<'Item'>) {
-  const styles = useStyles();
-  const { itemId, tab = 'comment' } = route.params;
-  const item = useAppSelector(state => selectItem(state, itemId));
-  const [sheetRequest, setSheetRequest] = useState<ItemSheetRequest | null>(null);
-  useWatch({ name: 'item', itemId });
-  useWatch(item ? { name: 'projectUsers', projectId: item.projectId } : null);
-
-  if (!item) {
-    return (
-      <Screen header={<StackHeader onBack={navigation.goBack} />}>
-        <CardListSkeleton />
-      </Screen>
-    );
-  }
-  return (
-    <Screen
-      hasBottomBar
-      header={
-        <>
-          <StackHeader
-            title={item.key}
-            subtitle={item.title}
-            onBack={navigation.goBack}
-            trailing={<StateBadge item={item} />}
-          />
-          <ConnectionStrip />
-        </>
-      }
-      footer={
-        tab !== 'chat' && (
-          <ItemActionBar item={item} onOpenSheet={kind => setSheetRequest({ kind, itemId })} />
-        )
-      }
-    >
-      <ItemTabs
-        itemId={itemId}
-        tab={tab}
-        onChange={nextTab => navigation.setParams({ tab: nextTab })}
-      />
-      {tab === 'chat' && <ChatThread item={item} />}
-      {tab === 'time' && (
-        <ScrollView>
-          <View style={styles.panel}>
-            <ItemTimeTab item={item} />
-          </View>
-        </ScrollView>
-      )}
-      <ItemSheets request={sheetRequest} onClose={() => setSheetRequest(null)} />
-    </Screen>
-  );
+/** Navigating to another item reuses the route, so the key resets all per-item state. */
+export function ItemScreen(props: StackScreenProps<'Item'>) {
+  return <ItemScreenContent key={props.route.params.itemId} {...props} />;
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ panel: { padding: spacing.lg } }));
+function ItemScreenContent({ navigation, route }: StackScreenProps<'Item'>) {
+  const { itemId, tab } = route.params;
+  useWatch({ name: 'item', itemId });
+  const item = useAppSelector(state => selectItem(state, itemId));
+  const project = useAppSelector(state => selectProject(state, item?.projectId));
+  const denial = useAppSelector(state => selectItemDenial(state, itemId));
+
+  // The modals outlive the cached item, so that a deletion does not take away typed text.
+  const { retainedValue: lastItem } = useRetainedValue(item ?? null);
+  const [sheetRequest, setSheetRequest] = useState<ItemSheetRequest | null>(null);
+  const [commentRequest, setCommentRequest] = useState<CommentRequest | null>(null);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const renderContent = () => {
+    if (denial) {
+      return (
+        <DeniedItem
+          itemId={itemId}
+          itemKey={lastItem?.key}
+          denial={denial}
+          hasOpenModal={isDeleting || sheetRequest !== null || commentRequest !== null}
+          onReturnHome={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
+        />
+      );
+    }
+    if (!item || !project) {
+      return <UncachedItem itemKey={item?.key} />;
+    }
+    return (
+      <ItemDetail
+        item={item}
+        project={project}
+        chosenTab={tab}
+        onChangeTab={nextTab => navigation.setParams({ tab: nextTab })}
+        onOpenSheet={kind => setSheetRequest({ kind, itemId })}
+        onRequestCommentModal={setCommentRequest}
+        onDelete={() => setIsDeleting(true)}
+      />
+    );
+  };
+
+  return (
+    <>
+      {renderContent()}
+      <ItemSheets request={sheetRequest} onClose={() => setSheetRequest(null)} />
+      {lastItem && (
+        <CommentModals item={lastItem} request={commentRequest} onChange={setCommentRequest} />
+      )}
+      <DeleteItemDialog
+        item={isDeleting ? lastItem : null}
+        onClose={() => setIsDeleting(false)}
+        onDeleted={() => navigation.goBack()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
+import { AppError } from '../../../domain/errors';
+import { COMMENT_KINDS } from '../../../domain/models';
+import { AppText, Card, EmptyState } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RootState } from '../../store/rootReducer';
+import { selectIsForeground } from '../../store/selectors/device';
+import { draftChanged, getDraftKey } from '../../store/slices/drafts';
+import { toastShown } from '../../store/slices/toast';
+import { ItemFallbackFrame } from './ItemFallbackFrame';
+
+const DENIAL_MESSAGES = {
+  deleted: new AppError('notFound').message,
+  noAccess: new AppError('noAccess').message,
+  unknown: 'This item was deleted, or you no longer have access.',
+};
+
+function listDraftKeys(itemId: string): string[] {
+  return [...COMMENT_KINDS, 'chat' as const].map(kind => getDraftKey(kind, itemId));
+}
+
+function selectUnsentText(state: RootState, itemId: string): string {
+  return listDraftKeys(itemId)
+    .flatMap(key => state.drafts[key]?.text ?? [])
+    .join('\n\n');
+}
+
+interface DeniedItemProps {
+  itemId: string;
+  itemKey: string | undefined;
+  denial: keyof typeof DENIAL_MESSAGES;
+  hasOpenModal: boolean;
+  onReturnHome(): void;
+}
+
+/**
+ * Tells the user and returns Home, once this screen is in view. If the item has drafts it shows
+ * their text instead, and waits for the user.
+ */
+export function DeniedItem({
+  itemId,
+  itemKey,
+  denial,
+  hasOpenModal,
+  onReturnHome,
+}: DeniedItemProps) {
+  const store = useStore<RootState>();
+  const { clipboard } = useServices();
+  const isFocused = useIsFocused();
+  const isForeground = useAppSelector(selectIsForeground);
+  const unsentText = useAppSelector(state => selectUnsentText(state, itemId));
+  const isInView = isFocused && isForeground && !hasOpenModal;
+
+  const leaveUnlessDrafted = useEffectEvent(() => {
+    // Read from the store, because a composer saves its draft on unmount, after this render.
+    if (selectUnsentText(store.getState(), itemId) === '') {
+      store.dispatch(toastShown({ message: DENIAL_MESSAGES[denial] }));
+      onReturnHome();
+    }
+  });
+  useEffect(() => {
+    if (isInView) {
+      leaveUnlessDrafted();
+    }
+  }, [isInView]);
+
+  const discardAndLeave = () => {
+    onReturnHome();
+    listDraftKeys(itemId).forEach(key =>
+      store.dispatch(draftChanged({ key, draft: { text: '' } })),
+    );
+  };
+
+  const copyAndLeave = () => {
+    clipboard.setString(unsentText);
+    store.dispatch(toastShown({ message: 'Copied' }));
+    discardAndLeave();
+  };
+
+  const recoveryProps = {
+    message: 'You had not sent this yet.',
+    action: { label: 'Copy text and go Home', onPress: copyAndLeave },
+    secondaryAction: { label: 'Discard text', onPress: discardAndLeave },
+    children: (
+      <Card style={styles.draft}>
+        <AppText selectable>{unsentText}</AppText>
+      </Card>
+    ),
+  };
+
+  return (
+    <ItemFallbackFrame itemKey={itemKey}>
+      <EmptyState
+        icon={denial === 'deleted' ? 'trash-outline' : 'lock-closed-outline'}
+        tone="red"
+        title={DENIAL_MESSAGES[denial]}
+        {...(unsentText !== '' && recoveryProps)}
+      />
+    </ItemFallbackFrame>
+  );
+}
+
+const styles = StyleSheet.create({ draft: { alignSelf: 'stretch' } });

@@ -1,0 +1,29 @@
+import type { ComponentProps } from 'react';
+import { AppText, TextSpan } from '../../components/ui';
+import { useMessageSpans, useOpenLink } from '../chat/useMessageSpans';
+
+const NO_MENTIONS: string[] = [];
+
+interface LinkedTextProps extends ComponentProps<typeof AppText> {
+  children: string;
+}
+
+/** Selectable text whose web addresses and item keys can be opened. */
+export function LinkedText({ children, ...textProps }: LinkedTextProps) {
+  const spans = useMessageSpans({ body: children, mentions: NO_MENTIONS });
+  const openLink = useOpenLink();
+  return (
+    // Selectable text ignores `numberOfLines` ellipsizing on Android.
+    <AppText selectable={!textProps.numberOfLines} {...textProps}>
+      {spans.map((span, index) =>
+        span.kind === 'url' || span.kind === 'itemKey' ? (
+          <TextSpan key={index} role="link" color="brand" isBold onPress={() => openLink(span)}>
+            {span.text}
+          </TextSpan>
+        ) : (
+          span.text
+        ),
+      )}
+    </AppText>
+  );
+}

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { EmptyState, Skeleton, SkeletonGroup } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/selectors/device';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { ItemFallbackFrame } from './ItemFallbackFrame';
+
+function ItemSkeleton() {
+  const styles = useStyles();
+  const { radii } = useAppTheme();
+  const tileRow = (
+    <View style={styles.tileRow}>
+      <Skeleton width="48.5%" height={62} radius={radii.card} />
+      <Skeleton width="48.5%" height={62} radius={radii.card} />
+    </View>
+  );
+  return (
+    <SkeletonGroup label="Loading the item" style={styles.skeleton}>
+      <Skeleton width="75%" height={22} />
+      <Skeleton />
+      <Skeleton width="60%" />
+      {tileRow}
+      {tileRow}
+      <Skeleton height={72} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+/** Shown until an item that is not on the device arrives from the server. */
+export function UncachedItem({ itemKey }: { itemKey: string | undefined }) {
+  const isOnline = useAppSelector(selectIsOnline);
+  return (
+    <ItemFallbackFrame itemKey={itemKey}>
+      {isOnline ? (
+        <ItemSkeleton />
+      ) : (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="amber"
+          title="Not on this phone yet"
+          message="This item will open by itself when you are back online."
+        />
+      )}
+    </ItemFallbackFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  skeleton: { gap: 10, padding: spacing.lg },
+  tileRow: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

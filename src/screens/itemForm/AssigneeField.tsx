@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { MemberPicker } from '../../components/MemberPicker';
+import { AppText, Avatar, ChooserButton, FieldError, FieldLabel, Sheet } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
+import { useWatch } from '../../hooks/useWatch';
+import { selectProjectMembers, selectUserName } from '../../store/selectors/directory';
+import { selectUserId } from '../../store/selectors/session';
+import { createThemedStyles } from '../../theme';
+
+interface AssigneeFieldProps {
+  projectId: string;
+  /** A user id, or empty. */
+  value: string;
+  onChange(userId: string): void;
+  error: string | undefined;
+}
+
+export function AssigneeField({ projectId, value, onChange, error }: AssigneeFieldProps) {
+  const styles = useStyles();
+  useWatch({ name: 'projectUsers', projectId });
+  const members = useAppSelector(state => selectProjectMembers(state, projectId));
+  const activeMembers = useMemo(() => members.filter(member => member.active), [members]);
+  const assigneeName = useAppSelector(state => selectUserName(state, value));
+  const isOwn = useAppSelector(selectUserId) === value;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const assigneeText = isOwn ? `${assigneeName} (you)` : assigneeName;
+
+  return (
+    <View style={styles.field}>
+      <FieldLabel label="Assignee" />
+      <ChooserButton
+        label="Assignee"
+        text={value ? assigneeText : 'Choose a member'}
+        isPlaceholder={!value}
+        isInvalid={Boolean(error)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsSheetOpen(true);
+        }}
+      >
+        {value ? (
+          <>
+            <Avatar id={value} name={assigneeName} size="small" />
+            <AppText variant="input" numberOfLines={1} style={styles.name}>
+              {assigneeText}
+            </AppText>
+          </>
+        ) : null}
+      </ChooserButton>
+      <FieldError message={error} />
+      <Sheet isVisible={isSheetOpen} title="Assignee" onClose={() => setIsSheetOpen(false)}>
+        <MemberPicker
+          label="Project members"
+          users={activeMembers}
+          selectedIds={[value]}
+          onChange={([userId = value]) => {
+            onChange(userId);
+            setIsSheetOpen(false);
+          }}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  field: { gap: 6 },
+  name: { flexShrink: 1, marginLeft: spacing.xs },
+}));

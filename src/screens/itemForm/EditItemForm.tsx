@@ -1,0 +1,40 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { itemFormSchema, toItemFormValues } from '../../../domain/itemForm';
+import type { WorkItem } from '../../../domain/models';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/selectors/device';
+import { selectItemActionBlocker } from '../../store/selectors/itemRights';
+import { ConflictCard } from './ConflictCard';
+import { ItemForm } from './ItemForm';
+import { useSaveItem } from './useSaveItem';
+
+export function EditItemForm({ item }: { item: WorkItem }) {
+  const isOnline = useAppSelector(selectIsOnline);
+  const editBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'edit'));
+  const [openedItem] = useState(item);
+  const { saveItem, isBusy, failure } = useSaveItem(item);
+  // Untouched fields follow `item`, so only the user's own changes differ from it.
+  const form = useForm({
+    resolver: zodResolver(itemFormSchema),
+    values: toItemFormValues(item),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const hasConflict = failure?.reason === 'conflict';
+
+  return (
+    <ItemForm
+      form={form}
+      projectId={item.projectId}
+      title={`Edit ${item.key}`}
+      submitLabel={hasConflict ? 'Apply my changes' : 'Save changes'}
+      blocker={editBlocker ?? (isOnline ? null : 'You need a connection to save these changes.')}
+      isBusy={isBusy}
+      failure={failure}
+      onSave={saveItem}
+    >
+      {hasConflict && <ConflictCard openedItem={openedItem} currentItem={item} />}
+    </ItemForm>
+  );
+}

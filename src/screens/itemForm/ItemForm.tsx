@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { isEmptyObject } from 'es-toolkit';
+import { useRef, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { Failure } from '../../../domain/errors';
+import { ITEM_FIELD_NAMES, type ItemFields, type ItemFormValues } from '../../../domain/itemForm';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FailureNotice } from '../../components/FailureNotice';
+import { Button, Notice, Screen, StackHeader, StickyFooter } from '../../components/ui';
+import type { RequestOutcome } from '../../hooks/useRequest';
+import { ItemFormFields } from './ItemFormFields';
+
+interface ItemFormProps {
+  form: UseFormReturn<ItemFormValues, unknown, ItemFields>;
+  projectId: string;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  /** Why the form cannot be saved now, or null. */
+  blocker: string | null;
+  isBusy: boolean;
+  failure: Failure | null;
+  onSave(fields: ItemFields): Promise<RequestOutcome<unknown>>;
+  /** Shown above the fields. */
+  children: ReactNode;
+}
+
+function findFailedField(failure: Failure | null) {
+  return ITEM_FIELD_NAMES.find(name => name === failure?.field);
+}
+
+/** The screen that creating and editing share. It closes after a successful save. */
+export function ItemForm({
+  form,
+  projectId,
+  title,
+  subtitle,
+  submitLabel,
+  blocker,
+  isBusy,
+  failure,
+  onSave,
+  children,
+}: ItemFormProps) {
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+  // `formState.isDirty` turns false when `values` change, even though the edits are kept.
+  const isDirty = !isEmptyObject(form.formState.dirtyFields);
+
+  const submitForm = form.handleSubmit(async fields => {
+    const outcome = await onSave(fields);
+    if (outcome.isSuccess) {
+      isSavedRef.current = true;
+      // The user may have left while the request was running.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+      return;
+    }
+    const failedField = findFailedField(outcome.failure);
+    if (failedField) {
+      form.setError(failedField, { message: outcome.failure?.message });
+    }
+  });
+
+  return (
+    <Screen
+      isScrollable
+      header={<StackHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />}
+      footer={
+        <StickyFooter>
+          {blocker ? (
+            <Notice kind="warning" message={blocker} />
+          ) : (
+            <FailureNotice
+              failure={findFailedField(failure) ? null : failure}
+              onRetry={submitForm}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            isBusy={isBusy}
+            isDisabled={blocker !== null}
+            onPress={submitForm}
+          />
+        </StickyFooter>
+      }
+    >
+      {children}
+      <ItemFormFields form={form} projectId={projectId} />
+      <DiscardGuard isDirty={isDirty} isSavedRef={isSavedRef} />
+    </Screen>
+  );
+}

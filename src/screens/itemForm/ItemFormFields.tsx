@@ -1,0 +1,112 @@
+import { Controller, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
+import type { ItemFields, ItemFormValues } from '../../../domain/itemForm';
+import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../../../domain/labels';
+import { LIMITS } from '../../../domain/limits';
+import { ITEM_TYPES, PRIORITIES } from '../../../domain/models';
+import { DateField } from '../../components/DateField';
+import { DueDateShortcuts } from '../../components/DueDateShortcuts';
+import { ITEM_TYPE_ICONS, PRIORITY_APPEARANCE } from '../../components/itemAppearance';
+import { FormTextField } from '../../components/ui';
+import { AssigneeField } from './AssigneeField';
+import { ChipField } from './ChipField';
+
+const TYPE_OPTIONS = ITEM_TYPES.map(value => ({
+  value,
+  label: ITEM_TYPE_LABELS[value],
+  icon: ITEM_TYPE_ICONS[value],
+}));
+const PRIORITY_OPTIONS = PRIORITIES.map(value => ({
+  value,
+  label: PRIORITY_LABELS[value],
+  icon: PRIORITY_APPEARANCE[value].icon,
+}));
+
+interface ItemFormFieldsProps {
+  form: UseFormReturn<ItemFormValues, unknown, ItemFields>;
+  projectId: string;
+}
+
+export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
+  const { control } = form;
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What needs to be done?"
+        limit={LIMITS.titleLength}
+        autoFocus={form.getValues('title') === ''}
+        multiline
+        minLines={1}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Details, links and what done looks like"
+        limit={LIMITS.descriptionLength}
+        isOptional
+        multiline
+      />
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field: { value, onChange }, fieldState }) => (
+          <AssigneeField
+            projectId={projectId}
+            value={value}
+            onChange={onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="type"
+        render={({ field: { value, onChange } }) => (
+          <ChipField label="Type" options={TYPE_OPTIONS} value={value} onChange={onChange} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="priority"
+        render={({ field: { value, onChange } }) => (
+          <ChipField
+            label="Priority"
+            options={PRIORITY_OPTIONS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="dueDate"
+        render={({ field: { value, onChange } }) => (
+          <View>
+            <DateField
+              label="Due date"
+              value={value}
+              onChange={onChange}
+              onClear={() => onChange(null)}
+            />
+            <DueDateShortcuts onSelect={onChange} />
+          </View>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="estimateHours"
+        label="Estimate in hours"
+        placeholder="For example 2.5"
+        inputMode="decimal"
+        isOptional
+      />
+    </>
+  );
+}
