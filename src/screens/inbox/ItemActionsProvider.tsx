@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { useCallback, useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import type { Swipeable } from 'react-native-gesture-handler';
 import { useStore } from 'react-redux';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
@@ -20,10 +20,23 @@ export function ItemActionsProvider({ children }: PropsWithChildren) {
   const [menuItemId, setMenuItemId] = useState<string | null>(null);
   const [sheetRequest, setSheetRequest] = useState<ItemSheetRequest | null>(null);
 
+  const setSwipedRow = useCallback((row: Swipeable | null) => {
+    if (swipedRowRef.current !== row) {
+      swipedRowRef.current?.close();
+    }
+    swipedRowRef.current = row;
+  }, []);
+
   const actions = useMemo<ItemActions>(
     () => ({
-      openItem: item => navigation.navigate('Item', { itemId: item.id }),
-      openMenu: item => setMenuItemId(item.id),
+      openItem(item) {
+        setSwipedRow(null);
+        navigation.navigate('Item', { itemId: item.id });
+      },
+      openMenu(item) {
+        setSwipedRow(null);
+        setMenuItemId(item.id);
+      },
       runAction(item, action) {
         if (!isSheetAction(action)) {
           dispatch(setPinned(item, action === 'pin'));
@@ -36,14 +49,9 @@ export function ItemActionsProvider({ children }: PropsWithChildren) {
           setSheetRequest({ kind: action, itemId: item.id });
         }
       },
-      setSwipedRow(row) {
-        if (swipedRowRef.current !== row) {
-          swipedRowRef.current?.close();
-        }
-        swipedRowRef.current = row;
-      },
+      setSwipedRow,
     }),
-    [dispatch, navigation, store],
+    [dispatch, navigation, setSwipedRow, store],
   );
 
   return (

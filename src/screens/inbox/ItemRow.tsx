@@ -25,21 +25,22 @@ export const ItemRow = memo(function ItemRowView({ item }: { item: WorkItem }) {
   const { openItem, openMenu, runAction, setSwipedRow } = useItemActions();
   const isPinned = useAppSelector(state => selectIsPinned(state, item.id));
   const swipeableRef = useRef<Swipeable>(null);
-  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
-  const isSwiped = swipedItemId === item.id;
-  const pinAction = isPinned ? 'unpin' : 'pin';
+  const [swipe, setSwipe] = useState<{ itemId: string; wasPinned: boolean } | null>(null);
+  const isSwiped = swipe?.itemId === item.id;
+  // The pin changes on release, and its tile keeps its label until the row has closed.
+  const pinAction = (swipe?.wasPinned ?? isPinned) ? 'unpin' : 'pin';
   const actions = listItemActions(isPinned);
 
   // The list recycles rows, and an open swipe must not pass to the next item.
   useLayoutEffect(() => {
-    if (swipedItemId !== null && !isSwiped) {
+    if (swipe && !isSwiped) {
       swipeableRef.current?.reset();
-      setSwipedItemId(null);
+      setSwipe(null);
     }
-  }, [isSwiped, swipedItemId]);
+  }, [isSwiped, swipe]);
 
   const startSwipe = () => {
-    setSwipedItemId(item.id);
+    setSwipe({ itemId: item.id, wasPinned: isPinned });
     setSwipedRow(swipeableRef.current);
   };
 
@@ -71,8 +72,9 @@ export const ItemRow = memo(function ItemRowView({ item }: { item: WorkItem }) {
         <View style={styles.rightTiles}>{renderTiles(SWIPE_SHEET_ACTIONS)}</View>
       )}
       onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableOpen={side => side === 'left' && runSwipeAction(pinAction)}
-      onSwipeableClose={() => setSwipedItemId(null)}
+      onSwipeableWillOpen={side => side === 'left' && runAction(item, pinAction)}
+      onSwipeableOpen={(side, swipeable) => side === 'left' && swipeable.close()}
+      onSwipeableClose={() => setSwipe(null)}
       childrenContainerStyle={styles.row}
     >
       <ItemCard
