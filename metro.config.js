@@ -4,7 +4,7 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { escapeRegExp, pickBy } = require('es-toolkit');
 const tsx = require('tsx/cjs/api');
 
-const { parseReleaseSettings } = tsx.require('./src/config/releaseSettings.ts', __filename);
+const { parseReleaseSettings } = tsx.require('./src/config/releaseSettings.ts', module.filename);
 
 const RELEASE_ENTRY_PATH = path.join(__dirname, 'index.js');
 const RELEASE_SETTINGS_PATH = path.join(__dirname, '.env.release');

@@ -1,17 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { dialogModule } from '../../test/phone/support/datePickerNativeModule';
 import { describeOnPlatform } from '../../test/phone/support/describeOnPlatform';
-
-const dialogModule = { open: jest.fn(), dismiss: jest.fn() };
-
-// The library resolves all four Android modules on import.
-Object.assign(NativeModules, {
-  RNCDatePicker: dialogModule,
-  RNCTimePicker: {},
-  RNCMaterialDatePicker: {},
-  RNCMaterialTimePicker: {},
-});
-const { PhoneDatePicker } = require('./PhoneDatePicker');
+import { PhoneDatePicker } from './PhoneDatePicker';
 
 const LOCAL_NOON_MS = new Date(2027, 2, 12, 12).getTime();
 const DAY_BOUNDARIES = [

@@ -9,6 +9,8 @@ import { parseReleaseSettings } from '../../src/config/releaseSettings';
 import { BUILD_TIMEOUT_MS, createTemporaryDirectory, runProgram } from './support/commands';
 import { RELEASE_ENVIRONMENT } from './support/releaseEnvironment';
 
+const DEFAULT_REGION = 'us-central1';
+
 const uploadDirectory = createTemporaryDirectory();
 
 /** Applies firebase.json's `ignore` list, whose patterns are names or `*.extension`. */
@@ -50,7 +52,9 @@ test('the upload installs and loads outside the checkout', () => {
 });
 
 test('every function is in the region that the release app calls', () => {
-  const regions = Object.values(manifest.endpoints).flatMap(({ region }) => region);
+  const regions = Object.values(manifest.endpoints).flatMap(
+    ({ region }) => region ?? DEFAULT_REGION,
+  );
   const { functionsRegion } = parseReleaseSettings(RELEASE_ENVIRONMENT);
   expect(new Set(regions)).toEqual(new Set([functionsRegion]));
 });

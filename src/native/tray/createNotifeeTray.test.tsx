@@ -67,7 +67,7 @@ describeOnPlatform('android', () => {
     expect(await getCreatedChannel('chat')).toMatchObject(expected);
   });
 
-  test('dismiss removes one alert', async () => {
+  test('dismiss cancels only the given id', async () => {
     await createTestTray().tray.dismiss(ALERT.id);
     expect(notifeeNativeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual([ALERT.id]);
   });

@@ -1,0 +1,48 @@
+import './support/datePickerNativeModule';
+import './support/notifeeNativeModule';
+import notifee from '@notifee/react-native';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { createApp } from '../../src/App';
+import { installationStorage } from '../../src/native/persistence';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+// The real app would connect to the configured Firebase project.
+jest.mock('../../src/App', () => ({ createApp: jest.fn() }));
+jest.mock('../../src/config/releaseSettings', () => ({
+  parseReleaseSettings: () => ({ options: { projectId: 'demo-entry', apiKey: 'unused' } }),
+}));
+
+const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
+const getStoredItem = jest.spyOn(installationStorage, 'getItem');
+let services;
+
+beforeAll(async () => {
+  require('../../index');
+  [services] = createApp.mock.lastCall;
+  await services.firebase.auth.authStateReady();
+});
+
+test('registers the root component', () => {
+  expect(AppRegistry.getAppKeys()).toContain(appName);
+});
+
+test('injects no PushService', () => {
+  expect(services).not.toHaveProperty('push');
+});
+
+test('registers one background notification handler before any component mounts', () => {
+  expect(onBackgroundEvent).toHaveBeenCalledTimes(1);
+});
+
+test('Auth restores its session from AsyncStorage', () => {
+  expect(getStoredItem).toHaveBeenCalledWith(expect.stringContaining('firebase:authUser:'));
+});
