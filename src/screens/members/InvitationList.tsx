@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { orderBy } from 'es-toolkit';
+import { useState } from 'react';
+import { formatInvitationExpiry, isInvitationExpired } from '../../../domain/invitations';
+import { ROLE_LABELS } from '../../../domain/labels';
+import { foldText } from '../../../domain/text';
+import { ROLE_PHRASES } from '../../components/roleAppearance';
+import { Badge, CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline } from '../../store/selectors/device';
+import { createThemedStyles } from '../../theme';
+import { getInvitationActions } from './invitationActions';
+import { OperationMenu } from './OperationMenu';
+import { RowList } from './RowList';
+
+const PENDING = { label: 'Pending', tone: 'amber' } as const;
+const EXPIRED = { label: 'Expired', tone: 'red' } as const;
+
+export function InvitationList({ searchText }: { searchText: string }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const invitations = useAppSelector(state => state.directory.sentInvitations);
+  const isOnline = useAppSelector(selectIsOnline);
+  const now = useNow();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  if (invitations === null) {
+    return isOnline ? (
+      <CardListSkeleton hasAvatar label="Loading invitations" />
+    ) : (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="amber"
+        title="Invitations need a connection"
+        message="They appear as soon as you are back online."
+      />
+    );
+  }
+  const query = foldText(searchText).trim();
+  const matches = invitations.filter(({ email }) => email.includes(query));
+  const selected = invitations.find(invitation => invitation.id === selectedId);
+  const menu = selected && {
+    title: selected.email,
+    subtitle: `Invited as ${ROLE_PHRASES[selected.role]} by ${selected.invitedByName}`,
+    actions: getInvitationActions(selected),
+  };
+
+  return (
+    <>
+      {matches.length === 0 ? (
+        <EmptyState
+          icon="mail-outline"
+          title={invitations.length === 0 ? 'No pending invitations' : 'No invitation matches'}
+          message="People you invite are listed here until they join."
+          action={{ label: 'Invite people', onPress: () => navigation.navigate('Invite') }}
+        />
+      ) : (
+        <RowList
+          key={query}
+          rows={orderBy(matches, ['sentAt', 'email'], ['desc', 'asc'])}
+          renderRow={({ item: invitation }) => {
+            const status = isInvitationExpired(invitation, now) ? EXPIRED : PENDING;
+            return (
+              <ListRow
+                leading={<IconCircle icon="mail-outline" tone={status.tone} />}
+                title={invitation.email}
+                subtitle={`${ROLE_LABELS[invitation.role]} · ${formatInvitationExpiry(invitation, now)}`}
+                trailing={<Badge {...status} />}
+                hasChevron={false}
+                style={styles.row}
+                onPress={() => setSelectedId(invitation.id)}
+              />
+            );
+          }}
+        />
+      )}
+      <OperationMenu menu={menu} onClose={() => setSelectedId(null)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { paddingVertical: spacing.md },
+}));

@@ -1,0 +1,29 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { Divider } from '../../components/ui';
+
+/** A changed search or filter must show the start of its result. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getId = ({ id }: { id: string }) => id;
+
+interface RowListProps<Row> {
+  rows: Row[];
+  renderRow: ListRenderItem<Row>;
+}
+
+function RowSeparator() {
+  return <Divider />;
+}
+
+export function RowList<Row extends { id: string }>({ rows, renderRow }: RowListProps<Row>) {
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getId}
+      ItemSeparatorComponent={RowSeparator}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
