@@ -15,11 +15,18 @@ const selectListenedItemIds = createSelector(
   (assignedIds, conversationIds) => [...(assignedIds ?? []), ...(conversationIds ?? [])],
 );
 
-/** Pinned and shared items that neither the inbox listener nor the conversation listener covers. */
+/** Pinned, shared and timesheet items that neither the inbox nor the conversation listener covers. */
 export const selectFetchedItemIds = createSelector(
-  [selectPinnedItemIds, selectShares, selectListenedItemIds],
-  (pinnedIds, shares, listenedIds) =>
-    difference(uniq([...pinnedIds, ...shares.map(share => share.itemId)]), listenedIds),
+  [
+    selectPinnedItemIds,
+    selectShares,
+    (state: RootState) => state.ownTimeEntries,
+    selectListenedItemIds,
+  ],
+  (pinnedIds, shares, timeEntries, listenedIds) => {
+    const referencedIds = [...shares, ...timeEntries].map(record => record.itemId);
+    return difference(uniq([...pinnedIds, ...referencedIds]), listenedIds);
+  },
 );
 
 /** Cached items that no list shows, that were not opened recently and that have no unsent work. */

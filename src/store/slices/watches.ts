@@ -10,7 +10,6 @@ export type WatchTopic =
   | { name: 'comments'; itemId: string; kind: CommentKind; pageSize: number }
   | { name: 'timeEntries'; itemId: string; pageSize: number }
   | { name: 'activity'; itemId: string; pageSize: number }
-  | { name: 'ownTimeEntries' }
   | { name: 'projectUsers'; projectId: string }
   | { name: 'members' }
   | { name: 'sentInvitations' };

@@ -2,7 +2,6 @@ import { select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentWeek } from '../../store/selectors/device';
 import { selectProjectIdChunks } from '../../store/selectors/session';
-import { selectWatchedTopics } from '../../store/selectors/watches';
 import {
   recentNotificationsReceived,
   unreadNotificationsReceived,
@@ -14,12 +13,10 @@ import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
 import { rewindCursor } from './cursor';
 
+/** Always live, so that My week and the daily cap check have their data when the network goes. */
 function selectOwnTimeQueries(state: RootState) {
-  const isWatched = selectWatchedTopics(state).some(topic => topic.name === 'ownTimeEntries');
   const { firstDay } = selectCurrentWeek(state);
-  return isWatched
-    ? selectProjectIdChunks(state).map(projectIds => ({ projectIds, firstDay }))
-    : [];
+  return selectProjectIdChunks(state).map(projectIds => ({ projectIds, firstDay }));
 }
 
 /** The user's settings, read marks, notifications and time entries. */
