@@ -26,6 +26,8 @@ interface ItemCardProps extends Pick<ViewProps, 'accessibilityActions' | 'onAcce
   footer?: ReactNode;
   /** Makes the card a checkbox. Leave it undefined outside of a selection. */
   isSelected?: boolean;
+  /** Leaves the top right corner to a pin button that the caller lays over the card. */
+  hasPinButton?: boolean;
 }
 
 export const ItemCard = memo(function ItemCardView({
@@ -35,6 +37,7 @@ export const ItemCard = memo(function ItemCardView({
   title = item.title,
   footer,
   isSelected,
+  hasPinButton,
   ...accessibilityProps
 }: ItemCardProps) {
   const styles = useStyles();
@@ -54,7 +57,7 @@ export const ItemCard = memo(function ItemCardView({
       onLongPress={onLongPress && (() => onLongPress(item))}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <View style={styles.heading}>
+      <View style={[styles.heading, hasPinButton && styles.besidePinButton]}>
         <View role="img" aria-label={ITEM_TYPE_LABELS[item.type]}>
           <Icon name={ITEM_TYPE_ICONS[item.type]} size={15} color="faint" />
         </View>
@@ -72,7 +75,7 @@ export const ItemCard = memo(function ItemCardView({
             </AppText>
           </View>
         )}
-        {isPinned && (
+        {isPinned && !hasPinButton && (
           <View role="img" aria-label="Pinned">
             <Icon name="bookmark" size={15} color="brand" />
           </View>
@@ -106,6 +109,7 @@ const useStyles = createThemedStyles(({ spacing, tones }) => ({
   card: { gap: spacing.xs },
   selected: { borderColor: tones.brand.text, backgroundColor: tones.brand.tint },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  besidePinButton: { paddingRight: 28 },
   project: { flex: 1 },
   newMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   facts: {

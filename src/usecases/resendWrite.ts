@@ -1,3 +1,4 @@
+import { resolveMentionIds } from '../../domain/mentions';
 import { getTargetId, type QueuedWrite } from '../../domain/queuedWrites';
 import type { AppThunk } from '../store/createStore';
 import type { OutboxEntry } from '../store/outboxEntry';
@@ -45,9 +46,10 @@ export function resendWithBody(entry: OutboxEntry, body: string): AppThunk {
       dispatch(replaceWrite(entry, { ...write, body }));
       return;
     }
-    const mentions = selectProjectMembers(getState(), entry.projectId)
-      .filter(user => write.mentions.includes(user.id) && body.includes(`@${user.displayName}`))
-      .map(user => user.id);
+    const mentionedMembers = selectProjectMembers(getState(), entry.projectId).filter(user =>
+      write.mentions.includes(user.id),
+    );
+    const mentions = resolveMentionIds(body, mentionedMembers, write.mentions);
     dispatch(replaceWrite(entry, { ...write, body, mentions }));
   };
 }

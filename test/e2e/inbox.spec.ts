@@ -22,9 +22,13 @@ test('acceptance 5: a pinned item moves to the top and stays there after a resta
   await expectInboxRows(page, ['NO DUE DATE · 3', 'OPS-1', 'OPS-2', 'OPS-3']);
   const pinnedRows = ['PINNED · 1', 'OPS-3', 'NO DUE DATE · 2', 'OPS-1', 'OPS-2'];
 
+  const pinResponse = page.waitForResponse(response =>
+    /setPin/.test(response.request().postData() ?? ''),
+  );
   await swipeCard(page, 'OPS-3', 'right');
   await expectInboxRows(page, pinnedRows);
 
+  await pinResponse;
   await launch();
   await expectInboxRows(page, pinnedRows);
 });
