@@ -4,6 +4,7 @@ import {
   type NotificationType,
   type RouteKind,
   type Settings,
+  type ToggleName,
 } from './models';
 import { getFirstName } from './people';
 
@@ -45,11 +46,14 @@ export function getNotificationCategory({ type, cause }: TypeAndCause): Notifica
   return cause === 'reject' ? 'rejected' : type;
 }
 
+export function isSilenced(toggle: ToggleName, itemId: string, settings: Settings): boolean {
+  return settings.mutedItems[itemId] === true || !isToggleOn(settings, toggle);
+}
+
 /** A silenced notification raises no alert and no mail. The list still shows it. */
 export function isNotificationSilenced(
   notification: TypeAndCause & Pick<ItemNotification, 'itemId'>,
   settings: Settings,
 ): boolean {
-  const isMuted = settings.mutedItems[notification.itemId] === true;
-  return isMuted || !isToggleOn(settings, getNotificationCategory(notification));
+  return isSilenced(getNotificationCategory(notification), notification.itemId, settings);
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
@@ -6,13 +7,14 @@ import { ToastHost } from './ToastHost';
 /** Clears the tab bar, an item's action bar and the chat composer. */
 const BOTTOM_BAR_CLEARANCE = 76;
 
-/** The layer above every screen that holds toasts. */
-export function FloatingMessages() {
+/** The layer above every screen that holds `children`, and the toast below them. */
+export function FloatingMessages({ children }: PropsWithChildren) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.stack, { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+        {children}
         <ToastHost />
       </View>
     </KeyboardAvoidingView>

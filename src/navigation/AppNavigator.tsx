@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { AlertBanner } from '../components/AlertBanner';
 import { FloatingMessages } from '../components/FloatingMessages';
 import { useAppSelector } from '../hooks/useStore';
 import { AuthStack } from '../screens/auth/AuthStack';
@@ -8,6 +9,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import type { RootState } from '../store/rootReducer';
 import { getNavigationTheme, useAppTheme } from '../theme';
 import { MainStack } from './MainStack';
+import { useDestinations } from './useDestinations';
 
 function selectRootComponent({ session }: RootState) {
   if (session.status === 'signedOut') {
@@ -23,11 +25,21 @@ export function AppNavigator() {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
   const RootComponent = useAppSelector(selectRootComponent);
+  const { navigationRef, openDestination, reportVisibleScreen } = useDestinations(
+    RootComponent === MainStack,
+  );
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onStateChange={reportVisibleScreen}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <RootComponent />
-      <FloatingMessages />
+      <FloatingMessages>
+        <AlertBanner onOpen={openDestination} />
+      </FloatingMessages>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
 import type { DeviceMonitor } from './DeviceMonitor';
 
 export function createDeviceMonitor(): DeviceMonitor {
@@ -20,6 +20,12 @@ export function createDeviceMonitor(): DeviceMonitor {
       };
       reportStatus(AppState.currentState);
       const subscription = AppState.addEventListener('change', reportStatus);
+      return () => subscription.remove();
+    },
+
+    onLinkOpen(handler) {
+      void Linking.getInitialURL().then(url => url && handler(url));
+      const subscription = Linking.addEventListener('url', ({ url }) => handler(url));
       return () => subscription.remove();
     },
   };

@@ -1,5 +1,6 @@
 import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { sessionCleared } from './events';
+import { alertsSlice } from './slices/alerts';
 import { coalescedWritesSlice } from './slices/coalescedWrites';
 import { connectionSlice } from './slices/connection';
 import { dashboardsSlice } from './slices/dashboards';
@@ -24,6 +25,7 @@ import { trayPermissionSlice } from './slices/trayPermission';
 import { watchesSlice } from './slices/watches';
 
 const combinedReducer = combineSlices(
+  alertsSlice,
   coalescedWritesSlice,
   connectionSlice,
   dashboardsSlice,

@@ -3,6 +3,7 @@ import { coalescedWriteSchema } from '../../domain/coalescedWrites';
 import * as models from '../../domain/models';
 import { createPageSchema } from '../../domain/page';
 import { threadSchema } from '../../domain/thread';
+import { alertLogsSchema } from './slices/alerts';
 import { cachedDashboardSchema } from './slices/dashboards';
 import { draftSchema } from './slices/drafts';
 import { inboxPrefsSchema } from './slices/inboxPrefs';
@@ -15,6 +16,7 @@ import { ownMarkSchema } from './slices/readMarks';
 const idListSchema = z.array(z.string());
 
 export const storedValueSchemas = {
+  alertLogs: alertLogsSchema,
   assignedIds: idListSchema.nullable(),
   conversationIds: idListSchema.nullable(),
   inboxPrefs: inboxPrefsSchema,
@@ -27,6 +29,7 @@ export const storedValueSchemas = {
   recentItemIds: idListSchema,
   settings: models.settingsSchema,
   shares: createPageSchema(models.shareSchema),
+  trayAlerts: z.record(z.string(), idListSchema),
 };
 
 /** Maps by id. Each schema describes one record, so a corrupt record costs no other. */

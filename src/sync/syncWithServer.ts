@@ -4,6 +4,7 @@ import type { User } from '../../domain/models';
 import { selectIsLive } from '../store/selectors/device';
 import { serverTimedOut } from '../store/slices/connection';
 import { profileReceived, sessionEnded } from '../store/slices/session';
+import { runAlerts } from './alerts/runAlerts';
 import { getRepositories, waitUntil } from './effects';
 import { forkListener } from './forkListener';
 import { catchUpChats } from './listeners/catchUpChats';
@@ -36,6 +37,7 @@ function* reportAuthTimeouts() {
 /** Nothing is read or sent until Auth confirms `userId`, so one user's queue never goes as another's. */
 export function* syncWithServer(userId: string, saveTables: StateSaver) {
   const { auth, directory } = yield* getRepositories();
+  yield* fork(runAlerts, saveTables);
   yield* forkListener(auth.watchUserId(), authUserId =>
     authUserId === userId ? authConfirmed() : sessionEnded('unauthenticated'),
   );

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { orderBy } from 'es-toolkit';
 import type { RootState } from '../rootReducer';
 
 /** Every loaded notification by id, with unsent read changes applied. */
@@ -22,8 +23,31 @@ export const selectNotificationsById = createSelector(
   },
 );
 
-export const selectUnreadNotifications = createSelector([selectNotificationsById], notifications =>
-  Object.values(notifications).filter(notification => !notification.read),
+/** Newest first, in the server's order. */
+export const selectNotifications = createSelector([selectNotificationsById], notifications =>
+  orderBy(Object.values(notifications), ['at', 'id'], ['desc', 'desc']),
+);
+
+const selectRecentCount = createSelector(
+  [(state: RootState) => state.notifications.recent],
+  recent => Object.keys(recent).length,
+);
+
+/** Leaves out the unread notifications beyond the loaded pages, so that the list has no gaps. */
+export const selectPagedNotifications = createSelector(
+  [selectNotifications, selectRecentCount],
+  (notifications, recentCount) => notifications.slice(0, recentCount),
+);
+
+export const selectIsLoadingOlderNotifications = (state: RootState) =>
+  state.notifications.hasMore === true && state.notifications.pageSize > selectRecentCount(state);
+
+/** Whether the server has answered since the user signed in, in this run or an earlier one. */
+export const selectHasSyncedNotifications = ({ alerts, notifications }: RootState) =>
+  notifications.hasMore !== null || alerts.logs.notifications !== null;
+
+export const selectUnreadNotifications = createSelector([selectNotifications], notifications =>
+  notifications.filter(notification => !notification.read),
 );
 
 export const selectUnreadNotificationCount = (state: RootState) =>

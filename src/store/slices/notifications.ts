@@ -32,6 +32,10 @@ export const notificationsSlice = createSlice({
     unreadNotificationsReceived(state, { payload }: PayloadAction<ItemNotification[]>) {
       state.unread = keyBy(payload, notification => notification.id);
     },
+    /** A push arrived ahead of the listeners, whose next report replaces it. */
+    notificationPushed(state, { payload }: PayloadAction<ItemNotification>) {
+      state.unread[payload.id] ??= payload;
+    },
     moreNotificationsRequested(state) {
       state.pageSize = Object.keys(state.recent).length + PAGE_SIZE;
     },
@@ -55,5 +59,6 @@ export const notificationsSlice = createSlice({
 export const {
   recentNotificationsReceived,
   unreadNotificationsReceived,
+  notificationPushed,
   moreNotificationsRequested,
 } = notificationsSlice.actions;

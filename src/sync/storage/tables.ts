@@ -37,6 +37,7 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
   settings: { kind: 'launchCache', select: state => state.settings },
   shares: { kind: 'launchCache', select: state => state.shares.page },
 
+  alertLogs: { kind: 'cache', select: state => state.alerts.logs },
   conversationIds: { kind: 'cache', select: state => state.items.conversationIds },
   dashboards: { kind: 'cache', select: state => state.dashboards },
   itemDetails: { kind: 'cache', select: selectStoredItemDetails },
@@ -47,6 +48,7 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
     shardCount: 8,
   },
   threads: { kind: 'cache', select: selectStoredThreads },
+  trayAlerts: { kind: 'cache', select: state => state.alerts.trayAlerts },
   unreadNotifications: {
     kind: 'cache',
     select: state => state.notifications.unread,

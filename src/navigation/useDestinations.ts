@@ -1,0 +1,51 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import {
+  parseLinkDestination,
+  parseAlertDestination,
+  type Destination,
+} from '../../domain/alerts/destination';
+import { useServices } from '../hooks/useServices';
+import { useAppDispatch } from '../hooks/useStore';
+import { visibleScreenChanged } from '../store/slices/alerts';
+import { createDestinationAction } from './createDestinationAction';
+
+/**
+ * Opens the destinations of pressed alerts and of links. The latest one waits for `canNavigate`,
+ * which covers a cold start and signing in.
+ */
+export function useDestinations(canNavigate: boolean) {
+  const dispatch = useAppDispatch();
+  const { device, tray } = useServices();
+  const navigationRef = useNavigationContainerRef();
+  const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
+
+  const getVisibleScreen = useCallback(() => {
+    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+    return parseAlertDestination({ ...route?.params, screen: route?.name, tab: undefined });
+  }, [navigationRef]);
+
+  const openDestination = useCallback(
+    (destination: Destination | null) => setPendingDestination(pending => destination ?? pending),
+    [],
+  );
+
+  useEffect(
+    () => tray.onPress(payload => openDestination(parseAlertDestination(payload))),
+    [tray, openDestination],
+  );
+  useEffect(
+    () => device.onLinkOpen(url => openDestination(parseLinkDestination(url))),
+    [device, openDestination],
+  );
+
+  useEffect(() => {
+    if (canNavigate && pendingDestination) {
+      navigationRef.dispatch(createDestinationAction(pendingDestination, getVisibleScreen()));
+      setPendingDestination(null);
+    }
+  }, [canNavigate, pendingDestination, navigationRef, getVisibleScreen]);
+
+  const reportVisibleScreen = () => dispatch(visibleScreenChanged(getVisibleScreen()));
+  return { navigationRef, openDestination, reportVisibleScreen };
+}

@@ -1,0 +1,44 @@
+import { formatCount } from '../../../domain/text';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { Chip, ChipRow, IconButton, TitleHeader } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectUnreadNotificationCount } from '../../store/selectors/notifications';
+import { markAllNotificationsRead } from '../../usecases/setNotificationsRead';
+import { FILTER_LABELS, NOTIFICATION_FILTERS, type NotificationFilter } from './notificationRows';
+
+interface NotificationsHeaderProps {
+  filter: NotificationFilter;
+  onChangeFilter(filter: NotificationFilter): void;
+}
+
+export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHeaderProps) {
+  const dispatch = useAppDispatch();
+  const unreadCount = useAppSelector(selectUnreadNotificationCount);
+  return (
+    <>
+      <TitleHeader
+        title="Notifications"
+        subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread', 'unread') : 'Nothing unread'}
+        actions={
+          <IconButton
+            icon="checkmark-done-outline"
+            label="Mark all as read"
+            isDisabled={unreadCount === 0}
+            onPress={() => dispatch(markAllNotificationsRead())}
+          />
+        }
+      />
+      <ConnectionStrip />
+      <ChipRow label="Show">
+        {NOTIFICATION_FILTERS.map(option => (
+          <Chip
+            key={option}
+            label={FILTER_LABELS[option]}
+            isSelected={option === filter}
+            onPress={() => onChangeFilter(option)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
