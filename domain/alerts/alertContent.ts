@@ -16,6 +16,8 @@ export interface AlertContent {
   destination: AlertDestination;
 }
 
+const LISTED_KEY_LIMIT = 3;
+
 const CATEGORY_NOUNS: Record<NotificationType, string> = {
   assigned: 'assignment',
   mention: 'mention',
@@ -34,30 +36,48 @@ export function describeEvent(event: AlertEvent): AlertContent {
   };
 }
 
+/** "OPS-1, OPS-2", or "OPS-1, OPS-2, OPS-3 and 27 more". */
+function formatItemKeys(events: AlertEvent[]): string {
+  const itemKeys = uniq(events.map(event => event.itemKey));
+  const listedKeys = itemKeys.slice(0, LISTED_KEY_LIMIT).join(', ');
+  const unlistedCount = itemKeys.length - LISTED_KEY_LIMIT;
+  return unlistedCount > 0
+    ? `${listedKeys} and ${formatCount(unlistedCount, 'more', 'more')}`
+    : listedKeys;
+}
+
 function summarizeChats(events: AlertEvent[], newestEvent: AlertEvent): AlertContent {
   return {
     kind: 'chat',
     category: 'chat',
     headline: `New messages in ${formatCount(events.length, 'chat')}`,
     item: null,
-    detail: events.map(event => event.itemKey).join(', '),
+    detail: formatItemKeys(events),
     destination: getListDestination(newestEvent),
   };
 }
 
 function summarizeNotifications(events: AlertEvent[], newestEvent: AlertEvent): AlertContent {
   const counts = countBy(events, event => event.category);
-  const hasOneItem = uniq(events.map(event => event.itemId)).length === 1;
-  const { item, destination } = describeEvent(newestEvent);
-  return {
+  const onlyCategory = NOTIFICATION_TYPES.find(category => counts[category] === events.length);
+  const noun = onlyCategory ? CATEGORY_NOUNS[onlyCategory] : 'notification';
+  const breakdown = NOTIFICATION_TYPES.filter(category => counts[category] && !onlyCategory)
+    .map(category => formatCount(counts[category], CATEGORY_NOUNS[category]))
+    .join(' · ');
+  const summary = {
     kind: 'summary',
     category: 'summary',
-    headline: formatCount(events.length, 'new notification'),
-    item: hasOneItem ? item : null,
-    detail: NOTIFICATION_TYPES.filter(category => counts[category])
-      .map(category => formatCount(counts[category], CATEGORY_NOUNS[category]))
-      .join(' · '),
-    destination: hasOneItem ? destination : getListDestination(newestEvent),
+    headline: formatCount(events.length, `new ${noun}`),
+  } as const;
+
+  if (events.every(event => event.itemId === newestEvent.itemId)) {
+    return { ...describeEvent(newestEvent), ...summary, detail: breakdown };
+  }
+  return {
+    ...summary,
+    item: null,
+    detail: breakdown || formatItemKeys(events),
+    destination: getListDestination(newestEvent),
   };
 }
 

@@ -22,6 +22,7 @@ export function useDestinations(canNavigate: boolean) {
 
   const getVisibleScreen = useCallback(() => {
     const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+    // An item is in view on any of its tabs.
     return parseAlertDestination({ ...route?.params, screen: route?.name, tab: undefined });
   }, [navigationRef]);
 

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import type { ItemNotification } from '../../../domain/models';
@@ -26,17 +26,12 @@ export const NotificationRow = memo(function NotificationRowView({
 }: NotificationRowProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const swipeableRef = useRef<Swipeable>(null);
   // Captured when the drag starts, because the list can recycle the row before it settles.
   const [swiped, setSwiped] = useState<ItemNotification | null>(null);
   const { label, icon } = getReadToggle((swiped ?? notification).read);
 
   const toggleRead = ({ id, read }: ItemNotification) =>
     dispatch(setNotificationsRead([id], !read));
-  const finishSwipe = () => {
-    toggleRead(swiped ?? notification);
-    swipeableRef.current?.close();
-  };
   const renderTile = () => (
     <View style={styles.tileArea}>
       {swiped && (
@@ -52,11 +47,11 @@ export const NotificationRow = memo(function NotificationRowView({
 
   return (
     <Swipeable
-      ref={swipeableRef}
       overshootFriction={6}
       renderLeftActions={renderTile}
       onSwipeableOpenStartDrag={() => setSwiped(notification)}
-      onSwipeableOpen={finishSwipe}
+      onSwipeableWillOpen={() => toggleRead(swiped ?? notification)}
+      onSwipeableOpen={(_side, swipeable) => swipeable.close()}
       onSwipeableClose={() => setSwiped(null)}
       childrenContainerStyle={styles.row}
     >

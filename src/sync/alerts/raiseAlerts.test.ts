@@ -74,7 +74,7 @@ describe('notifications', () => {
     const session = await startAlertSession();
     const notifications = range(120).map(number => createAssignment(number));
     expect((await session.restart({ notifications })).getBanner().headline).toBe(
-      '120 new notifications',
+      '120 new assignments',
     );
   });
 

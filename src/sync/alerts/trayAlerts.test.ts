@@ -40,9 +40,9 @@ test('a burst shows its first alert at once, and one summary replaces it', async
   await jest.advanceTimersByTimeAsync(BURST_GAP_MS);
   expect(listTitles(session.trayControls.getAlertHistory())).toEqual([
     'Lena assigned you an item',
-    '30 new notifications',
+    '30 new assignments',
   ]);
-  expect(listTitles(session.trayControls.getAlerts())).toEqual(['30 new notifications']);
+  expect(listTitles(session.trayControls.getAlerts())).toEqual(['30 new assignments']);
 });
 
 test('the rest of a burst becomes a banner when the user returns during it', async () => {
