@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import {
   memo,
@@ -13,6 +14,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { PAGE_SIZE } from '../../../../domain/page';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectMessages, type DisplayedMessage } from '../../../store/selectors/chatMessages';
+import { selectIsForeground } from '../../../store/selectors/device';
 import { selectUserId } from '../../../store/selectors/session';
 import { HistoryHeader } from './HistoryHeader';
 import { JumpToEndButton, JumpToUnreadButton } from './JumpButtons';
@@ -22,10 +24,12 @@ import { DaySeparator, LabelledSeparator } from './Separators';
 import { buildThreadRows, DIVIDER_KEY, type ThreadRow } from './threadRows';
 import { useReadTracking } from './useReadTracking';
 import { useThreadHistory } from './useThreadHistory';
-import { ROW_OFFSET, useThreadScroll } from './useThreadScroll';
+import { useThreadScroll } from './useThreadScroll';
 import { useUnreadDivider } from './useUnreadDivider';
 
 const START_FROM_BOTTOM = { startRenderingFromBottom: true };
+/** Leaves part of the preceding rows in view above the row that the list opens at. */
+const ANCHOR_OFFSET = { viewOffset: -56 };
 // Android has a system button that hides the keyboard. iOS has none.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
@@ -48,37 +52,42 @@ export const MessageList = memo(function MessageListContent({
   onOpenMenu,
 }: MessageListProps) {
   const userId = useAppSelector(selectUserId);
+  const isFocused = useIsFocused();
+  const isInView = useAppSelector(selectIsForeground) && isFocused;
   const messages = useAppSelector(state => selectMessages(state, itemId));
   const divider = useUnreadDivider(itemId);
-  const { hasOlder, hasPageFailed, loadOlderPage, isJumping, jumpTarget, jumpToRow } =
+  const { hasOlder, hasPageFailed, requestOlderPage, isJumping, jumpTarget, jumpToRow } =
     useThreadHistory(itemId);
 
   const rows = useMemo(() => {
     const skipsFirstMessage = hasOlder && messages.length >= PAGE_SIZE && !messages[0]?.sendEntry;
     return buildThreadRows(messages, { userId, divider, skipsFirstMessage });
   }, [divider, hasOlder, messages, userId]);
-  const findRowIndex = (key: string) => rows.findIndex(row => row.key === key);
+  const findRowIndex = (key: string | null) => rows.findIndex(row => row.key === key);
 
-  const [initialDividerIndex] = useState(() => findRowIndex(DIVIDER_KEY));
-  const opensAtDivider = initialDividerIndex >= 0;
-  const scroll = useThreadScroll(!opensAtDivider, loadOlderPage);
-  const scheduleReadMark = useReadTracking(itemId, rows, scroll);
+  const scroll = useThreadScroll(divider?.messageId ? DIVIDER_KEY : null, requestOlderPage);
+  const anchorIndex = findRowIndex(scroll.anchor.rowKey);
+  const scheduleReadMark = useReadTracking(itemId, rows, isInView, scroll);
   useImperativeHandle(ref, () => ({ scrollToEnd: scroll.scrollToEnd }), [scroll.scrollToEnd]);
 
-  const scrollToRow = useEffectEvent((key: string) => scroll.scrollToIndex(findRowIndex(key)));
+  const showRow = useEffectEvent((key: string) => {
+    if (findRowIndex(key) >= 0) {
+      scroll.showRow(key);
+    }
+  });
   useLayoutEffect(() => {
     if (jumpTarget) {
-      void scrollToRow(jumpTarget.rowKey);
+      showRow(jumpTarget.rowKey);
     }
   }, [jumpTarget]);
 
-  // Messages that arrive in the background, or just after a stale cache, are read from the first.
-  const firstNewMessageId = divider?.messageId;
+  // Messages that arrive in the background, or that the cache lacked, are read from the first.
+  const unreadLabel = isInView && divider?.hasUnread && divider.label;
   useLayoutEffect(() => {
-    if (firstNewMessageId && scroll.isAtEndRef.current) {
-      void scrollToRow(DIVIDER_KEY);
+    if (unreadLabel && scroll.isAtEndRef.current) {
+      showRow(DIVIDER_KEY);
     }
-  }, [firstNewMessageId, scroll.isAtEndRef]);
+  }, [unreadLabel, scroll.isAtEndRef]);
 
   const jumpToMessage = useCallback(
     (message: DisplayedMessage) => jumpToRow(message.id, message.sentAt - 1),
@@ -109,13 +118,16 @@ export const MessageList = memo(function MessageListContent({
   );
 
   const header = useMemo(
-    () => <HistoryHeader hasOlder={hasOlder} hasFailed={hasPageFailed} onRetry={loadOlderPage} />,
-    [hasOlder, hasPageFailed, loadOlderPage],
+    () => (
+      <HistoryHeader hasOlder={hasOlder} hasFailed={hasPageFailed} onRetry={requestOlderPage} />
+    ),
+    [hasOlder, hasPageFailed, requestOlderPage],
   );
 
   return (
     <View style={styles.container}>
       <FlashList
+        key={scroll.anchor.listKey}
         ref={scroll.listRef}
         role="log"
         aria-label="Messages"
@@ -124,8 +136,8 @@ export const MessageList = memo(function MessageListContent({
         keyExtractor={getRowKey}
         getItemType={getRowKind}
         ListHeaderComponent={header}
-        initialScrollIndex={opensAtDivider ? initialDividerIndex : undefined}
-        initialScrollIndexParams={opensAtDivider ? ROW_OFFSET : undefined}
+        initialScrollIndex={anchorIndex >= 0 ? anchorIndex : undefined}
+        initialScrollIndexParams={anchorIndex >= 0 ? ANCHOR_OFFSET : undefined}
         maintainVisibleContentPosition={START_FROM_BOTTOM}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { throttle } from 'es-toolkit';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { selectIsForeground } from '../../../store/selectors/device';
 import { selectIsCaughtUp } from '../../../store/selectors/presence';
 import { readingStarted, readingStopped } from '../../../store/slices/presence';
 import { markChatSeen } from '../../../usecases/markChatSeen';
@@ -19,11 +17,10 @@ const MARK_INTERVAL_MS = 500;
 export function useReadTracking(
   itemId: string,
   rows: ThreadRow[],
+  isInView: boolean,
   { listRef, isAtEnd, isAtEndRef }: ThreadScroll,
 ) {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
-  const isInView = useAppSelector(selectIsForeground) && isFocused;
   const isCaughtUp = useAppSelector(state => selectIsCaughtUp(state, itemId));
 
   const scheduleMark = useMemo(() => {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useRequest } from '../../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectThread } from '../../../store/selectors/chatMessages';
-import { selectIsOnline } from '../../../store/selectors/device';
+import { selectIsLive } from '../../../store/selectors/device';
 import { toastShown } from '../../../store/slices/toast';
 import { loadMessagesAfter, loadOlderMessages } from '../../../usecases/loadOlderMessages';
 
@@ -12,7 +12,7 @@ const HIGHLIGHT_DURATION_MS = 1500;
 export function useThreadHistory(itemId: string) {
   const dispatch = useAppDispatch();
   const hasOlder = useAppSelector(state => selectThread(state, itemId).hasOlder);
-  const isOnline = useAppSelector(selectIsOnline);
+  const isLive = useAppSelector(selectIsLive);
   const { runRequest: runPageRequest, failure: pageFailure } = useRequest();
   const { runRequest: runJumpRequest, isBusy: isJumping } = useRequest();
   /** The row to scroll to and highlight. Each jump sets a new object once its row is loaded. */
@@ -26,11 +26,16 @@ export function useThreadHistory(itemId: string) {
     return () => clearTimeout(timer);
   }, [jumpTarget]);
 
-  const loadOlderPage = useCallback(() => {
-    if (hasOlder && isOnline) {
-      void runPageRequest(() => dispatch(loadOlderMessages(itemId)));
+  // A page that is requested offline loads when the connection returns.
+  const [isPageRequested, setIsPageRequested] = useState(false);
+  const requestOlderPage = useCallback(() => setIsPageRequested(hasOlder), [hasOlder]);
+  useEffect(() => {
+    if (isPageRequested && isLive) {
+      void runPageRequest(() =>
+        dispatch(loadOlderMessages(itemId)).finally(() => setIsPageRequested(false)),
+      );
     }
-  }, [dispatch, hasOlder, isOnline, itemId, runPageRequest]);
+  }, [dispatch, isLive, isPageRequested, itemId, runPageRequest]);
 
   /** `afterAt` is a server time before that of the row. */
   const jumpToRow = useCallback(
@@ -48,7 +53,7 @@ export function useThreadHistory(itemId: string) {
   return {
     hasOlder,
     hasPageFailed: pageFailure !== null,
-    loadOlderPage,
+    requestOlderPage,
     isJumping,
     jumpTarget,
     jumpToRow,

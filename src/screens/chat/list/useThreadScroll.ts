@@ -3,22 +3,24 @@ import { useCallback, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ThreadRow } from './threadRows';
 
-/** The list counts as being at its end within this many points. */
-const END_TOLERANCE = 24;
+/** Scrolling down reaches the end within this many points of it. */
+const END_ENTRY_DISTANCE = 24;
+/** Scrolling up leaves the end at once, so that the list never pulls against a drag. */
+const END_EXIT_DISTANCE = 2;
 /** Scrolling up asks for older messages within this many list heights of the start. */
 const PREFETCH_DISTANCE = 1.5;
-/** Leaves this much of the preceding rows in view above a row that is scrolled to. */
-export const ROW_OFFSET = { viewOffset: -56 };
 
 /**
  * Keeps the end of the list in view as rows arrive and as the keyboard or the composer resizes it,
  * until the user scrolls up. From then on nothing moves.
  */
-export function useThreadScroll(startsAtEnd: boolean, onApproachStart: () => void) {
+export function useThreadScroll(initialRowKey: string | null, onApproachStart: () => void) {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const [isAtEnd, setIsAtEnd] = useState(startsAtEnd);
+  /** The row at which the list mounts, or null for its end. `listKey` is the list's React key. */
+  const [anchor, setAnchor] = useState({ rowKey: initialRowKey, listKey: 0 });
+  const [isAtEnd, setIsAtEnd] = useState(initialRowKey === null);
   // Layout callbacks can run before `isAtEnd` is rendered, so they read this copy.
-  const isAtEndRef = useRef(startsAtEnd);
+  const isAtEndRef = useRef(isAtEnd);
   const previousScrollRef = useRef({ offset: 0, contentHeight: 0 });
 
   const changeIsAtEnd = useCallback((value: boolean) => {
@@ -27,9 +29,8 @@ export function useThreadScroll(startsAtEnd: boolean, onApproachStart: () => voi
   }, []);
 
   const handleLayout = useCallback(() => {
-    const list = listRef.current;
     if (isAtEndRef.current) {
-      list?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }, []);
 
@@ -52,14 +53,15 @@ export function useThreadScroll(startsAtEnd: boolean, onApproachStart: () => voi
       // The list also lowers the offset itself, by as much as the rows above have shrunk.
       const shrinkage = Math.max(0, previous.contentHeight - contentHeight);
       const hasScrolledUp = previous.offset - offset > shrinkage;
+      const endDistance = contentHeight - listHeight - offset;
 
-      if (contentHeight - listHeight - offset <= END_TOLERANCE) {
-        changeIsAtEnd(true);
-      } else if (hasScrolledUp) {
+      if (hasScrolledUp && endDistance > END_EXIT_DISTANCE) {
         changeIsAtEnd(false);
         if (offset < PREFETCH_DISTANCE * listHeight) {
           onApproachStart();
         }
+      } else if (endDistance <= END_ENTRY_DISTANCE) {
+        changeIsAtEnd(true);
       }
     },
     [changeIsAtEnd, onApproachStart],
@@ -70,24 +72,27 @@ export function useThreadScroll(startsAtEnd: boolean, onApproachStart: () => voi
     handleLayout();
   }, [changeIsAtEnd, handleLayout]);
 
-  const scrollToIndex = useCallback(
-    async (index: number) => {
+  // Remounts the list. `scrollToIndex` is undone by FlashList's own scrolling just after a mount or
+  // after rows were prepended, which is when a row is most often shown.
+  const showRow = useCallback(
+    (rowKey: string) => {
       changeIsAtEnd(false);
-      await listRef.current?.scrollToIndex({ index, ...ROW_OFFSET });
-      detectEnd();
+      previousScrollRef.current = { offset: 0, contentHeight: 0 };
+      setAnchor(({ listKey }) => ({ rowKey, listKey: listKey + 1 }));
     },
-    [changeIsAtEnd, detectEnd],
+    [changeIsAtEnd],
   );
 
   return {
     listRef,
+    anchor,
     isAtEnd,
     isAtEndRef,
     handleLayout,
     handleScroll,
     detectEnd,
     scrollToEnd,
-    scrollToIndex,
+    showRow,
   };
 }
 

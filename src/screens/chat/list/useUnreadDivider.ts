@@ -11,11 +11,13 @@ import { selectUserId } from '../../../store/selectors/session';
 import { selectSeenThroughAt, selectUnreadChat } from '../../../store/selectors/unreadChat';
 
 export interface UnreadDivider {
-  /** The read mark before these messages were read. It identifies the divider. */
+  /** The read mark before these messages were read. */
   afterAt: number;
   /** The first new message, or null while it is older than the loaded ones. */
   messageId: string | null;
   label: string;
+  /** False once the user has read all of these messages. */
+  hasUnread: boolean;
 }
 
 interface UnreadRange {
@@ -36,12 +38,13 @@ export function useUnreadDivider(itemId: string): UnreadDivider | null {
       ? selectSeenThroughAt(state, itemId)
       : null,
   );
-  const [range, setRange] = useState<UnreadRange | null>(null);
+  const openRange = unreadAfterAt === null ? null : { afterAt: unreadAfterAt, throughAt: Infinity };
+  const [range, setRange] = useState<UnreadRange | null>(openRange);
 
   const isRangeOpen = range?.throughAt === Infinity;
-  if (unreadAfterAt !== null && !isRangeOpen) {
-    setRange({ afterAt: unreadAfterAt, throughAt: Infinity });
-  } else if (unreadAfterAt === null && isRangeOpen) {
+  if (openRange && !isRangeOpen) {
+    setRange(openRange);
+  } else if (!openRange && isRangeOpen) {
     setRange({ ...range, throughAt: thread.messages.at(-1)?.sentAt ?? 0 });
   }
 
@@ -56,7 +59,12 @@ export function useUnreadDivider(itemId: string): UnreadDivider | null {
       ? messages.find(message => isUnread(message, userId, afterAt))
       : undefined;
     return (
-      unread && { afterAt, messageId: firstMessage?.id ?? null, label: formatNewMessages(unread) }
+      unread && {
+        afterAt,
+        messageId: firstMessage?.id ?? null,
+        label: formatNewMessages(unread),
+        hasUnread: throughAt === Infinity,
+      }
     );
   }, [range, thread, userId]);
 }
