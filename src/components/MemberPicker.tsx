@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { filterMembers, findNamesakeIds } from '../../domain/memberSearch';
 import type { User } from '../../domain/models';
 import { useAppSelector } from '../hooks/useStore';
+import { selectUsers } from '../store/selectors/directory';
 import { selectUserId } from '../store/selectors/session';
 import { createThemedStyles } from '../theme';
 import {
@@ -40,12 +41,13 @@ export function MemberPicker({
 }: MemberPickerProps) {
   const styles = useStyles();
   const ownId = useAppSelector(selectUserId);
+  const knownUsers = useAppSelector(selectUsers);
   const [searchText, setSearchText] = useState('');
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // Only the initial selection is listed first, so a row never moves when it is pressed.
   const [initialIds] = useState(selectedIds);
 
-  const namesakeIds = useMemo(() => findNamesakeIds(users), [users]);
+  const namesakeIds = useMemo(() => findNamesakeIds(knownUsers), [knownUsers]);
   const matches = useMemo(
     () => partition(filterMembers(users, searchText), user => initialIds.includes(user.id)).flat(),
     [users, searchText, initialIds],
@@ -54,11 +56,12 @@ export function MemberPicker({
     (user, index) => index < rowCount || selectedIds.includes(user.id),
   );
   const hiddenCount = matches.length - visibleUsers.length;
+  const isSearchable = users.length > INITIAL_ROW_COUNT || searchText !== '';
 
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, isSearchable && styles.searchable]}>
       <FieldLabel label={label} />
-      {users.length > INITIAL_ROW_COUNT && (
+      {isSearchable && (
         <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
       )}
       {visibleUsers.length === 0 ? (
@@ -98,5 +101,7 @@ export function MemberPicker({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   picker: { gap: 6 },
+  // The unfiltered height, so that a sheet does not shrink under the search field while typing.
+  searchable: { minHeight: 392 },
   empty: { paddingVertical: spacing.lg },
 }));

@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<BaseInputProps, 'style' | 'maxLengt
   isOptional?: boolean;
   isPassword?: boolean;
   error?: string;
+  /** Marks a field whose error the caller shows elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   /** Shows a counter near this length. Longer text is kept: the form's schema refuses it. */
   limit?: number;
@@ -31,6 +33,7 @@ export function TextField({
   isOptional,
   isPassword,
   error,
+  isInvalid = Boolean(error),
   hint,
   limit,
   multiline,
@@ -67,17 +70,17 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
-      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {multiline ? (
           <AutoGrowInput
             {...inputProps}
-            aria-invalid={!!error}
+            aria-invalid={isInvalid}
             minLines={minLines}
             maxLines={8}
             style={styles.fill}
           />
         ) : (
-          <BaseInput {...inputProps} aria-invalid={!!error} style={[styles.input, inputStyle]} />
+          <BaseInput {...inputProps} aria-invalid={isInvalid} style={[styles.input, inputStyle]} />
         )}
         {isPassword && (
           <IconButton

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { AppText, Button, CardListSkeleton, ListGroup, Notice } from '../../components/ui';
+import { AppText, Button, ListGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
-import { selectIsOnline } from '../../store/selectors/device';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectItemTimeRows, selectTimeEntryPage } from '../../store/selectors/timeEntries';
 import { createThemedStyles } from '../../theme';
+import { ListPlaceholder } from '../item/ListPlaceholder';
+import { ShowEarlierButton } from '../item/ShowEarlierButton';
 import { AuthorTimeRow } from './AuthorTimeRow';
 
 /** Everyone's time on `item`. It has no scroll view of its own. */
@@ -19,7 +20,6 @@ export function ItemTimeTab({ item }: { item: WorkItem }) {
   const [sheetRequest, setSheetRequest] = useState<ItemSheetRequest | null>(null);
   useWatch({ name: 'timeEntries', itemId: item.id, pageSize });
 
-  const isOnline = useAppSelector(selectIsOnline);
   const page = useAppSelector(state => selectTimeEntryPage(state, item.id));
   const rows = useAppSelector(state => selectItemTimeRows(state, item.id));
   const blocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'logTime'));
@@ -45,18 +45,10 @@ export function ItemTimeTab({ item }: { item: WorkItem }) {
           No time has been logged on this item yet.
         </AppText>
       )}
-      {!page && isOnline && <CardListSkeleton count={2} hasAvatar label="Loading time entries" />}
-      {!page && !isOnline && (
-        <Notice
-          icon="cloud-offline-outline"
-          message="Earlier entries will load when you are back online."
-        />
-      )}
+      {!page && <ListPlaceholder listName="time entries" />}
       {page?.hasMore && (
-        <Button
-          label={isOnline ? 'Show earlier entries' : 'Reconnect for earlier entries'}
-          variant="text"
-          isDisabled={!isOnline}
+        <ShowEarlierButton
+          listName="entries"
           onPress={() => setPageSize(page.records.length + PAGE_SIZE)}
         />
       )}

@@ -60,7 +60,7 @@ export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryR
         {formatHours(row.hours)}
       </AppText>
       <View style={styles.editMark}>
-        {isEditable && <Icon name="pencil" size={14} color="faint" />}
+        {isEditable && <Icon name="create-outline" size={16} color="faint" />}
       </View>
     </>
   );
@@ -91,5 +91,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   texts: { flex: 1, gap: 2 },
   uncounted: { color: colors.faint, textDecorationLine: 'line-through' },
   // Reserved in every row, so that the hours line up.
-  editMark: { width: 14 },
+  editMark: { width: 16 },
 }));

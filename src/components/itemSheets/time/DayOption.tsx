@@ -11,6 +11,14 @@ const FITTED_TEXT_PROPS = {
   maxFontSizeMultiplier: 1.3,
 };
 
+/** The most characters that fit a day on a 320 px screen. A longer total drops its unit. */
+const MAX_TOTAL_LENGTH = 6;
+
+function formatDayTotal(hours: number): string {
+  const text = formatHours(hours);
+  return text.length > MAX_TOTAL_LENGTH ? String(hours) : text;
+}
+
 interface DayOptionProps {
   day: CalendarDay;
   loggedHours: number;
@@ -38,7 +46,7 @@ export function DayOption({ day, loggedHours, isSelected, isDisabled, onPress }:
         {formatDay(day, 'D')}
       </AppText>
       <AppText {...textProps} variant="tiny">
-        {loggedHours > 0 ? formatHours(loggedHours) : '–'}
+        {loggedHours > 0 ? formatDayTotal(loggedHours) : '–'}
       </AppText>
     </Touchable>
   );

@@ -28,6 +28,7 @@ export function HoursField({ value, error, onChange }: HoursFieldProps) {
           isLabelHidden
           value={value}
           onChangeText={onChange}
+          isInvalid={Boolean(error)}
           accessibilityHint={error}
           // A decimal pad lacks the characters of "1:30" and "1h 30m".
           keyboardType="numbers-and-punctuation"
