@@ -4,6 +4,7 @@ import { isOverdue } from '../dueText';
 import type { WorkItem } from '../models';
 
 const formatNumber = (count: number) => count.toLocaleString('en');
+const preventWrapping = (text: string) => text.replace(/ /g, '\u00A0');
 
 /** "9 open · 1 overdue · 2 due today". The last two are left out when they are zero. */
 export function formatInboxSummary(items: WorkItem[], today: CalendarDay): string {
@@ -13,7 +14,9 @@ export function formatInboxSummary(items: WorkItem[], today: CalendarDay): strin
     `${formatNumber(items.length)} open`,
     overdueCount > 0 && `${formatNumber(overdueCount)} overdue`,
     dueTodayCount > 0 && `${formatNumber(dueTodayCount)} due today`,
-  ]).join(' · ');
+  ])
+    .map(preventWrapping)
+    .join(' · ');
 }
 
 /** "4 of 9 shown" */
