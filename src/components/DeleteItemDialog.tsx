@@ -42,7 +42,7 @@ export function DeleteItemDialog({ item, onClose, onDeleted }: DeleteItemDialogP
       confirmLabel={failure && isRetryable(failure) ? 'Retry' : 'Delete'}
       isBusy={isBusy}
       error={failure?.message}
-      onConfirm={() => item && void deleteItem(item)}
+      onConfirm={() => item && deleteItem(item)}
       onCancel={closeDialog}
     />
   );

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
@@ -31,35 +31,31 @@ function selectUnsentText(state: RootState, itemId: string): string {
 
 interface DeniedItemProps {
   itemId: string;
-  itemKey: string | undefined;
+  itemKey?: string;
   denial: keyof typeof DENIAL_MESSAGES;
-  hasOpenModal: boolean;
-  onReturnHome(): void;
+  hasOpenModal?: boolean;
 }
 
 /**
  * Tells the user and returns Home, once this screen is in view. If the item has drafts it shows
  * their text instead, and waits for the user.
  */
-export function DeniedItem({
-  itemId,
-  itemKey,
-  denial,
-  hasOpenModal,
-  onReturnHome,
-}: DeniedItemProps) {
+export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItemProps) {
   const store = useStore<RootState>();
+  const navigation = useNavigation();
   const { clipboard } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector(selectIsForeground);
   const unsentText = useAppSelector(state => selectUnsentText(state, itemId));
   const isInView = isFocused && isForeground && !hasOpenModal;
 
+  const returnHome = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
+
   const leaveUnlessDrafted = useEffectEvent(() => {
     // Read from the store, because a composer saves its draft on unmount, after this render.
     if (selectUnsentText(store.getState(), itemId) === '') {
       store.dispatch(toastShown({ message: DENIAL_MESSAGES[denial] }));
-      onReturnHome();
+      returnHome();
     }
   });
   useEffect(() => {
@@ -69,7 +65,7 @@ export function DeniedItem({
   }, [isInView]);
 
   const discardAndLeave = () => {
-    onReturnHome();
+    returnHome();
     listDraftKeys(itemId).forEach(key =>
       store.dispatch(draftChanged({ key, draft: { text: '' } })),
     );

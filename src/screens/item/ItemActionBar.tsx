@@ -51,7 +51,7 @@ function selectBlockerSummary(state: RootState, itemId: string, project: Project
     return editBlocker;
   }
   if (editBlocker) {
-    const rightsText = 'Only the assignee or a project lead can edit, route or reject.';
+    const rightsText = 'Only the assignee or a lead can edit, route or reject.';
     return shareBlocker ? `${rightsText} ${shareBlocker}` : rightsText;
   }
   return shareBlocker && 'You need a connection to route, reject or share.';

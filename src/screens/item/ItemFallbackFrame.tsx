@@ -4,7 +4,7 @@ import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Screen, StackHeader } from '../../components/ui';
 
 interface ItemFallbackFrameProps {
-  itemKey: string | undefined;
+  itemKey?: string;
   children: ReactNode;
 }
 

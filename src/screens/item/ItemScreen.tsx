@@ -38,7 +38,6 @@ function ItemScreenContent({ navigation, route }: StackScreenProps<'Item'>) {
           itemKey={lastItem?.key}
           denial={denial}
           hasOpenModal={isDeleting || sheetRequest !== null || commentRequest !== null}
-          onReturnHome={() => navigation.popTo('Tabs', { screen: 'Inbox' })}
         />
       );
     }

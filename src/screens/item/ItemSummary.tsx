@@ -8,6 +8,9 @@ import { FieldTiles } from './fields/FieldTiles';
 import { ItemDescription } from './ItemDescription';
 import { RejectionCard } from './RejectionCard';
 
+/** A longer title is set in smaller type, so that it does not fill a small screen. */
+const LONG_TITLE_LENGTH = 100;
+
 interface ItemSummaryProps {
   item: WorkItem;
   project: Project;
@@ -27,7 +30,11 @@ export function ItemSummary({ item, project, onReject }: ItemSummaryProps) {
         />
       )}
       <View style={styles.heading}>
-        <AppText role="heading" variant="title" selectable>
+        <AppText
+          role="heading"
+          variant={item.title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'title'}
+          selectable
+        >
           {item.title}
         </AppText>
         {item.description !== '' && <ItemDescription text={item.description} />}

@@ -27,7 +27,7 @@ function ItemSkeleton() {
 }
 
 /** Shown until an item that is not on the device arrives from the server. */
-export function UncachedItem({ itemKey }: { itemKey: string | undefined }) {
+export function UncachedItem({ itemKey }: { itemKey?: string }) {
   const isOnline = useAppSelector(selectIsOnline);
   return (
     <ItemFallbackFrame itemKey={itemKey}>

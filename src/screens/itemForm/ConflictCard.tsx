@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { formatHours } from '../../../domain/hours';
 import { listChangedFields, type ItemFields } from '../../../domain/itemForm';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../../../domain/labels';
+import type { WorkItem } from '../../../domain/models';
 import { formatDayWithWeekday } from '../../../domain/timeText';
+import { StateBadge } from '../../components/StateBadge';
 import { AppText, Card } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors/device';
@@ -10,8 +12,8 @@ import { selectUserName } from '../../store/selectors/directory';
 import { createThemedStyles } from '../../theme';
 
 interface ConflictCardProps {
-  openedItem: ItemFields;
-  currentItem: ItemFields;
+  openedItem: WorkItem;
+  currentItem: WorkItem;
 }
 
 /** What others saved while the form was open, so that the user can merge it before saving again. */
@@ -21,9 +23,6 @@ export function ConflictCard({ openedItem, currentItem }: ConflictCardProps) {
   const today = useAppSelector(selectToday);
   const assigneeName = useAppSelector(state => selectUserName(state, assigneeId));
   const changedFields = listChangedFields(openedItem, currentItem);
-  if (changedFields.length === 0) {
-    return null;
-  }
 
   const rows: Record<keyof ItemFields, { label: string; text: string }> = {
     title: { label: 'Title', text: title },
@@ -38,6 +37,14 @@ export function ConflictCard({ openedItem, currentItem }: ConflictCardProps) {
   return (
     <Card role="group" aria-label="Their changes" stripe="amber" style={styles.card}>
       <AppText variant="smallStrong">Saved while you were editing</AppText>
+      {currentItem.stateId !== openedItem.stateId && (
+        <View style={styles.state}>
+          <AppText variant="meta" color="faint">
+            State
+          </AppText>
+          <StateBadge item={currentItem} />
+        </View>
+      )}
       {changedFields.map(name => (
         <View key={name}>
           <AppText variant="meta" color="faint">
@@ -55,4 +62,7 @@ export function ConflictCard({ openedItem, currentItem }: ConflictCardProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ card: { gap: spacing.sm } }));
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.sm },
+  state: { alignItems: 'flex-start', gap: 2 },
+}));

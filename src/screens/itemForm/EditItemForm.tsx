@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isEmptyObject } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { itemFormSchema, toItemFormValues } from '../../../domain/itemForm';
@@ -6,13 +7,18 @@ import type { WorkItem } from '../../../domain/models';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
+import { selectItemDenial } from '../../store/selectors/items';
+import { DeniedItem } from '../item/DeniedItem';
 import { ConflictCard } from './ConflictCard';
 import { ItemForm } from './ItemForm';
 import { useSaveItem } from './useSaveItem';
 
+const CONFLICT_HINT = 'Your text is kept, and their changes are at the top.';
+
 export function EditItemForm({ item }: { item: WorkItem }) {
   const isOnline = useAppSelector(selectIsOnline);
   const editBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'edit'));
+  const denial = useAppSelector(state => selectItemDenial(state, item.id));
   const [openedItem] = useState(item);
   const { saveItem, isBusy, failure } = useSaveItem(item);
   // Untouched fields follow `item`, so only the user's own changes differ from it.
@@ -23,6 +29,10 @@ export function EditItemForm({ item }: { item: WorkItem }) {
   });
   const hasConflict = failure?.reason === 'conflict';
 
+  // An edited form stays, with `editBlocker` as its notice, so that its text can be copied.
+  if (denial && isEmptyObject(form.formState.dirtyFields)) {
+    return <DeniedItem itemId={item.id} itemKey={item.key} denial={denial} />;
+  }
   return (
     <ItemForm
       form={form}
@@ -31,7 +41,9 @@ export function EditItemForm({ item }: { item: WorkItem }) {
       submitLabel={hasConflict ? 'Apply my changes' : 'Save changes'}
       blocker={editBlocker ?? (isOnline ? null : 'You need a connection to save these changes.')}
       isBusy={isBusy}
-      failure={failure}
+      failure={
+        hasConflict ? { ...failure, message: `${failure.message}. ${CONFLICT_HINT}` } : failure
+      }
       onSave={saveItem}
     >
       {hasConflict && <ConflictCard openedItem={openedItem} currentItem={item} />}

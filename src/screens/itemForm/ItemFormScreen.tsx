@@ -6,7 +6,8 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectProjects } from '../../store/selectors/directory';
-import { selectItem } from '../../store/selectors/items';
+import { selectItem, selectItemDenial } from '../../store/selectors/items';
+import { DeniedItem } from '../item/DeniedItem';
 import { UncachedItem } from '../item/UncachedItem';
 import { CreateItemForm } from './CreateItemForm';
 import { EditItemForm } from './EditItemForm';
@@ -22,7 +23,11 @@ function EditItemScreen({ itemId }: { itemId: string }) {
   const { retainedValue: item } = useRetainedValue(
     useAppSelector(state => selectItem(state, itemId) ?? null),
   );
-  return item ? <EditItemForm item={item} /> : <UncachedItem itemKey={undefined} />;
+  const denial = useAppSelector(state => selectItemDenial(state, itemId));
+  if (item) {
+    return <EditItemForm item={item} />;
+  }
+  return denial ? <DeniedItem itemId={itemId} denial={denial} /> : <UncachedItem />;
 }
 
 function CreateItemScreen({ navigation, route }: StackScreenProps<'ItemForm'>) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { CommentKind, WorkItem } from '../../../../domain/models';
 import { AppText } from '../../../components/ui';

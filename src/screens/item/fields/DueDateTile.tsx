@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { CalendarDay } from '../../../../domain/calendar';
 import { formatDueText, isOverdue } from '../../../../domain/dueText';
-import { formatDayWithWeekday } from '../../../../domain/timeText';
+import { formatDayWithWeekday, formatShortDay } from '../../../../domain/timeText';
 import { IS_DATE_PICKER_DIALOG } from '../../../components/datePickerMode';
 import { ItemLabel } from '../../../components/ItemLabel';
 import { AppText, Button, ButtonRow, ChooserButton, Sheet } from '../../../components/ui';
@@ -17,8 +17,9 @@ export function DueDateTile({ item, onOpen, onEdit, ...buttonProps }: SheetTileP
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [draftDay, setDraftDay] = useState(today);
-  const dueText = item.dueDate === null ? 'None' : formatDayWithWeekday(item.dueDate, today);
   const overdueText = isOverdue(item, today) ? formatDueText(item, today) : null;
+  const formatDueDay = overdueText ? formatShortDay : formatDayWithWeekday;
+  const dueText = item.dueDate === null ? 'None' : formatDueDay(item.dueDate, today);
 
   const openSheet = () => {
     onOpen();
