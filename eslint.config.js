@@ -88,6 +88,7 @@ module.exports = [
     files: ['**/*.js'],
     rules: { 'ft-flow/define-flow-type': 'off', 'ft-flow/use-flow-type': 'off' },
   },
+  { files: ['*.config.js'], languageOptions: { globals: { __filename: 'readonly' } } },
   { rules: { 'no-void': ['error', { allowAsStatement: true }] } },
   {
     files: ['**/*.{ts,tsx}'],
