@@ -10,6 +10,9 @@ import { setNotificationsRead } from '../../usecases/setNotificationsRead';
 import { NotificationCard } from './NotificationCard';
 import { getReadToggle } from './readToggle';
 
+/** The row opens and closes in one gesture, which takes too long at the default speed. */
+const FAST_SPRING = { speed: 40 };
+
 interface NotificationRowProps {
   notification: ItemNotification;
   timeText: string;
@@ -48,6 +51,7 @@ export const NotificationRow = memo(function NotificationRowView({
   return (
     <Swipeable
       overshootFriction={6}
+      animationOptions={FAST_SPRING}
       renderLeftActions={renderTile}
       onSwipeableOpenStartDrag={() => setSwiped(notification)}
       onSwipeableWillOpen={() => toggleRead(swiped ?? notification)}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { isToggleOn, type ToggleName } from '../../../domain/models';
 import { PermissionNotice } from '../../components/PermissionNotice';
-import { AppText, ListGroup, SwitchRow, type IconName } from '../../components/ui';
+import { AppText, ListGroup, SectionHeader, SwitchRow, type IconName } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectSettings } from '../../store/selectors/settings';
 import { createThemedStyles } from '../../theme';
@@ -48,8 +48,9 @@ export function NotificationSettings() {
 
   return (
     <View style={styles.section}>
-      <PermissionNotice />
-      <ListGroup title="Notifications">
+      <SectionHeader title="Notifications" />
+      <PermissionNotice style={styles.notice} />
+      <ListGroup>
         {TOGGLES.map(({ name, ...row }) => (
           <SwitchRow
             key={name}
@@ -67,4 +68,7 @@ export function NotificationSettings() {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({ section: { gap: spacing.sm } }));
+const useStyles = createThemedStyles(({ spacing }) => ({
+  section: { gap: spacing.xs },
+  notice: { marginBottom: spacing.sm },
+}));
