@@ -39,6 +39,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
       <ItemCard
         item={item}
         onPress={openItem}
+        hasPinButton
         title={query && <HighlightedText text={item.title} query={query} />}
         footer={
           !!snippet && (
