@@ -1,9 +1,9 @@
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { AppServices } from './services/AppServices';
@@ -14,6 +14,12 @@ import { AppThemeProvider } from './theme';
 function ThemedApp() {
   const themeChoice = useAppSelector(state => state.device.themeChoice);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { setPlatformColorScheme } = useServices();
+
+  useEffect(() => {
+    setPlatformColorScheme(themeChoice === 'system' ? 'unspecified' : themeChoice);
+  }, [setPlatformColorScheme, themeChoice]);
+
   return (
     <AppThemeProvider scheme={themeChoice === 'system' ? systemScheme : themeChoice}>
       <AppNavigator />

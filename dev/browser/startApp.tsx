@@ -42,6 +42,9 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     tray,
     clipboard: { setString: text => navigator.clipboard.writeText(text) },
     DatePicker: BrowserDatePicker,
+    setPlatformColorScheme(scheme) {
+      root.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     push: options.push ? recordingPush : undefined,
   };
   const { store } = startSync(services);

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import type { FirebaseClient } from '../repositories/firebaseClient';
 import { createKeyValueStorage } from '../repositories/keyValueStorage';
 import type { AppServices } from '../services/AppServices';
@@ -19,5 +20,6 @@ export function createPhoneServices(firebase: FirebaseClient): AppServices {
     tray: createNotifeeTray(installationStorage),
     clipboard: Clipboard,
     DatePicker: PhoneDatePicker,
+    setPlatformColorScheme: Appearance.setColorScheme,
   };
 }

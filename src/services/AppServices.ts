@@ -13,6 +13,8 @@ export interface AppServices {
   tray: NotificationTray;
   clipboard: { setString(text: string): void };
   DatePicker: DatePicker;
+  /** Themes what the platform draws, such as dialogs and the keyboard. */
+  setPlatformColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   /** Absent in the release, where alerts come from the notifications listener and use `tray`. */
   push?: PushService;
 }
