@@ -1,4 +1,7 @@
-export { Divider } from 'react-native-paper';
+// Paper's Babel plugin rewrites imports only. A direct re-export would bundle all of Paper.
+import { Divider } from 'react-native-paper';
+
+export { Divider };
 export { useReducedMotion } from '../../theme';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AppText } from './AppText';
