@@ -4,12 +4,14 @@ import { PAGE_SIZE } from '../../domain/page';
 import { itemsEvicted, projectsRevoked } from '../store/events';
 import type { RootState } from '../store/rootReducer';
 import { selectCachedChatIds, selectEvictableItemIds } from '../store/selectors/cache';
+import { selectItemDenial } from '../store/selectors/items';
 import { selectOpenChatIds, selectOpenItemIds } from '../store/selectors/watches';
 import { syncConfirmed } from '../store/slices/connection';
-import { itemDenied } from '../store/slices/items';
+import { itemDenied, projectsGranted } from '../store/slices/items';
 import { threadClosed, threadsEvicted } from '../store/slices/threads';
 import { watchStopped } from '../store/slices/watches';
 import { waitForChange } from './effects';
+import { parkDrafts } from './outbox/parkDrafts';
 
 const EVICTION_INTERVAL_MS = 5000;
 
@@ -28,6 +30,12 @@ function* evictUnusedData() {
   }
 }
 
+function* evictDeniedItem({ payload: itemId }: ReturnType<typeof itemDenied>) {
+  const denial = yield* select(selectItemDenial, itemId);
+  yield* parkDrafts([itemId], denial === 'deleted' ? 'notFound' : 'noAccess');
+  yield* put(itemsEvicted([itemId]));
+}
+
 function* evictProjects(projectIds: string[]) {
   const state = yield* select(selectState);
   const itemIds = Object.values(state.items.byId)
@@ -36,6 +44,7 @@ function* evictProjects(projectIds: string[]) {
   for (const itemId of intersection(itemIds, selectOpenItemIds(state))) {
     yield* put(itemDenied(itemId));
   }
+  yield* parkDrafts(itemIds, 'noAccess');
   yield* put(itemsEvicted(itemIds));
   yield* put(projectsRevoked(projectIds));
 }
@@ -46,6 +55,7 @@ function* evictRevokedProjects() {
   while (true) {
     const nextProjectIds = yield* waitForChange(selectProjectIds, projectIds);
     const revokedIds = difference(projectIds, nextProjectIds);
+    yield* put(projectsGranted(difference(nextProjectIds, projectIds)));
     projectIds = nextProjectIds;
     if (revokedIds.length > 0) {
       yield* evictProjects(revokedIds);
@@ -56,6 +66,6 @@ function* evictRevokedProjects() {
 /** Bounds the cache and removes what the user may no longer read. Unsent work is never touched. */
 export function* pruneCache() {
   yield* fork(evictRevokedProjects);
-  yield* takeEvery(itemDenied.match, ({ payload: itemId }) => put(itemsEvicted([itemId])));
+  yield* takeEvery(itemDenied.match, evictDeniedItem);
   yield* throttle(EVICTION_INTERVAL_MS, [syncConfirmed.type, watchStopped.type], evictUnusedData);
 }

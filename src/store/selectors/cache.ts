@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { difference, orderBy, uniq } from 'es-toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { difference, isEqual, orderBy, uniq } from 'es-toolkit';
 import type { RootState } from '../rootReducer';
+import { getDraftItemId } from '../slices/drafts';
 import { selectPinnedItemIds } from './pins';
 import { selectShares } from './shares';
 
@@ -15,29 +16,35 @@ const selectListenedItemIds = createSelector(
   (assignedIds, conversationIds) => [...(assignedIds ?? []), ...(conversationIds ?? [])],
 );
 
-/** Pinned, shared and timesheet items that neither the inbox nor the conversation listener covers. */
+const selectDraftedItemIds = createSelector(
+  [(state: RootState) => state.drafts],
+  drafts => Object.keys(drafts).map(getDraftItemId),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+/** Pinned, shared, timesheet and drafted items that the inbox and conversation listeners omit. */
 export const selectFetchedItemIds = createSelector(
   [
     selectPinnedItemIds,
     selectShares,
     (state: RootState) => state.ownTimeEntries,
+    selectDraftedItemIds,
     selectListenedItemIds,
   ],
-  (pinnedIds, shares, timeEntries, listenedIds) => {
+  (pinnedIds, shares, timeEntries, draftedIds, listenedIds) => {
     const referencedIds = [...shares, ...timeEntries].map(record => record.itemId);
-    return difference(uniq([...pinnedIds, ...referencedIds]), listenedIds);
+    return difference(uniq([...pinnedIds, ...referencedIds, ...draftedIds]), listenedIds);
   },
 );
 
 /** Cached items that no list shows, that were not opened recently and that have no unsent work. */
 export function selectEvictableItemIds(state: RootState): string[] {
-  const draftKeys = Object.keys(state.drafts);
   return difference(Object.keys(state.items.byId), [
     ...selectListenedItemIds(state),
     ...selectFetchedItemIds(state),
     ...state.watches.recentItemIds,
     ...Object.values(state.outbox.entries).map(entry => entry.itemId),
-  ]).filter(itemId => !draftKeys.some(key => key.endsWith(`:${itemId}`)));
+  ]);
 }
 
 const selectRecentlyChangedChatIds = createSelector(

@@ -15,6 +15,10 @@ export function getDraftKey(kind: 'chat' | CommentKind, itemId: string): string 
   return `${kind}:${itemId}`;
 }
 
+export function getDraftItemId(key: string): string {
+  return key.slice(key.indexOf(':') + 1);
+}
+
 const initialState: Record<string, Draft> = {};
 
 export const draftsSlice = createSlice({

@@ -84,6 +84,14 @@ export const itemsSlice = createSlice({
     itemDenied(state, { payload: itemId }: PayloadAction<string>) {
       state.deniedItems[itemId] ??= { projectId: state.byId[itemId]?.projectId ?? null };
     },
+    /** The user can now read these project ids, so earlier denials may no longer hold. */
+    projectsGranted(state, { payload: projectIds }: PayloadAction<string[]>) {
+      for (const [itemId, { projectId }] of Object.entries(state.deniedItems)) {
+        if (projectId === null || projectIds.includes(projectId)) {
+          delete state.deniedItems[itemId];
+        }
+      }
+    },
   },
   extraReducers: builder =>
     builder
@@ -104,4 +112,5 @@ export const {
   itemReceived,
   itemFound,
   itemDenied,
+  projectsGranted,
 } = itemsSlice.actions;

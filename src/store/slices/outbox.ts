@@ -29,22 +29,29 @@ function resolveEntryVersion(state: OutboxState, entry: OutboxEntry) {
   }
 }
 
+interface QueuedEntry extends NewOutboxEntry {
+  /** The refused entry that this one replaces. */
+  replacesId?: string;
+  /** Parks the entry without sending it. */
+  refusal?: Failure;
+}
+
 type FailureAction = PayloadAction<{ entryId: string; failure: Failure }>;
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    /** Queuing an id twice has no effect. `replacesId` names a refused entry to discard. */
-    writeQueued(state, { payload }: PayloadAction<NewOutboxEntry & { replacesId?: string }>) {
-      const { replacesId, ...fields } = payload;
+    /** Queuing an id twice has no effect. */
+    writeQueued(state, { payload }: PayloadAction<QueuedEntry>) {
+      const { replacesId, refusal = null, ...fields } = payload;
       const sequences = Object.values(state.entries).map(entry => entry.sequence);
       const entry: OutboxEntry = {
         ...fields,
         sequence: Math.max(0, ...sequences) + 1,
-        status: 'pending',
+        status: refusal ? 'refused' : 'pending',
         failedAttemptCount: 0,
-        failure: null,
+        failure: refusal,
       };
       resolveEntryVersion(state, entry);
       state.entries[entry.id] ??= entry;
