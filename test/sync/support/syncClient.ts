@@ -95,8 +95,9 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
       push: options.push,
       clipboard: { setString() {} },
       DatePicker: () => null,
+      setPlatformColorScheme() {},
     };
-    return { firebase, ...startSync(services, repositories) };
+    return { firebase, repositories, ...startSync(services, repositories) };
   }
 
   let app = await launchApp();
@@ -123,12 +124,21 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
     dispatch,
     waitForState,
     kill,
-    isRunning: () => app.rootTask.isRunning(),
     setForeground: foreground.set,
 
     setNetwork(hasNetwork: boolean) {
       proxy.setMode(hasNetwork ? 'pass' : 'refuse');
       network.set(hasNetwork);
+    },
+
+    /**
+     * Stops the app once the server has dropped its listeners. The emulator can fail a commit that
+     * a killed client was listening to.
+     */
+    async quit() {
+      app.rootTask.cancel();
+      await app.repositories.connection.probeServer(credentials.id);
+      await deleteApp(app.firebase.auth.app);
     },
 
     async restart() {

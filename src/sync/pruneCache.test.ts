@@ -1,0 +1,43 @@
+import { range } from 'es-toolkit';
+import { launchDisconnectedApp } from '../../test/support/disconnectedApp';
+import { createItem } from '../../test/support/factories';
+import { draftChanged, getDraftKey } from '../store/slices/drafts';
+import { itemReceived } from '../store/slices/items';
+import { RECENT_ITEM_LIMIT, watchStarted, watchStopped } from '../store/slices/watches';
+import { queueWrite } from '../usecases/queueWrite';
+
+const item = createItem();
+
+/** Opens 150 other items after `actions`, and returns the ids that stay cached. */
+async function listCachedIdsAfter(inboxItems, ...actions) {
+  const app = await launchDisconnectedApp(new Map(), { isStreamOpen: true });
+  await app.signInWithInbox(inboxItems);
+  const openings = range(150).flatMap(index => [
+    itemReceived(createItem({ id: `opened-${index}` })),
+    watchStarted({ watcherId: 'screen', topic: { name: 'item', itemId: `opened-${index}` } }),
+    watchStopped('screen'),
+  ]);
+  await app.dispatchAndSave(itemReceived(item), ...actions, ...openings);
+  await jest.advanceTimersByTimeAsync(10_000);
+  return Object.keys(app.store.getState().items.byId);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it('keeps only the most recently opened items', async () => {
+  const expectedIds = range(150 - RECENT_ITEM_LIMIT, 150).map(index => `opened-${index}`);
+
+  expect(await listCachedIdsAfter([])).toEqual(expectedIds);
+});
+
+it('keeps an inbox item that was never opened', async () => {
+  expect(await listCachedIdsAfter([item])).toContain(item.id);
+});
+
+it.each([
+  ['a draft', draftChanged({ key: getDraftKey('comment', item.id), draft: { text: 'Half' } })],
+  ['a queued write', queueWrite(item, { kind: 'deleteComment', commentId: 'comment-1' })],
+])('keeps an item that has %s', async (_name, action) => {
+  expect(await listCachedIdsAfter([], action)).toContain(item.id);
+});
