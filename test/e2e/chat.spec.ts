@@ -9,6 +9,7 @@ import {
   sendFromComposer,
 } from './support/chatPage';
 import { expect, test } from './support/fixtures';
+import { waitForStoredText } from './support/storage';
 
 const QUESTION = 'Can the line restart by 14:00?';
 
@@ -93,6 +94,7 @@ test('a half-typed reply survives another app and a restart', async ({ team, ope
   await page.keyboard.type('The 22nd is best for');
 
   await device.setForeground(false);
+  await waitForStoredText(page, 'The 22nd is best for');
   await device.launch();
 
   await getChatsTab(page).click();
@@ -173,7 +175,7 @@ test('messages that arrive in the background are shown from the first on return'
 
   await device.setForeground(false);
   await sendNumberedMessages(team.admin, item, 25);
-  await expect(page.getByRole('tab', { name: /^Chat\b.*25/ })).toBeVisible();
+  await expect(getBubble(page, 'Message 25')).toBeAttached();
   await device.setForeground(true);
 
   await expect(page.getByRole('heading', { name: '25 new messages' })).toBeInViewport();

@@ -41,6 +41,7 @@ export function ChatThread({ item }: { item: WorkItem }) {
         canWrite={writeBlocker === null}
         onReply={messageId => composerRef.current?.startReply(messageId)}
         onEdit={messageId => composerRef.current?.startEdit(messageId)}
+        onShowQuote={message => listRef.current?.jumpToMessage(message)}
         onClose={() => setMenuMessage(null)}
       />
     </View>

@@ -7,7 +7,7 @@ import { formatClockTime } from '../../../domain/timeText';
 import { ActionSheet, ConfirmDialog, type SheetAction } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { DisplayedMessage } from '../../store/selectors/chatMessages';
+import { selectMessage, type DisplayedMessage } from '../../store/selectors/chatMessages';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectUserId } from '../../store/selectors/session';
 import { toastShown } from '../../store/slices/toast';
@@ -24,6 +24,7 @@ interface MessageMenuProps {
   canWrite: boolean;
   onReply(messageId: string): void;
   onEdit(messageId: string): void;
+  onShowQuote(quotedMessage: DisplayedMessage): void;
   onClose(): void;
 }
 
@@ -33,6 +34,7 @@ export function MessageMenu({
   canWrite,
   onReply,
   onEdit,
+  onShowQuote,
   onClose,
 }: MessageMenuProps) {
   const dispatch = useAppDispatch();
@@ -40,6 +42,9 @@ export function MessageMenu({
   const openLink = useOpenLink();
   const userId = useAppSelector(selectUserId);
   const authorName = useAppSelector(state => message && selectUserName(state, message.authorId));
+  const quotedMessage = useAppSelector(state =>
+    message?.replyToId ? selectMessage(state, item.id, message.replyToId) : undefined,
+  );
   const spans = useMessageSpans(message ?? NO_CONTENT);
   const [deletionId, setDeletionId] = useState<string | null>(null);
 
@@ -51,7 +56,12 @@ export function MessageMenu({
   const listActions = ({ id, authorId, body, sendEntry }: DisplayedMessage): SheetAction[] => {
     const isOwn = authorId === userId;
     const isRefused = sendEntry?.status === 'refused';
-    return compact<SheetAction | false>([
+    return compact<SheetAction | false | undefined>([
+      quotedMessage && {
+        label: 'Show the quoted message',
+        icon: 'arrow-up-outline',
+        onPress: () => onShowQuote(quotedMessage),
+      },
       canWrite &&
         !isRefused && { label: 'Reply', icon: 'arrow-undo-outline', onPress: () => onReply(id) },
       { label: 'Copy', icon: 'copy-outline', onPress: () => copyText(body) },

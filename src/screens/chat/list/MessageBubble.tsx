@@ -55,7 +55,7 @@ export function MessageBubble({
   return (
     <Pressable
       role="article"
-      aria-label={`${heading}${isEdited ? ', edited' : ''}: ${body}`}
+      aria-label={`${heading}${replyToId ? ', reply' : ''}${isEdited ? ', edited' : ''}: ${body}`}
       accessibilityHint="Shows what you can do with this message"
       hitSlop={HIT_SLOP}
       onPress={openMenu}

@@ -1,15 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useState,
-  type Ref,
-} from 'react';
+import { memo, useCallback, useImperativeHandle, useLayoutEffect, useMemo, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PAGE_SIZE } from '../../../../domain/page';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -38,6 +29,7 @@ const getRowKind = (row: ThreadRow) => row.kind;
 
 export interface MessageListHandle {
   scrollToEnd(): void;
+  jumpToMessage(message: DisplayedMessage): void;
 }
 
 interface MessageListProps {
@@ -68,31 +60,27 @@ export const MessageList = memo(function MessageListContent({
   const scroll = useThreadScroll(divider?.messageId ? DIVIDER_KEY : null, requestOlderPage);
   const anchorIndex = findRowIndex(scroll.anchor.rowKey);
   const scheduleReadMark = useReadTracking(itemId, rows, isInView, scroll);
-  useImperativeHandle(ref, () => ({ scrollToEnd: scroll.scrollToEnd }), [scroll.scrollToEnd]);
 
-  const showRow = useEffectEvent((key: string) => {
-    if (findRowIndex(key) >= 0) {
-      scroll.showRow(key);
-    }
-  });
+  const { showRow, isAtEndRef } = scroll;
   useLayoutEffect(() => {
     if (jumpTarget) {
       showRow(jumpTarget.rowKey);
     }
-  }, [jumpTarget]);
+  }, [jumpTarget, showRow]);
 
   // Messages that arrive in the background, or that the cache lacked, are read from the first.
-  const unreadLabel = isInView && divider?.hasUnread && divider.label;
+  const unreadLabel = isInView && divider?.hasUnread && divider.messageId && divider.label;
   useLayoutEffect(() => {
-    if (unreadLabel && scroll.isAtEndRef.current) {
+    if (unreadLabel && isAtEndRef.current) {
       showRow(DIVIDER_KEY);
     }
-  }, [unreadLabel, scroll.isAtEndRef]);
+  }, [isAtEndRef, showRow, unreadLabel]);
 
   const jumpToMessage = useCallback(
     (message: DisplayedMessage) => jumpToRow(message.id, message.sentAt - 1),
     [jumpToRow],
   );
+  useImperativeHandle(ref, () => ({ scrollToEnd: scroll.scrollToEnd, jumpToMessage }));
 
   const renderRow = useCallback<ListRenderItem<ThreadRow>>(
     ({ item: row }) => {
