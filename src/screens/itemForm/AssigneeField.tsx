@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 import { MemberPicker } from '../../components/MemberPicker';
 import { AppText, Avatar, ChooserButton, FieldError, FieldLabel, Sheet } from '../../components/ui';
@@ -9,6 +9,8 @@ import { selectUserId } from '../../store/selectors/session';
 import { createThemedStyles } from '../../theme';
 
 interface AssigneeFieldProps {
+  /** The form focuses an invalid field, which opens the list of members. */
+  ref: Ref<{ focus(): void }>;
   projectId: string;
   /** A user id, or empty. */
   value: string;
@@ -16,7 +18,7 @@ interface AssigneeFieldProps {
   error: string | undefined;
 }
 
-export function AssigneeField({ projectId, value, onChange, error }: AssigneeFieldProps) {
+export function AssigneeField({ ref, projectId, value, onChange, error }: AssigneeFieldProps) {
   const styles = useStyles();
   useWatch({ name: 'projectUsers', projectId });
   const members = useAppSelector(state => selectProjectMembers(state, projectId));
@@ -26,6 +28,12 @@ export function AssigneeField({ projectId, value, onChange, error }: AssigneeFie
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const assigneeText = isOwn ? `${assigneeName} (you)` : assigneeName;
 
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  };
+  useImperativeHandle(ref, () => ({ focus: openSheet }));
+
   return (
     <View style={styles.field}>
       <FieldLabel label="Assignee" />
@@ -34,10 +42,7 @@ export function AssigneeField({ projectId, value, onChange, error }: AssigneeFie
         text={value ? assigneeText : 'Choose a member'}
         isPlaceholder={!value}
         isInvalid={Boolean(error)}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={openSheet}
       >
         {value ? (
           <>

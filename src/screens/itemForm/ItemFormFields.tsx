@@ -1,15 +1,13 @@
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
 import type { ItemFields, ItemFormValues } from '../../../domain/itemForm';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../../../domain/labels';
 import { LIMITS } from '../../../domain/limits';
 import { ITEM_TYPES, PRIORITIES } from '../../../domain/models';
-import { DateField } from '../../components/DateField';
-import { DueDateShortcuts } from '../../components/DueDateShortcuts';
 import { ITEM_TYPE_ICONS, PRIORITY_APPEARANCE } from '../../components/itemAppearance';
 import { FormTextField } from '../../components/ui';
 import { AssigneeField } from './AssigneeField';
 import { ChipField } from './ChipField';
+import { DueDateField } from './DueDateField';
 
 const TYPE_OPTIONS = ITEM_TYPES.map(value => ({
   value,
@@ -48,7 +46,7 @@ export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
         control={control}
         name="description"
         label="Description"
-        placeholder="Details, links and what done looks like"
+        placeholder="Details and links"
         limit={LIMITS.descriptionLength}
         isOptional
         multiline
@@ -56,8 +54,9 @@ export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
       <Controller
         control={control}
         name="assigneeId"
-        render={({ field: { value, onChange }, fieldState }) => (
+        render={({ field: { ref, value, onChange }, fieldState }) => (
           <AssigneeField
+            ref={ref}
             projectId={projectId}
             value={value}
             onChange={onChange}
@@ -88,15 +87,7 @@ export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
         control={control}
         name="dueDate"
         render={({ field: { value, onChange } }) => (
-          <View>
-            <DateField
-              label="Due date"
-              value={value}
-              onChange={onChange}
-              onClear={() => onChange(null)}
-            />
-            <DueDateShortcuts onSelect={onChange} />
-          </View>
+          <DueDateField value={value} onChange={onChange} />
         )}
       />
       <FormTextField

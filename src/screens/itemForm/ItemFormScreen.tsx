@@ -1,11 +1,11 @@
-import { canCreateProjects, canManageProject } from '../../../domain/rights';
+import { canCreateProjects } from '../../../domain/rights';
 import { EmptyState, Screen, StackHeader } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import type { StackScreenProps } from '../../navigation/routes';
-import { selectProjects } from '../../store/selectors/directory';
+import { selectWritableProjects } from '../../store/selectors/inbox';
 import { selectItem, selectItemDenial } from '../../store/selectors/items';
 import { DeniedItem } from '../item/DeniedItem';
 import { UncachedItem } from '../item/UncachedItem';
@@ -32,9 +32,7 @@ function EditItemScreen({ itemId }: { itemId: string }) {
 
 function CreateItemScreen({ navigation, route }: StackScreenProps<'ItemForm'>) {
   const profile = useProfile();
-  const projects = useAppSelector(selectProjects).filter(
-    project => !project.archived && canManageProject(profile, project),
-  );
+  const projects = useAppSelector(selectWritableProjects);
   // Retained, so that the form keeps its text if the last project is archived meanwhile.
   const { retainedValue: initialProject } = useRetainedValue(
     projects.find(({ id }) => id === route.params.projectId) ??
