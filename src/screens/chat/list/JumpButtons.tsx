@@ -16,6 +16,7 @@ export function JumpToUnreadButton(buttonProps: JumpToUnreadButtonProps) {
   return (
     <Button
       {...buttonProps}
+      variant="secondary"
       isCompact
       icon="arrow-up"
       aria-label={`Jump to the first of ${buttonProps.label}`}
@@ -29,6 +30,7 @@ export function JumpToEndButton({ itemId, onPress }: { itemId: string; onPress()
   const unread = useAppSelector(state => selectUnreadChat(state, itemId), shallowEqual);
   return unread ? (
     <Button
+      variant="secondary"
       isCompact
       icon={unread.hasMention ? 'at' : 'arrow-down'}
       label={formatNewMessages(unread)}
@@ -50,9 +52,10 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     position: 'absolute',
     alignSelf: 'center',
     borderRadius: radii.pill,
+    backgroundColor: colors.raised,
     boxShadow: shadows.raised,
   },
   top: { top: spacing.md },
   bottom: { bottom: spacing.md },
-  corner: { right: spacing.md, backgroundColor: colors.raised },
+  corner: { right: spacing.md },
 }));
