@@ -14,13 +14,23 @@ export const DEFAULT_STATES: WorkflowState[] = STATE_CATEGORIES.map((category, o
   order,
 }));
 
-const stateDraftSchema = z.strictObject({
+export const stateDraftSchema = z.strictObject({
   id: idField,
   name: stateNameField,
   category: z.enum(STATE_CATEGORIES),
 });
 /** A state in the workflow editor, where its index is its order. */
 export type StateDraft = z.infer<typeof stateDraftSchema>;
+
+export function getStateDrafts(project: Project): StateDraft[] {
+  return project.states.map(({ id, name, category }) => ({ id, name, category }));
+}
+
+export function findDuplicateNameError(states: readonly StateDraft[]): string | null {
+  const distinctStates = uniqBy(states, state => foldText(state.name));
+  const duplicateState = states.find(state => !distinctStates.includes(state));
+  return duplicateState ? `There is already a state named “${duplicateState.name}”.` : null;
+}
 
 /** The message for the first rule that `states` break together, or null when they are valid. */
 export function findWorkflowError(states: readonly StateDraft[]): string | null {
@@ -30,11 +40,10 @@ export function findWorkflowError(states: readonly StateDraft[]): string | null 
 
   const countStates = (category: StateCategory) =>
     states.filter(state => state.category === category).length;
-  const distinctStates = uniqBy(states, state => foldText(state.name));
-  const duplicateState = states.find(state => !distinctStates.includes(state));
+  const duplicateNameError = findDuplicateNameError(states);
 
-  if (duplicateState) {
-    return `There is already a state named “${duplicateState.name}”.`;
+  if (duplicateNameError) {
+    return duplicateNameError;
   }
   if (uniqBy(states, state => state.id).length < states.length) {
     return 'A state can appear only once.';

@@ -28,9 +28,11 @@ export const projectInputs = {
   /**
    * Replaces the project's states, in the given order. `replacements` maps each deleted state's id
    * to the state that takes its items; a missing entry for a state in use fails on that field.
+   * `baseStates` are the states that the edit started from: if the project's differ, it conflicts.
    */
   saveWorkflow: projectInput.extend({
     states: workflowField,
+    baseStates: workflowField.optional(),
     replacements: z.record(idField, idField),
   }),
 };

@@ -1,9 +1,10 @@
-import { differenceBy, filterAsync } from 'es-toolkit';
+import { differenceBy, filterAsync, isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../domain/errors';
 import { findState } from '../../../domain/itemEdits';
 import type { Project } from '../../../domain/models';
 import type { ParsedInput } from '../../../domain/operations';
+import { getStateDrafts } from '../../../domain/workflow';
 import { collections } from '../core/collections';
 import { withTransaction, type WriteContext } from '../core/handlers';
 import { enqueueSweep } from '../sweeps/enqueueSweep';
@@ -66,6 +67,9 @@ export const saveWorkflow = withTransaction<'saveWorkflow'>(async (input, contex
   const { projectId } = input;
   const { caller, transaction, now } = context;
   const project = await getManagedProject(transaction, caller, projectId);
+  if (input.baseStates && !isEqual(input.baseStates, getStateDrafts(project))) {
+    throw new AppError('conflict');
+  }
   await scheduleReplacements(project, input, context);
 
   const states = input.states.map((state, order) => ({ ...state, order }));
