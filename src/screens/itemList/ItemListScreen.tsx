@@ -1,5 +1,18 @@
-import { Screen, TitleHeader } from '../../components/ui';
+import { canReadProject, isAdmin } from '../../../domain/rights';
+import { AccessGate } from '../../components/AccessGate';
+import { useProfile } from '../../hooks/useProfile';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ItemBrowser } from './ItemBrowser';
 
-export function ItemListScreen() {
-  return <Screen header={<TitleHeader title="ItemList" />}>{null}</Screen>;
+export function ItemListScreen({ route }: StackScreenProps<'ItemList'>) {
+  const { title, filter } = route.params;
+  const profile = useProfile();
+  const hasAccess =
+    filter.projectId === null ? isAdmin(profile) : canReadProject(profile, filter.projectId);
+
+  return (
+    <AccessGate hasAccess={hasAccess}>
+      <ItemBrowser title={title} initialFilter={filter} />
+    </AccessGate>
+  );
 }

@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+import { findNamesakeIds } from '../../../domain/memberSearch';
+import type { ItemFilter } from '../../../domain/operations/queries';
+import { DEFAULT_STATES } from '../../../domain/workflow';
+import { Chooser, SegmentedControl, type SelectOption } from '../../components/ui';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectProject, selectProjectMembers, selectUsers } from '../../store/selectors/directory';
+import { createThemedStyles } from '../../theme';
+import {
+  ANY_VALUE,
+  applyAssignee,
+  applyState,
+  applyStatus,
+  getAssigneeValue,
+  getStateValue,
+  getStatusValue,
+  INACTIVE_ASSIGNEE_LABEL,
+  INACTIVE_VALUE,
+  type StatusValue,
+} from './itemFilters';
+
+const STATUS_OPTIONS: SelectOption<StatusValue>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'open', label: 'Open items' },
+  { value: 'overdue', label: 'Overdue' },
+];
+
+interface FilterBarProps {
+  filter: ItemFilter;
+  canManage: boolean;
+  onChange(filter: ItemFilter): void;
+}
+
+export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
+  const styles = useStyles();
+  const project = useAppSelector(state => selectProject(state, filter.projectId ?? undefined));
+  const users = useAppSelector(state =>
+    project ? selectProjectMembers(state, project.id) : selectUsers(state),
+  );
+  const namesakeIds = findNamesakeIds(users);
+
+  const stateOptions = [
+    { value: ANY_VALUE, label: 'Any state' },
+    ...(project?.states ?? DEFAULT_STATES).map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const assigneeOptions = [
+    { value: ANY_VALUE, label: 'Any assignee' },
+    ...(canManage ? [{ value: INACTIVE_VALUE, label: INACTIVE_ASSIGNEE_LABEL }] : []),
+    ...users.map(({ id, displayName, email }) => ({
+      value: id,
+      label: namesakeIds.includes(id) ? `${displayName} (${email})` : displayName,
+    })),
+  ];
+
+  return (
+    <View style={styles.bar}>
+      <SegmentedControl
+        label="Show"
+        options={STATUS_OPTIONS}
+        value={getStatusValue(filter)}
+        onChange={status => onChange(applyStatus(filter, status))}
+      />
+      <View style={styles.choosers}>
+        <Chooser
+          label="Filter by state"
+          appearance="pill"
+          options={stateOptions}
+          value={getStateValue(filter)}
+          onChange={value => onChange(applyState(filter, value))}
+        />
+        <Chooser
+          label="Filter by assignee"
+          appearance="pill"
+          options={assigneeOptions}
+          value={getAssigneeValue(filter)}
+          onChange={value => onChange(applyAssignee(filter, value))}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  choosers: { flexDirection: 'row', gap: spacing.sm },
+}));
