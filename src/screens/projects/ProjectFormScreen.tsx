@@ -1,5 +1,15 @@
-import { Screen, TitleHeader } from '../../components/ui';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ProjectForm } from './form/ProjectForm';
+import { ProjectGate } from './ProjectGate';
 
-export function ProjectFormScreen() {
-  return <Screen header={<TitleHeader title="ProjectForm" />}>{null}</Screen>;
+export function ProjectFormScreen({ route }: StackScreenProps<'ProjectForm'>) {
+  const { projectId } = route.params;
+  if (projectId === undefined) {
+    return <ProjectForm project={null} />;
+  }
+  return (
+    <ProjectGate projectId={projectId} isManagerOnly>
+      {project => <ProjectForm project={project} />}
+    </ProjectGate>
+  );
 }

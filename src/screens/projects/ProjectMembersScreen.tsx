@@ -1,5 +1,11 @@
-import { Screen, TitleHeader } from '../../components/ui';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ProjectMembers } from './members/ProjectMembers';
+import { ProjectGate } from './ProjectGate';
 
-export function ProjectMembersScreen() {
-  return <Screen header={<TitleHeader title="ProjectMembers" />}>{null}</Screen>;
+export function ProjectMembersScreen({ route }: StackScreenProps<'ProjectMembers'>) {
+  return (
+    <ProjectGate projectId={route.params.projectId}>
+      {project => <ProjectMembers project={project} />}
+    </ProjectGate>
+  );
 }

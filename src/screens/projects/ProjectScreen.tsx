@@ -1,5 +1,106 @@
-import { Screen, TitleHeader } from '../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { AppError } from '../../../domain/errors';
+import type { Project } from '../../../domain/models';
+import { canManageProject } from '../../../domain/rights';
+import { formatCount } from '../../../domain/text';
+import { OperationDialog, type OperationPrompt } from '../../components/OperationDialog';
+import { ActionSheet, IconButton, Notice, type SheetAction } from '../../components/ui';
+import { useProfile } from '../../hooks/useProfile';
+import type { StackScreenProps } from '../../navigation/routes';
+import { createThemedStyles } from '../../theme';
+import { ItemBrowser } from '../itemList/ItemBrowser';
+import { ProjectGate } from './ProjectGate';
+import { createArchivePrompt, createRestorePrompt } from './projectPrompts';
 
-export function ProjectScreen() {
-  return <Screen header={<TitleHeader title="Project" />}>{null}</Screen>;
+export function ProjectScreen({ route }: StackScreenProps<'Project'>) {
+  return (
+    <ProjectGate projectId={route.params.projectId}>
+      {project => <ProjectItems project={project} />}
+    </ProjectGate>
+  );
 }
+
+function ProjectItems({ project }: { project: Project }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isManager = canManageProject(useProfile(), project);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [prompt, setPrompt] = useState<OperationPrompt | null>(null);
+  const { projectId } = project;
+
+  const openMembers = () => navigation.navigate('ProjectMembers', { projectId });
+  const restoreAction = {
+    label: 'Restore',
+    onPress: () => setPrompt(createRestorePrompt(project)),
+  };
+  const menuActions: SheetAction[] = [
+    {
+      label: 'Edit project',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('ProjectForm', { projectId }),
+    },
+    { label: 'Members', icon: 'people-outline', onPress: openMembers },
+    {
+      label: 'Workflow',
+      icon: 'git-branch-outline',
+      onPress: () => navigation.navigate('Workflow', { projectId }),
+    },
+    {
+      label: 'Archive',
+      icon: 'archive-outline',
+      isDanger: true,
+      onPress: () => setPrompt(createArchivePrompt(project)),
+    },
+  ];
+
+  return (
+    <>
+      <ItemBrowser
+        title={project.name}
+        subtitle={`${project.key} · ${formatCount(project.memberIds.length, 'member')}`}
+        initialFilter={{ projectId }}
+        headerActions={
+          isManager && !project.archived ? (
+            <IconButton
+              variant="plain"
+              icon="ellipsis-horizontal"
+              label="Project options"
+              onPress={() => setIsMenuVisible(true)}
+            />
+          ) : (
+            <IconButton
+              variant="plain"
+              icon="people-outline"
+              label="Members"
+              onPress={openMembers}
+            />
+          )
+        }
+        notice={
+          project.archived && (
+            <Notice
+              kind="warning"
+              icon="archive-outline"
+              message={new AppError('archived').message}
+              action={isManager ? restoreAction : undefined}
+              style={styles.notice}
+            />
+          )
+        }
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title="Project options"
+        subtitle={project.name}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+      <OperationDialog prompt={prompt} onClose={() => setPrompt(null)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+}));

@@ -1,5 +1,105 @@
-import { Screen, TitleHeader } from '../../components/ui';
+import { FlashList } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { canCreateProjects } from '../../../domain/rights';
+import { collapseWhitespace, foldText } from '../../../domain/text';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  StackHeader,
+} from '../../components/ui';
+import { useProfile } from '../../hooks/useProfile';
+import { useAppSelector } from '../../hooks/useStore';
+import type { StackScreenProps } from '../../navigation/routes';
+import { selectProjects } from '../../store/selectors/directory';
+import { createThemedStyles } from '../../theme';
+import { NoProjects } from './NoProjects';
+import { ProjectCard } from './ProjectCard';
 
-export function ProjectsScreen() {
-  return <Screen header={<TitleHeader title="Projects" />}>{null}</Screen>;
+const MIN_SEARCHABLE_COUNT = 8;
+const SEGMENT_OPTIONS = [
+  { value: 'active', label: 'Active' },
+  { value: 'archived', label: 'Archived' },
+] as const;
+type Segment = (typeof SEGMENT_OPTIONS)[number]['value'];
+
+export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
+  const styles = useStyles();
+  const canCreate = canCreateProjects(useProfile());
+  const allProjects = useAppSelector(selectProjects);
+  const [segment, setSegment] = useState<Segment>('active');
+  const [searchText, setSearchText] = useState('');
+
+  const [archivedProjects, activeProjects] = partition(allProjects, project => project.archived);
+  const hasArchived = archivedProjects.length > 0;
+  const projects = hasArchived && segment === 'archived' ? archivedProjects : activeProjects;
+  const query = foldText(collapseWhitespace(searchText));
+  const matches = projects.filter(({ key, name }) => foldText(`${key} ${name}`).includes(query));
+
+  return (
+    <Screen
+      header={
+        <>
+          <ConnectionStrip />
+          <StackHeader
+            title="Projects"
+            onBack={navigation.goBack}
+            trailing={
+              canCreate && (
+                <IconButton
+                  variant="plain"
+                  icon="add"
+                  label="New project"
+                  onPress={() => navigation.navigate('ProjectForm', {})}
+                />
+              )
+            }
+          />
+        </>
+      }
+    >
+      {hasArchived && (
+        <SegmentedControl<Segment>
+          label="Projects"
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={setSegment}
+          style={styles.control}
+        />
+      )}
+      {(allProjects.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (
+        <SearchField
+          label="Search projects"
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.control}
+        />
+      )}
+      {projects.length === 0 ? (
+        <NoProjects />
+      ) : (
+        <FlashList
+          key={`${segment}:${query}`}
+          data={matches}
+          keyExtractor={project => project.id}
+          renderItem={({ item }) => <ProjectCard project={item} />}
+          ListEmptyComponent={
+            <EmptyState icon="search-outline" tone="neutral" title="No projects match" />
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  control: { marginHorizontal: spacing.lg, marginTop: spacing.md },
+  list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

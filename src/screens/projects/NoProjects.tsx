@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { canCreateProjects } from '../../../domain/rights';
+import { CardListSkeleton, EmptyState } from '../../components/ui';
+import { useProfile } from '../../hooks/useProfile';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectProjects } from '../../store/selectors/directory';
+
+/** Shown when the user has no unarchived project. */
+export function NoProjects() {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const loadedCount = useAppSelector(selectProjects).length;
+  if (loadedCount < profile.projectIds.length) {
+    return <CardListSkeleton count={3} label="Loading projects" />;
+  }
+
+  const canCreate = canCreateProjects(profile);
+  return (
+    <EmptyState
+      icon="folder-open-outline"
+      title={loadedCount === 0 ? 'No projects yet' : 'No active projects'}
+      message={
+        canCreate
+          ? 'A project holds a team’s items, workflow and dashboard.'
+          : 'Ask a project lead to add you to one.'
+      }
+      action={
+        canCreate
+          ? { label: 'Create project', onPress: () => navigation.navigate('ProjectForm', {}) }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import type { Project } from '../../../../domain/models';
+import { formatCount } from '../../../../domain/text';
+import { MemberPicker } from '../../../components/MemberPicker';
+import { SubmitControls } from '../../../components/SubmitControls';
+import { Notice, Sheet } from '../../../components/ui';
+import { useOperation } from '../../../hooks/useOperation';
+import type { SheetControls } from '../../../hooks/useSheet';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { selectUsers } from '../../../store/selectors/directory';
+import { toastShown } from '../../../store/slices/toast';
+
+export function AddMembersSheet({
+  project,
+  ...sheetControls
+}: SheetControls & { project: Project }) {
+  const dispatch = useAppDispatch();
+  const { submit, isBusy, failure } = useOperation('addProjectMembers');
+  const hasAllMembers = useAppSelector(state => state.directory.hasAllMembers);
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const candidates = useAppSelector(selectUsers).filter(
+    user => user.active && !project.memberIds.includes(user.id),
+  );
+  const countText = formatCount(userIds.length, 'member');
+
+  const addMembers = async () => {
+    const { isSuccess } = await submit({ projectId: project.id, userIds });
+    if (isSuccess) {
+      dispatch(toastShown({ message: `${countText} added` }));
+      sheetControls.onClose();
+    }
+  };
+
+  return (
+    <Sheet
+      {...sheetControls}
+      title="Add members"
+      subtitle={project.name}
+      footer={
+        <SubmitControls
+          label={userIds.length === 0 ? 'Add' : `Add ${countText}`}
+          isBusy={isBusy}
+          isDisabled={userIds.length === 0}
+          failure={failure}
+          onSubmit={addMembers}
+        />
+      }
+    >
+      {hasAllMembers && candidates.length === 0 ? (
+        <Notice message="Everyone is already in this project. An admin can invite more people under More, Members." />
+      ) : (
+        <MemberPicker
+          isMultiple
+          label="People"
+          users={candidates}
+          selectedIds={userIds}
+          onChange={setUserIds}
+        />
+      )}
+    </Sheet>
+  );
+}

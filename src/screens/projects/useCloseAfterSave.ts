@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useAppDispatch } from '../../hooks/useStore';
+import { toastShown } from '../../store/slices/toast';
+
+/** Leaves a saved form with a toast. `isSavedRef` is for the form's `DiscardGuard`. */
+export function useCloseAfterSave() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isSavedRef = useRef(false);
+
+  const closeAfterSave = (message: string) => {
+    isSavedRef.current = true;
+    dispatch(toastShown({ message }));
+    // The user may have left while the request was running.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
+  return { isSavedRef, closeAfterSave };
+}

@@ -1,0 +1,23 @@
+import { AppError } from '../../../../domain/errors';
+import { Button, ButtonRow, Notice } from '../../../components/ui';
+
+interface WorkflowConflictProps {
+  onDiscard(): void;
+  onMerge(): void;
+}
+
+export function WorkflowConflict({ onDiscard, onMerge }: WorkflowConflictProps) {
+  return (
+    <>
+      <Notice
+        kind="warning"
+        title={new AppError('conflict').message}
+        message="Combine their changes with yours, then check the result before you save."
+      />
+      <ButtonRow>
+        <Button label="Discard mine" variant="secondary" onPress={onDiscard} />
+        <Button label="Combine" onPress={onMerge} />
+      </ButtonRow>
+    </>
+  );
+}
