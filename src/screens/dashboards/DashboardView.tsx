@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Project } from '../../../domain/models';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { FailureNotice } from '../../components/FailureNotice';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { Screen, Skeleton, SkeletonGroup, TitleHeader } from '../../components/ui';
+import { useManualRefresh } from '../../components/useManualRefresh';
+import { useDashboard } from '../../hooks/useDashboard';
+import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsOnline, selectToday } from '../../store/selectors/device';
+import { createThemedStyles, useAppTheme } from '../../theme';
+import { DashboardWidgets } from './DashboardWidgets';
+import { formatAge } from './formatAge';
+
+const SKELETON_HEIGHTS = [84, 150, 150, 150];
+
+interface DashboardViewProps {
+  /** Null for the organization. */
+  project: Project | null;
+  projectChooser: ReactNode;
+  scopeSwitch: ReactNode;
+}
+
+export function DashboardView({ project, projectChooser, scopeSwitch }: DashboardViewProps) {
+  const styles = useStyles();
+  const { radii } = useAppTheme();
+  const now = useNow();
+  const today = useAppSelector(selectToday);
+  const isOnline = useAppSelector(selectIsOnline);
+  const { dashboard, failure, refreshDashboard } = useDashboard(project?.id ?? null);
+  const { refreshControl, refreshButton } = useManualRefresh(refreshDashboard);
+  const subtitle = dashboard
+    ? `Updated ${formatAge(dashboard.loadedAt, now, today)}`
+    : 'Not updated yet';
+
+  return (
+    <Screen
+      isScrollable
+      hasBottomBar
+      refreshControl={refreshControl}
+      contentStyle={styles.content}
+      header={
+        <>
+          <ConnectionStrip />
+          <TitleHeader title="Dashboards" subtitle={subtitle} actions={projectChooser} />
+          {scopeSwitch && <View style={styles.scopeSwitch}>{scopeSwitch}</View>}
+        </>
+      }
+    >
+      {dashboard ? (
+        <>
+          {isOnline && <FailureNotice failure={failure} onRetry={refreshDashboard} />}
+          <DashboardWidgets project={project} dashboard={dashboard} />
+          {refreshButton}
+        </>
+      ) : (
+        <QueryPlaceholder
+          failure={failure}
+          offlineMessage="These figures load when you are back online."
+          onRetry={refreshDashboard}
+          skeleton={
+            <SkeletonGroup label="Loading dashboard" style={styles.skeleton}>
+              {SKELETON_HEIGHTS.map((height, index) => (
+                <Skeleton key={index} height={height} radius={radii.card} />
+              ))}
+            </SkeletonGroup>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { gap: 10, paddingTop: 2, paddingBottom: spacing.sm },
+  scopeSwitch: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  skeleton: { gap: 10 },
+}));

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import type { Project } from '../../../domain/models';
+import type { Dashboard, ItemFilter } from '../../../domain/operations/queries';
+import { canManageProject } from '../../../domain/rights';
+import { StatTile } from '../../components/ui';
+import { useProfile } from '../../hooks/useProfile';
+import { INACTIVE_ASSIGNEE_LABEL } from '../itemList/itemFilters';
+import { formatValue } from './chartLayout';
+import { HoursCard } from './HoursCard';
+import { StatesCard } from './StatesCard';
+import { TrendCard } from './TrendCard';
+
+interface DashboardWidgetsProps {
+  /** Null for the organization. */
+  project: Project | null;
+  dashboard: Dashboard;
+}
+
+export function DashboardWidgets({ project, dashboard }: DashboardWidgetsProps) {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const isManager = project === null || canManageProject(profile, project);
+
+  const openItems = (conditions: Omit<ItemFilter, 'projectId'>) =>
+    navigation.navigate('ItemList', {
+      title: project?.name ?? 'All projects',
+      filter: { projectId: project?.id ?? null, ...conditions },
+    });
+
+  return (
+    <>
+      <View style={styles.tiles}>
+        <StatTile
+          label="Overdue"
+          value={formatValue(dashboard.overdueCount)}
+          tone="red"
+          icon="alert-circle-outline"
+          onPress={() => openItems({ status: 'overdue' })}
+        />
+        <StatTile
+          label="Open items"
+          value={formatValue(dashboard.openCount)}
+          tone="blue"
+          icon="file-tray-outline"
+          onPress={() => openItems({ status: 'open' })}
+        />
+      </View>
+      {isManager && !!dashboard.inactiveCount && (
+        <View style={styles.tiles}>
+          <StatTile
+            label={INACTIVE_ASSIGNEE_LABEL}
+            value={formatValue(dashboard.inactiveCount)}
+            tone="amber"
+            icon="person-remove-outline"
+            onPress={() => openItems({ status: 'inactive' })}
+          />
+        </View>
+      )}
+      <StatesCard itemsByState={dashboard.itemsByState} onOpenItems={openItems} />
+      <HoursCard hoursByDay={dashboard.hoursByDay} />
+      <TrendCard weeks={dashboard.weeks} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: 10 },
+});
