@@ -10,6 +10,8 @@ const launchOptionsSchema = z.object({
   permissionResponse: z.enum(['granted', 'denied']).default('granted'),
   /** The payload of the alert whose press launched the app. */
   launchPayload: z.unknown().optional(),
+  /** The link that launched the app, such as `intray://item/OPS-14`. */
+  launchUrl: z.string().optional(),
 });
 
 export type LaunchOptions = z.output<typeof launchOptionsSchema>;

@@ -8,6 +8,9 @@ export interface PreviewControls {
   /** The arguments of every `PushService.show` call since launch. */
   getPushes(): TrayAlert[];
   getSession(): ReturnType<AppStore['getState']>['session'];
+  /** Whether the first sync has finished. What existed before it raises no alert. */
+  areAlertsReady(): boolean;
+  openLink(url: string): void;
   signIn(customToken: string): Promise<void>;
 }
 

@@ -13,6 +13,7 @@ import { createEmulatorClient } from '../createEmulatorClient';
 import { createLocalPushService } from '../localPushService';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserLinks } from './browserLinks';
 import { createBrowserTray } from './browserTray';
 import type { LaunchOptions } from './launchOptions';
 import { renderTray } from './phoneFrame';
@@ -24,6 +25,7 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     persistence: browserLocalPersistence,
   });
   const { tray, controls } = createBrowserTray(options, renderTray);
+  const { onLinkOpen, openLink } = createBrowserLinks(options.launchUrl);
 
   const localPush = createLocalPushService(firebase, tray);
   const pushes: TrayAlert[] = [];
@@ -38,7 +40,7 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
   const services: AppServices = {
     firebase,
     storage: createKeyValueStorage(),
-    device: createDeviceMonitor(),
+    device: { ...createDeviceMonitor(), onLinkOpen },
     tray,
     clipboard: { setString: text => navigator.clipboard.writeText(text) },
     DatePicker: BrowserDatePicker,
@@ -56,6 +58,8 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     tray: controls,
     getPushes: () => pushes,
     getSession: () => store.getState().session,
+    areAlertsReady: () => store.getState().alerts.logs.chats !== null,
+    openLink,
     async signIn(customToken) {
       const { user } = await signInWithCustomToken(firebase.auth, customToken);
       store.dispatch(signedIn(user.uid));
