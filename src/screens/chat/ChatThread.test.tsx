@@ -48,6 +48,12 @@ const pressButton = name => fireEvent.press(screen.getByRole('button', { name })
 const getEntries = () => selectOutboxEntries(store.getState());
 const listRenderedIds = () => bubbleSpy.mock.calls.map(([props]) => props.message.id);
 
+function dispatchAction(action) {
+  act(() => {
+    store.dispatch(action);
+  });
+}
+
 async function startEdit() {
   fireEvent(screen.getByText('Message 1'), 'longPress');
   await finishAnimations();
@@ -99,12 +105,12 @@ test("the user's own newest message raises no divider", async () => {
 
 test('messages that arrive in the background stay unread until the app returns', async () => {
   await renderThread(createMessages(1, 1));
-  act(() => void store.dispatch(foregroundChanged(false)));
+  dispatchAction(foregroundChanged(false));
   act(() => server.setMessages(createMessages(1, 3)));
   await finishAnimations();
   expect(selectUnreadChat(store.getState(), ITEM.id).label).toBe('2');
 
-  act(() => void store.dispatch(foregroundChanged(true)));
+  dispatchAction(foregroundChanged(true));
   await finishAnimations();
   expect(screen.getByRole('heading', { name: '2 new messages' })).toBeOnTheScreen();
   expect(selectUnreadChat(store.getState(), ITEM.id)).toBeUndefined();
@@ -142,7 +148,7 @@ test('Retry sends a failed message again', async () => {
   typeText('Hello');
   pressButton('Send');
   const failure = { reason: 'server', message: 'Failed' };
-  act(() => void store.dispatch(writePostponed({ entryId: getEntries()[0].id, failure })));
+  dispatchAction(writePostponed({ entryId: getEntries()[0].id, failure }));
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 
   pressButton('Retry');
