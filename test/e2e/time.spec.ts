@@ -34,7 +34,10 @@ test('acceptance 3: an entry dated last week is refused', async ({ team, openDev
   await expect(page.getByText('No time has been logged on this item yet.')).toBeVisible();
 });
 
-test('acceptance 4: entries add up on the item', async ({ team, openDevice }) => {
+test('acceptance 4: entries add up on the item and on the dashboard', async ({
+  team,
+  openDevice,
+}) => {
   await team.createItem();
   const { page } = await openDevice(team.member);
   await openTimeTab(page, 'OPS-1');
@@ -44,6 +47,9 @@ test('acceptance 4: entries add up on the item', async ({ team, openDevice }) =>
 
   await expect(page.getByText('Waiting to send')).toHaveCount(0);
   await expect(page.getByText('Hours logged').locator('..')).toContainText('2.25 h');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Dashboards' }).click();
+  await expect(page.getByRole('group', { name: 'Hours logged this week' })).toContainText('2.25 h');
 });
 
 test('an entry that is refused after reconnecting keeps its note and can be corrected', async ({
