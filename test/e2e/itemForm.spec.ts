@@ -1,7 +1,27 @@
 import { readItem } from '../../dev/client/documents';
+import { createAccount } from '../support/team';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
 import { chooseItemOption, openItem } from './support/item';
+
+test('acceptance 2: the first item of a new project is OPS-1, in state Open', async ({
+  openDevice,
+}) => {
+  const admin = await createAccount();
+  await admin.callOperation('createOrganization', { name: 'Acme Ops' });
+  const { page } = await openDevice(admin);
+
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Operations');
+  await page.getByRole('textbox', { name: 'Key' }).fill('OPS');
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await page.getByRole('button', { name: 'Create item' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Renew the TLS certificate');
+  await page.getByRole('button', { name: 'Create item' }).click();
+
+  await expect(getCard(page, 'OPS-1')).toContainText('Renew the TLS certificate');
+  await expect(getCard(page, 'OPS-1').getByText('Open', { exact: true })).toBeVisible();
+});
 
 test("an edit that conflicts keeps the typed text and the colleague's other changes", async ({
   team,
