@@ -73,12 +73,15 @@ export function isRetryable({ reason }: Failure): boolean {
   return ['offline', 'server', 'unauthenticated', 'mailUnavailable'].includes(reason);
 }
 
-/** Parses `input`, or throws an `invalidInput` error for the first issue. */
+/**
+ * Parses `input`, or throws an `invalidInput` error for the first issue. A check without a message
+ * of its own gets the default one, because zod's messages are written for developers.
+ */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: () => DEFAULT_MESSAGES.invalidInput });
   if (result.success) {
     return result.data;
   }

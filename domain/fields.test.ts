@@ -10,6 +10,7 @@ test.each([
   ['projectKeyField', ' ops ', 'OPS'],
   ['titleField', ' Replace\n the\tsensor ', 'Replace the sensor'],
   ['descriptionField', ' First line\n  second line\n', 'First line\n  second line'],
+  ['noteField', '😀😀 done 😀', '😀😀 done 😀'],
   ['passwordField', ' spaces count ', ' spaces count '],
   ['idListField', ['a', 'b', 'a'], ['a', 'b']],
 ])('%s parses %j to %j', (name, value, expected) => {
@@ -18,6 +19,7 @@ test.each([
 
 test.each([
   ['idField', 'users/other', 'Choose one from the list.'],
+  ['idField', undefined, 'Choose one from the list.'],
   ['idField', '..', 'Choose one from the list.'],
   ['idField', '__name__', 'Choose one from the list.'],
   ['emailField', 'a@example.com,b@example.com', 'Enter an e-mail address like name@company.com.'],
@@ -26,6 +28,8 @@ test.each([
   ['projectKeyField', 'OPS2', 'A key is 2 to 6 letters, A to Z.'],
   ['titleField', ' \n ', 'Title is required.'],
   ['messageBodyField', '😀'.repeat(501), 'A message can have at most 1,000 characters.'],
+  ['titleField', 'Done \ud83d', 'Title has a broken character, such as half an emoji. Remove it.'],
+  ['noteField', '\ude00 done', 'Note has a broken character, such as half an emoji. Remove it.'],
   ['calendarDayField', '2027-02-29', 'Choose a valid date.'],
   ['timeZoneField', 'Mars/Olympus', 'Check the time zone of this device.'],
   ['entryHoursField', 1.3, 'Hours go in steps of 0.25.'],

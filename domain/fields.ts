@@ -6,7 +6,10 @@ import { collapseWhitespace, formatCount } from './text';
 
 /** Input rules that forms and operations share. Parsing a parsed value leaves it unchanged. */
 
-function limitLength(schema: z.ZodString, label: string, minLength: number, maxLength: number) {
+/** Half of a surrogate pair has no UTF-8 encoding, so Firestore cannot store it. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
+
+function addTextChecks(schema: z.ZodString, label: string, minLength: number, maxLength: number) {
   const tooShortMessage =
     minLength === 1 ? `${label} is required.` : `${label} needs at least ${minLength} characters.`;
   return schema
@@ -14,19 +17,23 @@ function limitLength(schema: z.ZodString, label: string, minLength: number, maxL
     .refine(
       text => text.length <= maxLength,
       `${label} can have at most ${formatCount(maxLength, 'character')}.`,
+    )
+    .refine(
+      text => !LONE_SURROGATE.test(text),
+      `${label} has a broken character, such as half an emoji. Remove it.`,
     );
 }
 
 function createTextField(label: string, minLength: number, maxLength: number) {
-  return limitLength(z.string().trim(), label, minLength, maxLength);
+  return addTextChecks(z.string().trim(), label, minLength, maxLength);
 }
 
 function createLineField(label: string, minLength: number, maxLength: number) {
-  return limitLength(z.string().overwrite(collapseWhitespace), label, minLength, maxLength);
+  return addTextChecks(z.string().overwrite(collapseWhitespace), label, minLength, maxLength);
 }
 
 /** Excludes `/`, `.` and a leading `_`, so an id is always one valid Firestore path segment. */
-export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/, 'Choose one from the list.');
+export const idField = z.string('Choose one from the list.').regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 export const idListField = z.array(idField).overwrite(ids => uniq(ids));
 
 export const emailField = z
@@ -36,7 +43,7 @@ export const emailField = z
   .max(LIMITS.emailLength, 'That e-mail address is too long.')
   .regex(z.regexes.email, 'Enter an e-mail address like name@company.com.');
 
-export const passwordField = limitLength(
+export const passwordField = addTextChecks(
   z.string(),
   'Password',
   LIMITS.passwordMinLength,

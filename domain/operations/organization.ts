@@ -24,7 +24,10 @@ export const organizationInputs = {
         `Invite at most ${LIMITS.addressesPerInvitation} people at a time.`,
       ),
     role: z.enum(ROLES),
-    projectIds: idListField.max(LIMITS.projectsPerOrganization),
+    projectIds: idListField.max(
+      LIMITS.projectsPerOrganization,
+      `Choose at most ${LIMITS.projectsPerOrganization} projects.`,
+    ),
   }),
   resendInvitation: invitationInput,
   revokeInvitation: invitationInput,

@@ -3,15 +3,20 @@ import { idField, searchQueryField, timeZoneField } from '../fields';
 import { STATE_CATEGORIES, type WorkItem } from '../models';
 
 /** Selects items for both a dashboard count and the list that the count opens. */
-const itemFilterSchema = z.strictObject({
-  /** Null means every unarchived project of the organization, and is for admins only. */
-  projectId: idField.nullable(),
-  stateId: idField.optional(),
-  stateCategory: z.enum(STATE_CATEGORIES).optional(),
-  assigneeId: idField.optional(),
-  /** `inactive` selects open items whose assignee is deactivated or has deleted their account. */
-  status: z.enum(['open', 'overdue', 'inactive']).optional(),
-});
+const itemFilterSchema = z
+  .strictObject({
+    /** Null means every unarchived project of the organization, and is for admins only. */
+    projectId: idField.nullable(),
+    stateId: idField.optional(),
+    stateCategory: z.enum(STATE_CATEGORIES).optional(),
+    assigneeId: idField.optional(),
+    /** `inactive` selects open items whose assignee is deactivated or has deleted their account. */
+    status: z.enum(['open', 'overdue', 'inactive']).optional(),
+  })
+  .refine(filter => filter.stateId === undefined || filter.stateCategory === undefined, {
+    message: 'Filter by a state or by a category, not both.',
+    path: ['stateCategory'],
+  });
 export type ItemFilter = z.infer<typeof itemFilterSchema>;
 
 export const dashboardSchema = z.object({
