@@ -10,6 +10,13 @@ export const CODE_LIMITS = {
   wrongTriesPerDay: 10,
 } as const;
 
+/** Code mail per clock hour, whatever the addresses. Anyone can request it without signing in. */
+export const CODE_MAIL_QUOTAS = {
+  /** An office shares one IP address, and its whole invitation list can sign up at once. */
+  perNetwork: 500,
+  perDeployment: 5000,
+} as const;
+
 export const accountInputs = {
   /**
    * Creates an unverified account and mails its code. Calling it again resends the code. An address

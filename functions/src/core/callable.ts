@@ -13,7 +13,8 @@ import {
   type OperationName,
 } from '../../../domain/operations';
 import type { SignIn } from './caller';
-import type { Handler } from './handlers';
+import { parseClientIp } from './clientIp';
+import type { Handler, RequestContext } from './handlers';
 
 type Handlers = { [Name in OperationName]?: Handler<Name> };
 
@@ -39,8 +40,7 @@ const ERROR_CODES: Record<ErrorReason, FunctionsErrorCode> = {
 export async function dispatchOperation(
   handlers: Handlers,
   body: unknown,
-  signIn: SignIn | null,
-  now: number,
+  origin: Omit<RequestContext, 'operation' | 'clientId'>,
 ): Promise<unknown> {
   const { operation, clientId, input } = parseInput(operationEnvelopeSchema, body);
   if (!Object.hasOwn(handlers, operation)) {
@@ -48,7 +48,7 @@ export async function dispatchOperation(
   }
   const name = operation as OperationName;
   const handler = handlers[name] as Handler<OperationName>;
-  return handler(parseInput(operationInputs[name], input), { operation, clientId, signIn, now });
+  return handler(parseInput(operationInputs[name], input), { ...origin, operation, clientId });
 }
 
 function getSignIn({ auth }: CallableRequest): SignIn | null {
@@ -63,7 +63,11 @@ function getSignIn({ auth }: CallableRequest): SignIn | null {
 export function createCallable(handlers: Handlers, options: CallableOptions = {}) {
   return onCall(options, async request => {
     try {
-      return await dispatchOperation(handlers, request.data, getSignIn(request), Date.now());
+      return await dispatchOperation(handlers, request.data, {
+        signIn: getSignIn(request),
+        clientIp: parseClientIp(request.rawRequest.get('X-Forwarded-For')),
+        now: Date.now(),
+      });
     } catch (error) {
       if (!(error instanceof AppError)) {
         logger.error('Operation failed with an unexpected error', error);

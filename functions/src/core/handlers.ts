@@ -18,6 +18,8 @@ export interface RequestContext {
   operation: string;
   clientId: string;
   signIn: SignIn | null;
+  /** Null when the request did not pass a proxy that reports it. */
+  clientIp: string | null;
   /** The server's clock, in epoch milliseconds. */
   now: number;
 }

@@ -13,6 +13,7 @@ export interface CallOptions {
   now?: number;
   /** Repeat a value to replay a request. */
   clientId?: string;
+  clientIp?: string;
   /** Overrides claims of the default sign-in, which is a custom-token sign-in at `now`. */
   signIn?: Partial<SignIn>;
 }
@@ -28,12 +29,16 @@ export function createOperationCaller(handlers: Parameters<typeof dispatchOperat
     input: OperationInput<Name>,
     options: CallOptions = {},
   ): Promise<OperationResult<Name>> {
-    const { now = NOW, clientId = randomUUID() } = options;
+    const { now = NOW, clientId = randomUUID(), clientIp = null } = options;
     const authTime = Math.floor(now / 1000);
     const signIn = user && { uid: user.id, provider: 'custom', authTime, ...options.signIn };
     try {
       const body = { operation, clientId, input };
-      return (await dispatchOperation(handlers, body, signIn, now)) as OperationResult<Name>;
+      return (await dispatchOperation(handlers, body, {
+        signIn,
+        clientIp,
+        now,
+      })) as OperationResult<Name>;
     } catch (error) {
       if ((error as { code?: unknown }).code !== GrpcStatus.ABORTED) {
         throw error;

@@ -118,6 +118,7 @@ const CLIENT_ROWS: AccessRow[] = [
 /** Collections that only the functions use. */
 const SERVER_COLLECTIONS = [
   'assignmentCounters',
+  'codeMailCounters',
   'formerMembers',
   'invitationMailLogs',
   'itemCounters',

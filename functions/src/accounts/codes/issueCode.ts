@@ -15,6 +15,7 @@ import {
   type CodeRecord,
   type StoredCode,
 } from './codeRecords';
+import { consumeMailQuotas } from './mailQuotas';
 
 const CODE_LENGTH = 6;
 
@@ -86,11 +87,11 @@ function rollBackCode(
 
 /**
  * Replaces the address's code, within its rate limits, and passes the new one to `deliverCode`.
- * A failed delivery counts against no limit and leaves the previous code valid.
+ * A failed delivery counts against no limit of the address and leaves the previous code valid.
  */
 export async function issueCode(
   request: CodeRequest,
-  { clientId, now }: RequestContext,
+  { clientId, clientIp, now }: RequestContext,
   deliverCode: (code: string) => Promise<void>,
 ): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -109,6 +110,7 @@ export async function issueCode(
     return;
   }
   try {
+    await consumeMailQuotas(clientIp, now);
     await deliverCode(code);
   } catch (error) {
     await rollBackCode(request, storedCode, previousRecord.codes[request.purpose]);
