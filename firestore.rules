@@ -14,6 +14,7 @@ service cloud.firestore {
         'commentLength': 2000,
         'messageLength': 1000,
         'mentionsPerMessage': 20,
+        'flagsPerUser': 5000,
         'pushTokenLength': 4096
       };
     }
@@ -102,6 +103,10 @@ service cloud.firestore {
           && toggles.values().hasOnly([true, false]);
       }
 
+      function areValidFlags(flags) {
+        return flags.values().hasOnly([true]) && flags.size() <= getLimits().flagsPerUser;
+      }
+
       function isValidPushToken(token) {
         return token == null || isText(token, getLimits().pushTokenLength);
       }
@@ -109,8 +114,8 @@ service cloud.firestore {
       function areValidSettings(settings) {
         return settings.keys().hasOnly(['toggles', 'mutedItems', 'dismissedShares', 'pushToken'])
           && areValidToggles(settings.get('toggles', {}))
-          && settings.get('mutedItems', {}).values().hasOnly([true])
-          && settings.get('dismissedShares', {}).values().hasOnly([true])
+          && areValidFlags(settings.get('mutedItems', {}))
+          && areValidFlags(settings.get('dismissedShares', {}))
           && isValidPushToken(settings.get('pushToken', null));
       }
 

@@ -24,6 +24,8 @@ export const LIMITS = {
   hoursStep: 0.25,
 
   pinsPerUser: 20,
+  /** Applies to muted items and to dismissed shares separately. */
+  flagsPerUser: 5000,
   mentionsPerMessage: 20,
   recipientsPerShare: 50,
   statesPerProject: 20,

@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+export type FlagGroup = 'mutedItems' | 'dismissedShares';
+
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export function isToggleOn(settings: Settings, name: ToggleName): boolean {

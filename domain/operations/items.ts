@@ -38,7 +38,10 @@ export const itemInputs = {
     dueDate: calendarDayField.nullable().default(null),
     estimateHours: estimateHoursField.nullable().default(null),
   }),
-  /** Refuses a move to the rejected state. An edit that changes nothing keeps the version. */
+  /**
+   * Refuses a move to the rejected state, and reopening an item whose assignee has left the project.
+   * An edit that changes nothing keeps the version.
+   */
   updateItem: versionedItemInput.extend({ edit: itemEditSchema }),
   /** A null `stateId` keeps the state. Refuses a move to the rejected state. */
   routeItem: versionedItemInput.extend({

@@ -1,7 +1,5 @@
-import { coalescedWritesQueued } from '../store/slices/coalescedWrites';
+import { setFlag } from './setFlag';
 
 export function setItemMuted(itemId: string, isMuted: boolean) {
-  return coalescedWritesQueued([
-    { kind: 'setting', group: 'mutedItems', name: itemId, value: isMuted },
-  ]);
+  return setFlag('mutedItems', itemId, isMuted);
 }

@@ -5,7 +5,7 @@ import { FORMER_MEMBER_NAME } from '../../../domain/people';
 import { isActiveMember } from '../../../domain/rights';
 import { createPreview } from '../../../domain/text';
 import { collections } from '../core/collections';
-import { findUser } from '../items/recipients';
+import { findUser } from '../core/documents';
 import { storedNotifications, writeNotifications } from '../notifications/writeNotifications';
 
 /** The users that `message` mentions and that are active members of its project. */

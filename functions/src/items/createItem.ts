@@ -1,13 +1,14 @@
 import type { WorkItem } from '../../../domain/models';
 import { getFirstOpenState } from '../../../domain/workflow';
 import { collections } from '../core/collections';
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from '../projects/access';
 import { writeSearchTerms } from '../search/searchTerms';
 import { writeAssignedItem } from './handOverItem';
 import { itemCounters } from './itemCounters';
 import { readItemCapacity, requireItemCapacity } from './openItemLimit';
-import { findUser, requireActiveMember } from './recipients';
+import { requireActiveMember } from './recipients';
 
 export const createItem = withTransaction<'createItem'>(async (input, context) => {
   const { caller, transaction, now } = context;

@@ -13,6 +13,6 @@ export const deleteItem = withTransaction<'deleteItem'>(async ({ itemId }, conte
 
   transaction.delete(collections.workItems.doc(itemId));
   deleteSearchTerms(transaction, item);
-  enqueueSweep(transaction, { kind: 'deleteItem', itemId });
+  enqueueSweep(transaction, { kind: 'deleteItem', itemId, projectId: project.id });
   return null;
 });

@@ -1,12 +1,13 @@
 import { uniqBy } from 'es-toolkit';
 import { AppError } from '../../../domain/errors';
 import { collections } from '../core/collections';
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { enqueueNotificationMail } from '../notifications/mailJobs';
 import { getManagedProject } from '../projects/access';
 import { handOverItem } from './handOverItem';
 import { readItemCapacity, requireItemCapacity } from './openItemLimit';
-import { findUser, requireActiveMember } from './recipients';
+import { requireActiveMember } from './recipients';
 
 export const reassignItems = withTransaction<'reassignItems'>(async (input, context) => {
   const { caller, transaction, clientId, now } = context;

@@ -1,15 +1,6 @@
-import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../domain/errors';
 import type { Project, User, WorkItem } from '../../../domain/models';
 import { canReceiveItem, isActiveMember } from '../../../domain/rights';
-import { collections } from '../core/collections';
-
-export async function findUser(
-  transaction: Transaction,
-  userId: string,
-): Promise<User | undefined> {
-  return (await transaction.get(collections.users.doc(userId))).data();
-}
 
 /** The message names nobody, because `user` can belong to another organization. */
 export function requireActiveMember(user: User | undefined, project: Project, field: string): User {

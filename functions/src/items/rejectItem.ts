@@ -3,11 +3,12 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { WorkItem } from '../../../domain/models';
 import { canReadProject } from '../../../domain/rights';
 import { getRejectedState } from '../../../domain/workflow';
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getUpdatableItem } from './access';
 import { handOverItem } from './handOverItem';
 import { readItemCapacity, requireItemCapacity } from './openItemLimit';
-import { findUser, requireNewAssignee } from './recipients';
+import { requireNewAssignee } from './recipients';
 
 /** The creator and the outgoing assignee of `item`, if they can still read it. */
 async function getObserverIds(transaction: Transaction, item: WorkItem): Promise<string[]> {

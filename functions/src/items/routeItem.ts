@@ -1,8 +1,9 @@
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getUpdatableItem } from './access';
 import { handOverItem } from './handOverItem';
 import { readItemCapacity, requireItemCapacity } from './openItemLimit';
-import { findUser, requireNewAssignee } from './recipients';
+import { requireNewAssignee } from './recipients';
 import { requireSelectableState } from './requireSelectableState';
 
 export const routeItem = withTransaction<'routeItem'>(async (input, context) => {

@@ -2,10 +2,11 @@ import { union } from 'es-toolkit';
 import { AppError } from '../../../domain/errors';
 import { collapseWhitespace } from '../../../domain/text';
 import { collections } from '../core/collections';
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { writeNotifications } from '../notifications/writeNotifications';
 import { getUnarchivedItem } from './access';
-import { findUser, requireActiveMember } from './recipients';
+import { requireActiveMember } from './recipients';
 
 export const shareItem = withTransaction<'shareItem'>(async (input, context) => {
   const { caller, transaction, now } = context;

@@ -1,13 +1,14 @@
 import { omit, pick, pickBy } from 'es-toolkit';
+import { AppError } from '../../../domain/errors';
 import { applyItemEdit, type ItemEdit } from '../../../domain/itemEdits';
-import type { ItemChange, WorkflowState } from '../../../domain/models';
-import { collections } from '../core/collections';
+import type { ItemChange, Project, WorkflowState, WorkItem } from '../../../domain/models';
 import { withTransaction } from '../core/handlers';
 import { requireProjectManager } from '../projects/access';
 import { writeSearchTerms } from '../search/searchTerms';
 import { getUpdatableItem } from './access';
 import { readItemCapacity, requireItemCapacity } from './openItemLimit';
 import { requireSelectableState } from './requireSelectableState';
+import { writeEditedItem } from './writeEditedItem';
 
 const MANAGER_ONLY_FIELDS = ['title', 'description', 'type'] as const;
 
@@ -18,6 +19,18 @@ function toActivityFields(edit: ItemEdit, state: WorkflowState | null): ItemChan
     ...('description' in edit && { description: true }),
     ...(state && { state: pick(state, ['name', 'category']) }),
   };
+}
+
+/** A removed member keeps their done items, but cannot read them. */
+async function requireReopenable({ assigneeId }: WorkItem, project: Project): Promise<void> {
+  if (!project.memberIds.includes(assigneeId)) {
+    throw new AppError(
+      'invalidInput',
+      'The assignee has left this project. To reopen the item, route it to a member.',
+      'edit.stateId',
+    );
+  }
+  requireItemCapacity(await readItemCapacity(assigneeId, 1), 1, 'edit.stateId');
 }
 
 export const updateItem = withTransaction<'updateItem'>(async (input, context) => {
@@ -35,19 +48,10 @@ export const updateItem = withTransaction<'updateItem'>(async (input, context) =
   const state = edit.stateId ? requireSelectableState(project, edit.stateId, 'edit.stateId') : null;
   const editedItem = { ...applyItemEdit(item, edit, project, now), version: item.version + 1 };
   if (editedItem.isOpen && !item.isOpen) {
-    requireItemCapacity(await readItemCapacity(item.assigneeId, 1), 1, 'edit.stateId');
+    await requireReopenable(item, project);
   }
 
-  const changeReference = collections.itemChanges.doc();
-  transaction.set(collections.workItems.doc(item.id), editedItem);
-  transaction.create(changeReference, {
-    id: changeReference.id,
-    itemId: item.id,
-    projectId: project.id,
-    actorId: caller.id,
-    fields: toActivityFields(edit, state),
-    at: now,
-  });
+  writeEditedItem(transaction, editedItem, caller.id, toActivityFields(edit, state));
   if ('title' in edit || 'description' in edit) {
     writeSearchTerms(transaction, editedItem);
   }

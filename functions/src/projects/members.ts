@@ -5,13 +5,6 @@ import type { User } from '../../../domain/models';
 import { MEMBER_LIMIT_MESSAGE } from '../../../domain/operations/projects';
 import { collections } from '../core/collections';
 
-export async function findUser(
-  transaction: Transaction,
-  userId: string,
-): Promise<User | undefined> {
-  return (await transaction.get(collections.users.doc(userId))).data();
-}
-
 /** Fails on `field` unless each of `userIds`, at least one, is an active user of `orgId`. */
 export async function requireActiveColleagues(
   transaction: Transaction,

@@ -5,12 +5,12 @@ import type { Project, User } from '../../../domain/models';
 import type { ParsedInput } from '../../../domain/operations';
 import { isActiveMember, isAdmin } from '../../../domain/rights';
 import { collections } from '../core/collections';
+import { findUser } from '../core/documents';
 import { withTransaction, type WriteContext } from '../core/handlers';
 import { readItemCapacity, requireItemCapacity } from '../items/openItemLimit';
 import { enqueueSweep } from '../sweeps/enqueueSweep';
 import { getPendingJobs } from '../sweeps/jobs';
 import { getManagedProject } from './access';
-import { findUser } from './members';
 
 type Removal = ParsedInput<'removeProjectMember'>;
 

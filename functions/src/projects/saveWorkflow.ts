@@ -58,6 +58,7 @@ async function scheduleReplacements(
       stateId: deletedState.id,
       replacementId: replacement.id,
       actorId: caller.id,
+      actorName: caller.displayName,
       at: now,
     });
   }
@@ -82,6 +83,8 @@ export const saveWorkflow = withTransaction<'saveWorkflow'>(async (input, contex
         projectId,
         stateId,
         category,
+        actorId: caller.id,
+        actorName: caller.displayName,
         at: now,
       });
     }

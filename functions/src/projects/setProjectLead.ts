@@ -3,9 +3,9 @@ import { AppError } from '../../../domain/errors';
 import type { Project, User } from '../../../domain/models';
 import { canCreateProjects, isActiveMember } from '../../../domain/rights';
 import { collections } from '../core/collections';
+import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from './access';
-import { findUser } from './members';
 
 function requireEligibleLead(user: User | undefined, project: Project): void {
   if (!user || !isActiveMember(user, project)) {

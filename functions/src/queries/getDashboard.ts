@@ -1,12 +1,12 @@
 import { mapAsync, rangeRight, sumBy } from 'es-toolkit';
 import { AggregateField } from 'firebase-admin/firestore';
 import { addDays, getDayInZone, getWeek, type CalendarDay } from '../../../domain/calendar';
-import { AppError } from '../../../domain/errors';
 import { STATE_CATEGORY_LABELS } from '../../../domain/labels';
 import { STATE_CATEGORIES } from '../../../domain/models';
 import type { Dashboard } from '../../../domain/operations/queries';
 import { canManageProject } from '../../../domain/rights';
 import { collections } from '../core/collections';
+import { getOrganization } from '../core/documents';
 import { withCaller } from '../core/handlers';
 import { getDayStart } from './dayStart';
 import { buildItemQueries, countMatches, type ItemConditions } from './itemQueries';
@@ -73,10 +73,8 @@ async function countCreatedAndClosed(
 export const getDashboard = withCaller<'getDashboard'>(
   async ({ projectId, timeZone }, { caller, now }) => {
     const scope = await getScope(caller, projectId);
-    const organization = (await collections.organizations.doc(scope.orgId).get()).data();
-    if (!organization) {
-      throw new AppError('noAccess');
-    }
+    const organization = await getOrganization(scope.orgId);
+
     const today = getDayInZone(now, timeZone);
     const week = getWeek(today, organization.weekStart);
     const firstDays = rangeRight(WEEK_COUNT).map(weeksAgo => addDays(week.firstDay, -7 * weeksAgo));

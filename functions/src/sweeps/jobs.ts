@@ -3,11 +3,17 @@ import { z } from 'zod';
 import { STATE_CATEGORIES } from '../../../domain/models';
 import { createCollection } from '../core/collections';
 
-/** `at` is the time of the change that caused the job. */
-const projectJobSchema = z.object({ projectId: z.string(), at: z.number() });
+/** The actor and the time are those of the change that caused the job. */
+const projectJobSchema = z.object({
+  projectId: z.string(),
+  actorId: z.string(),
+  actorName: z.string(),
+  at: z.number(),
+});
+export type ProjectJob = z.infer<typeof projectJobSchema>;
 
 const sweepJobSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('deleteItem'), itemId: z.string() }),
+  z.object({ kind: z.literal('deleteItem'), itemId: z.string(), projectId: z.string() }),
   z.object({ kind: z.literal('deleteUser'), userId: z.string(), orgId: z.string().nullable() }),
   z.object({ kind: z.literal('deleteOrganization'), orgId: z.string() }),
   z.object({
@@ -21,14 +27,11 @@ const sweepJobSchema = z.discriminatedUnion('kind', [
     itemIds: z.array(z.string()),
     userId: z.string(),
     successorId: z.string(),
-    actorId: z.string(),
-    actorName: z.string(),
   }),
   projectJobSchema.extend({
     kind: z.literal('replaceState'),
     stateId: z.string(),
     replacementId: z.string(),
-    actorId: z.string(),
   }),
   projectJobSchema.extend({
     kind: z.literal('recategorizeState'),

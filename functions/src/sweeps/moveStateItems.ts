@@ -1,22 +1,35 @@
-import { pick, without } from 'es-toolkit';
+import { partition, pick, without } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { findState, moveItemToState } from '../../../domain/itemEdits';
-import { STATE_CATEGORIES, type WorkflowState, type WorkItem } from '../../../domain/models';
+import { STATE_CATEGORIES, type WorkItem } from '../../../domain/models';
 import { collections } from '../core/collections';
+import { writeEditedItem } from '../items/writeEditedItem';
 import { getPendingJob, type SweepJobOf } from './jobs';
 import { runPagedTransactions, TRANSACTION_PAGE_SIZE } from './paging';
+import { needsSuccessor, reopenForSuccessor, type MoveTarget } from './reopenForSuccessor';
 
 export function queryStateItems(projectId: string, stateId: string): Query<WorkItem> {
   return collections.workItems.where('projectId', '==', projectId).where('stateId', '==', stateId);
 }
 
-async function findCurrentState(
+async function findMoveTarget(
   transaction: Transaction,
   projectId: string,
   stateId: string,
-): Promise<WorkflowState | undefined> {
+): Promise<MoveTarget | null> {
   const project = (await transaction.get(collections.projects.doc(projectId))).data();
-  return project && findState(project, stateId);
+  const state = project && findState(project, stateId);
+  return state ? { project, state } : null;
+}
+
+/** Reads the next page of `query`, and sets apart the items that `needsSuccessor` selects. */
+async function readPage(transaction: Transaction, query: Query<WorkItem>, target: MoveTarget) {
+  const page = await transaction.get(query.limit(TRANSACTION_PAGE_SIZE));
+  const [formerMemberItems, otherItems] = partition(
+    page.docs.map(snapshot => snapshot.data()),
+    item => needsSuccessor(item, target),
+  );
+  return { formerMemberItems, otherItems, size: page.size };
 }
 
 /**
@@ -26,31 +39,23 @@ async function findCurrentState(
 export function replaceState(jobId: string): Promise<void> {
   return runPagedTransactions(async transaction => {
     const job = await getPendingJob(transaction, 'replaceState', jobId);
-    const state = job && (await findCurrentState(transaction, job.projectId, job.replacementId));
-    if (!state) {
+    const target = job && (await findMoveTarget(transaction, job.projectId, job.replacementId));
+    if (!target) {
       return 0;
     }
-    const page = await transaction.get(
-      queryStateItems(job.projectId, job.stateId).limit(TRANSACTION_PAGE_SIZE),
-    );
-    for (const snapshot of page.docs) {
-      const item = snapshot.data();
-      const at = Math.max(job.at, item.updatedAt);
-      transaction.set(snapshot.ref, {
-        ...moveItemToState(item, state, at),
-        updatedAt: at,
-        version: item.version + 1,
-      });
-      const changeReference = collections.itemChanges.doc();
-      transaction.create(changeReference, {
-        id: changeReference.id,
-        itemId: item.id,
-        projectId: item.projectId,
-        actorId: job.actorId,
-        fields: { state: pick(state, ['name', 'category']) },
-        at,
-      });
+
+    const page = await readPage(transaction, queryStateItems(job.projectId, job.stateId), target);
+    for (const item of page.otherItems) {
+      const updatedAt = Math.max(job.at, item.updatedAt);
+      const movedItem = moveItemToState(item, target.state, updatedAt);
+      writeEditedItem(
+        transaction,
+        { ...movedItem, updatedAt, version: item.version + 1 },
+        job.actorId,
+        { state: pick(target.state, ['name', 'category']) },
+      );
     }
+    reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     return page.size;
   });
 }
@@ -61,18 +66,22 @@ export function replaceState(jobId: string): Promise<void> {
  */
 export function recategorizeState(job: SweepJobOf<'recategorizeState'>): Promise<void> {
   return runPagedTransactions(async transaction => {
-    const state = await findCurrentState(transaction, job.projectId, job.stateId);
-    if (state?.category !== job.category) {
+    const target = await findMoveTarget(transaction, job.projectId, job.stateId);
+    if (target?.state.category !== job.category) {
       return 0;
     }
-    const page = await transaction.get(
-      queryStateItems(job.projectId, job.stateId)
-        .where('stateCategory', 'in', without(STATE_CATEGORIES, state.category))
-        .limit(TRANSACTION_PAGE_SIZE),
+
+    const otherCategories = without(STATE_CATEGORIES, job.category);
+    const page = await readPage(
+      transaction,
+      queryStateItems(job.projectId, job.stateId).where('stateCategory', 'in', otherCategories),
+      target,
     );
-    for (const snapshot of page.docs) {
-      transaction.set(snapshot.ref, moveItemToState(snapshot.data(), state, job.at));
+    for (const item of page.otherItems) {
+      const movedItem = moveItemToState(item, target.state, job.at);
+      transaction.set(collections.workItems.doc(item.id), movedItem);
     }
+    reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     return page.size;
   });
 }

@@ -2,6 +2,7 @@ import type { Query, Timestamp } from 'firebase-admin/firestore';
 import { collections } from '../core/collections';
 import type { SweepJobOf } from './jobs';
 import { readPages, writeMatches } from './paging';
+import { removeFlags, removeUnreadableMutes } from './settingFlags';
 import { queryReceivedShares, removeShareRecipient } from './shareRecipients';
 
 /** A read mark is rewritten in place, so its latest write decides its age. */
@@ -12,13 +13,15 @@ const OWNED_COLLECTIONS: [Query<unknown>, 'createTime' | 'updateTime'][] = [
 ];
 
 /**
- * Deletes the user's notifications, pins, read marks and received shares in `projectIds`. Those
- * committed after `revokeTime` stay: the user has regained access since.
+ * Deletes the user's notifications, pins, read marks, mutes and received shares in `projectIds`.
+ * Those committed after `revokeTime` stay: the user has regained access since.
  */
 export async function revokeProjectAccess(
   { userId, projectIds }: SweepJobOf<'revokeProjectAccess'>,
   revokeTime: Timestamp,
 ): Promise<void> {
+  await removeUnreadableMutes(userId);
+
   for (const projectId of projectIds) {
     for (const [collection, timeProperty] of OWNED_COLLECTIONS) {
       const query = collection.where('userId', '==', userId).where('projectId', '==', projectId);
@@ -32,6 +35,11 @@ export async function revokeProjectAccess(
     const receivedShares = queryReceivedShares(userId).where('projectId', '==', projectId);
     for await (const shares of readPages(receivedShares)) {
       const revokedShares = shares.filter(share => share.createTime <= revokeTime);
+      await removeFlags(
+        userId,
+        'dismissedShares',
+        revokedShares.map(share => share.id),
+      );
       await Promise.all(revokedShares.map(share => removeShareRecipient(share.id, userId)));
     }
   }

@@ -6,10 +6,12 @@ import { handOverItems } from './handOverItems';
 import { sweepJobs, type SweepJob } from './jobs';
 import { recategorizeState, replaceState } from './moveStateItems';
 import { revokeProjectAccess } from './revokeProjectAccess';
+import { removeItemFlags } from './settingFlags';
 
-function runJob(jobId: string, job: SweepJob, createTime: Timestamp): Promise<void> {
+async function runJob(jobId: string, job: SweepJob, createTime: Timestamp): Promise<void> {
   switch (job.kind) {
     case 'deleteItem':
+      await removeItemFlags(job.itemId, job.projectId);
       return deleteItemData(job.itemId);
     case 'deleteUser':
       return deleteUserData(job);

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/timeEntries';
 import { requireOrgId } from '../core/caller';
 import { collections } from '../core/collections';
+import { getOrganization } from '../core/documents';
 import type { WriteContext } from '../core/handlers';
 import { getUnarchivedItem } from '../items/access';
 
@@ -21,12 +22,8 @@ export async function getCallerCalendar(
   { transaction, caller, now }: WriteContext,
   timeZone: string,
 ): Promise<CallerCalendar> {
-  const snapshot = await transaction.get(collections.organizations.doc(requireOrgId(caller)));
-  const organization = snapshot.data();
-  if (!organization) {
-    throw new AppError('noAccess');
-  }
-  return { today: getDayInZone(now, timeZone), weekStart: organization.weekStart };
+  const { weekStart } = await getOrganization(requireOrgId(caller), transaction);
+  return { today: getDayInZone(now, timeZone), weekStart };
 }
 
 /** Checks the date of a new or edited entry, and the caller's total for that day. */

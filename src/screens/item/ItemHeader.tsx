@@ -39,8 +39,9 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
       label: isMuted ? 'Unmute' : 'Mute',
       icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
       onPress: () => {
-        dispatch(setItemMuted(item.id, !isMuted));
-        dispatch(toastShown({ message: `Alerts for ${item.key} are ${isMuted ? 'on' : 'off'}` }));
+        if (dispatch(setItemMuted(item.id, !isMuted))) {
+          dispatch(toastShown({ message: `Alerts for ${item.key} are ${isMuted ? 'on' : 'off'}` }));
+        }
       },
     },
     {

@@ -1,4 +1,6 @@
 import { LIMITS } from '../../../domain/limits';
+import { projectHandlers } from '../../../functions/src/projects/handlers';
+import { createOperationCaller } from '../support/callOperation';
 import { callItems, toVersionedInput } from '../support/items';
 import { seedItem, seedTeam } from '../support/seedTeam';
 
@@ -37,6 +39,16 @@ test.each([
 ])('%s refuses a target who is at the limit', async (operation, createInput) => {
   const input = { ...createInput(await seedItem(team)), toUserId: team.otherMember.id };
   await expect(callItems(team.lead, operation, input)).rejects.toMatchObject(LIMIT_FAILURE);
+});
+
+test('removeProjectMember refuses a successor who is at the limit', async () => {
+  await seedItem(team);
+  const removal = createOperationCaller(projectHandlers)(team.lead, 'removeProjectMember', {
+    projectId: team.project.id,
+    userId: team.member.id,
+    successorId: team.otherMember.id,
+  });
+  await expect(removal).rejects.toMatchObject(LIMIT_FAILURE);
 });
 
 test('a closed item does not count', async () => {

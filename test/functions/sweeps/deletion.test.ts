@@ -33,8 +33,8 @@ function deleteWithSweep(reference, job) {
   });
 }
 
-const deleteItem = ({ id }) =>
-  deleteWithSweep(collections.workItems.doc(id), { kind: 'deleteItem', itemId: id });
+const deleteItem = ({ id, projectId }) =>
+  deleteWithSweep(collections.workItems.doc(id), { kind: 'deleteItem', itemId: id, projectId });
 const deleteUser = ({ id, orgId }) =>
   deleteWithSweep(collections.users.doc(id), { kind: 'deleteUser', userId: id, orgId });
 const deleteOrganization = ({ id }) =>

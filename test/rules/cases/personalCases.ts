@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { deleteField, updateDoc, type DocumentReference } from 'firebase/firestore';
 import moment from 'moment';
 import { LIMITS } from '../../../domain/limits';
@@ -25,6 +26,10 @@ const PROFILE_CASES = [
   }),
 ];
 
+function createFlags(count: number) {
+  return Object.fromEntries(range(count).map(index => [`id-${index}`, true]));
+}
+
 const SETTINGS_CASES = [
   ...TOGGLE_NAMES.map(name =>
     allowWrite(UPDATE_SETTINGS, `of the toggle ${name}`, {
@@ -37,6 +42,14 @@ const SETTINGS_CASES = [
       fields: { [field]: { mail: 'on' } },
     }),
   ),
+  ...['mutedItems', 'dismissedShares'].flatMap(field => [
+    allowWrite(UPDATE_SETTINGS, `with the most ${field}`, {
+      fields: { [field]: createFlags(LIMITS.flagsPerUser) },
+    }),
+    denyWrite(UPDATE_SETTINGS, `with too many ${field}`, {
+      fields: { [field]: createFlags(LIMITS.flagsPerUser + 1) },
+    }),
+  ]),
   allowWrite(UPDATE_SETTINGS, 'that clears the push token', { fields: { pushToken: null } }),
   allowWrite(UPDATE_SETTINGS, 'with the longest push token', {
     fields: { pushToken: 'a'.repeat(LIMITS.pushTokenLength) },

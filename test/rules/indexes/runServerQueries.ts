@@ -5,14 +5,16 @@ import { changeRole } from '../../../functions/src/organization/changeRole';
 import { queryHandlers } from '../../../functions/src/queries/handlers';
 import { deleteUserData } from '../../../functions/src/sweeps/deleteUserData';
 import { revokeProjectAccess } from '../../../functions/src/sweeps/revokeProjectAccess';
+import { removeItemFlags } from '../../../functions/src/sweeps/settingFlags';
 import { createOperationCaller } from '../../functions/support/callOperation';
 import { seedItem, seedTeam } from '../../functions/support/seedTeam';
 
 const callOperation = createOperationCaller({ ...queryHandlers, changeRole });
 
-/** Every combination of the optional fields of an item filter. */
+/** Every valid combination of the optional fields of an item filter. */
 function createItemFilters(projectId: string, assigneeId: string) {
-  const { projectId: _, ...optionalFields } = queryInputs.listItems.shape.filter.shape;
+  const filterSchema = queryInputs.listItems.shape.filter;
+  const { projectId: _, ...optionalFields } = filterSchema.shape;
   const valuesByField = {
     stateId: ['open'],
     stateCategory: ['open'],
@@ -28,7 +30,7 @@ function createItemFilters(projectId: string, assigneeId: string) {
       ...values.map(value => ({ ...filter, [field]: value })),
     ]);
   }
-  return filters;
+  return filters.filter(filter => filterSchema.safeParse(filter).success);
 }
 
 /** Runs the real code behind every query of the functions that has more than equality filters. */
@@ -53,5 +55,6 @@ export async function runServerQueries(): Promise<void> {
     { kind: 'revokeProjectAccess', userId: member.id, projectIds: [project.id] },
     Timestamp.now(),
   );
+  await removeItemFlags('deleted-item', project.id);
   await deleteUserData({ kind: 'deleteUser', userId: member.id, orgId: organization.id });
 }

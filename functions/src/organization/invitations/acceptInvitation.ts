@@ -1,6 +1,7 @@
 import { compact, union } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../../domain/errors';
+import { isInvitationExpired } from '../../../../domain/invitations';
 import { LIMITS } from '../../../../domain/limits';
 import type { Invitation, User } from '../../../../domain/models';
 import { collections } from '../../core/collections';
@@ -21,7 +22,7 @@ async function getPendingInvitation(
   if (!(await transaction.get(collections.organizations.doc(invitation.orgId))).exists) {
     throw createMissingInvitationError();
   }
-  if (invitation.expiresAt <= now) {
+  if (isInvitationExpired(invitation, now)) {
     throw new AppError(
       'notFound',
       `This invitation has expired. Ask ${invitation.invitedByName} to send it again.`,

@@ -1,6 +1,7 @@
 import { chunk, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../../domain/errors';
+import { isInvitationExpired } from '../../../../domain/invitations';
 import { IN_FILTER_SIZE } from '../../../../domain/limits';
 import type { Invitation } from '../../../../domain/models';
 import type { ParsedInput } from '../../../../domain/operations';
@@ -8,6 +9,7 @@ import type { InvitationOutcome } from '../../../../domain/operations/organizati
 import { canReadProject } from '../../../../domain/rights';
 import { requireAdminOrgId } from '../../core/caller';
 import { collections } from '../../core/collections';
+import { getOrganization } from '../../core/documents';
 import { firestore } from '../../core/firebase';
 import { withCaller, type CallerContext, type Handler } from '../../core/handlers';
 import type { MailService } from '../../mail/MailService';
@@ -39,16 +41,12 @@ async function storeInvitations(
   }
 
   const emails = uniq(input.emails);
-  const [organizationSnapshot, log, members, existingInvitations] = await Promise.all([
-    transaction.get(collections.organizations.doc(orgId)),
+  const [organization, log, members, existingInvitations] = await Promise.all([
+    getOrganization(orgId, transaction),
     readMailLog(transaction, orgId, now),
     findByEmails(transaction, collections.users.where('orgId', '==', orgId), emails),
     findByEmails(transaction, collections.invitations.where('orgId', '==', orgId), emails),
   ]);
-  const organization = organizationSnapshot.data();
-  if (!organization) {
-    throw new AppError('noAccess');
-  }
 
   function getOutcome(email: string): InvitationOutcome {
     if (wasMailedByRequest(log, email, clientId)) {
@@ -58,7 +56,7 @@ async function storeInvitations(
       return 'alreadyMember';
     }
     const isPending = existingInvitations.some(
-      invitation => invitation.email === email && invitation.expiresAt > now,
+      invitation => invitation.email === email && !isInvitationExpired(invitation, now),
     );
     return isPending && !hasLastMailFailed(log, email) ? 'alreadyInvited' : 'invited';
   }
