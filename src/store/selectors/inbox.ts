@@ -68,13 +68,10 @@ export const selectIsInboxLoaded = createSelector(
     (state: RootState) => state.directory.projects,
     (state: RootState) => state.items,
   ],
-  (profile, projects, { assignedIds, byId }) => {
-    if (!profile?.projectIds.every(projectId => projectId in projects)) {
-      return false;
-    }
-    // A user without projects has no inbox query.
-    return profile.projectIds.length === 0 || (assignedIds?.every(id => id in byId) ?? false);
-  },
+  (profile, projects, { assignedIds, byId, syncedProjectIds }) =>
+    profile !== null &&
+    profile.projectIds.every(id => id in projects && syncedProjectIds.includes(id)) &&
+    (assignedIds ?? []).every(id => id in byId),
 );
 
 const selectUnfilteredSummary = createSelector(

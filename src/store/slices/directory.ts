@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { keyBy } from 'es-toolkit';
 import type { Invitation, Organization, Project, User } from '../../../domain/models';
+import { isAdmin } from '../../../domain/rights';
 import { projectsRevoked, stateRestored } from '../events';
 import { profileReceived } from './session';
 
@@ -60,6 +61,14 @@ export const directorySlice = createSlice({
     builder
       .addCase(profileReceived, (state, { payload }) => {
         state.users[payload.id] = payload;
+        const hasLeftOrganization = state.organization && state.organization.id !== payload.orgId;
+        if (hasLeftOrganization || !isAdmin(payload)) {
+          state.sentInvitations = null;
+        }
+        if (hasLeftOrganization) {
+          state.organization = null;
+          state.hasAllMembers = false;
+        }
       })
       .addCase(projectsRevoked, (state, { payload: projectIds }) => {
         projectIds.forEach(projectId => delete state.projects[projectId]);

@@ -1,5 +1,5 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
+import { difference, intersection, isEqual } from 'es-toolkit';
 import type { WorkItem } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
 import { itemsEvicted, stateRestored } from '../events';
@@ -10,6 +10,8 @@ interface ItemsState {
   /** The result sets of the inbox and conversation queries. Null before their first sync. */
   assignedIds: string[] | null;
   conversationIds: string[] | null;
+  /** The projects that `assignedIds` covers. Each chunk of projects is reported separately. */
+  syncedProjectIds: string[];
   /** The limit of each conversation query. */
   conversationPageSize: number;
   /** Items that the server refused to read, each with its project id if that was known. */
@@ -20,6 +22,7 @@ const initialState: ItemsState = {
   byId: {},
   assignedIds: null,
   conversationIds: null,
+  syncedProjectIds: [],
   conversationPageSize: PAGE_SIZE,
   deniedItems: {},
 };
@@ -65,6 +68,7 @@ export const itemsSlice = createSlice({
   reducers: {
     assignedItemsReceived(state, { payload }: PayloadAction<QueryResult>) {
       replaceResultSet(state, 'assignedIds', payload);
+      state.syncedProjectIds.push(...difference(payload.projectIds, state.syncedProjectIds));
     },
     conversationsReceived(state, { payload }: PayloadAction<QueryResult>) {
       replaceResultSet(state, 'conversationIds', payload);
@@ -97,11 +101,17 @@ export const itemsSlice = createSlice({
     builder
       .addCase(itemsEvicted, (state, { payload: itemIds }) => {
         itemIds.forEach(itemId => delete state.byId[itemId]);
+        if (state.assignedIds && intersection(state.assignedIds, itemIds).length > 0) {
+          state.assignedIds = difference(state.assignedIds, itemIds);
+        }
       })
       .addCase(stateRestored, (state, { payload }) => {
         state.byId = payload.items ?? state.byId;
         state.assignedIds = payload.assignedIds ?? state.assignedIds;
         state.conversationIds = payload.conversationIds ?? state.conversationIds;
+        if (payload.assignedIds && payload.profile) {
+          state.syncedProjectIds = payload.profile.projectIds;
+        }
       }),
 });
 
