@@ -5,10 +5,8 @@ import { EMPTY_ITEM_FORM, itemFormSchema, type ItemFields } from '../../../domai
 import type { Project } from '../../../domain/models';
 import { Chooser } from '../../components/ui';
 import { useOperation } from '../../hooks/useOperation';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectUserId } from '../../store/selectors/session';
-import { toastShown } from '../../store/slices/toast';
 import { ItemForm } from './ItemForm';
 
 interface CreateItemFormProps {
@@ -23,9 +21,7 @@ function findMemberId(project: Project, userIds: string[]): string {
 }
 
 export function CreateItemForm({ projects, initialProject }: CreateItemFormProps) {
-  const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
-  const isOnline = useAppSelector(selectIsOnline);
   const [project, setProject] = useState(initialProject);
   const { submit, isBusy, failure, clearFailure } = useOperation('createItem');
   const form = useForm({
@@ -43,10 +39,7 @@ export function CreateItemForm({ projects, initialProject }: CreateItemFormProps
 
   const createItem = async (fields: ItemFields) => {
     const outcome = await submit({ projectId: project.id, ...fields });
-    if (outcome.isSuccess) {
-      dispatch(toastShown({ message: `${outcome.result.key} created` }));
-    }
-    return outcome;
+    return outcome.isSuccess ? { ...outcome, result: `${outcome.result.key} created` } : outcome;
   };
 
   return (
@@ -56,7 +49,6 @@ export function CreateItemForm({ projects, initialProject }: CreateItemFormProps
       title="New item"
       subtitle={hasOtherProjects ? undefined : project.name}
       submitLabel="Create item"
-      blocker={isOnline ? null : 'You need a connection to create an item.'}
       isBusy={isBusy}
       failure={failure}
       onSave={createItem}

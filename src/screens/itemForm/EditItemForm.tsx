@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { itemFormSchema, toItemFormValues } from '../../../domain/itemForm';
 import type { WorkItem } from '../../../domain/models';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectItemDenial } from '../../store/selectors/items';
 import { DeniedItem } from '../item/DeniedItem';
@@ -16,7 +15,6 @@ import { useSaveItem } from './useSaveItem';
 const CONFLICT_HINT = 'Your text is kept, and their changes are at the top.';
 
 export function EditItemForm({ item }: { item: WorkItem }) {
-  const isOnline = useAppSelector(selectIsOnline);
   const editBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'edit'));
   const denial = useAppSelector(state => selectItemDenial(state, item.id));
   const [openedItem] = useState(item);
@@ -39,7 +37,7 @@ export function EditItemForm({ item }: { item: WorkItem }) {
       projectId={item.projectId}
       title={`Edit ${item.key}`}
       submitLabel={hasConflict ? 'Apply my changes' : 'Save changes'}
-      blocker={editBlocker ?? (isOnline ? null : 'You need a connection to save these changes.')}
+      blocker={editBlocker ?? undefined}
       isBusy={isBusy}
       failure={
         hasConflict ? { ...failure, message: `${failure.message}. ${CONFLICT_HINT}` } : failure

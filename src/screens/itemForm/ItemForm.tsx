@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEmptyObject } from 'es-toolkit';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { Failure } from '../../../domain/errors';
 import { ITEM_FIELD_NAMES, type ItemFields, type ItemFormValues } from '../../../domain/itemForm';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { FailureNotice } from '../../components/FailureNotice';
-import { Button, Notice, Screen, StackHeader, StickyFooter } from '../../components/ui';
+import { SubmitControls } from '../../components/SubmitControls';
+import { Notice, Screen, StackHeader, StickyFooter } from '../../components/ui';
 import type { RequestOutcome } from '../../hooks/useRequest';
+import { useCloseAfterSave } from '../projects/useCloseAfterSave';
 import { ItemFormFields } from './ItemFormFields';
 
 interface ItemFormProps {
@@ -16,11 +17,12 @@ interface ItemFormProps {
   title: string;
   subtitle?: string;
   submitLabel: string;
-  /** Why the form cannot be saved now, or null. */
-  blocker: string | null;
+  /** Why the form cannot be saved even with a connection. */
+  blocker?: string;
   isBusy: boolean;
   failure: Failure | null;
-  onSave(fields: ItemFields): Promise<RequestOutcome<unknown>>;
+  /** The result of a successful save is the text of its toast. */
+  onSave(fields: ItemFields): Promise<RequestOutcome<string>>;
   /** Shown above the fields. */
   children: ReactNode;
 }
@@ -43,18 +45,14 @@ export function ItemForm({
   children,
 }: ItemFormProps) {
   const navigation = useNavigation();
-  const isSavedRef = useRef(false);
+  const { isSavedRef, closeAfterSave } = useCloseAfterSave();
   // `formState.isDirty` turns false when `values` change, even though the edits are kept.
   const isDirty = !isEmptyObject(form.formState.dirtyFields);
 
   const submitForm = form.handleSubmit(async fields => {
     const outcome = await onSave(fields);
     if (outcome.isSuccess) {
-      isSavedRef.current = true;
-      // The user may have left while the request was running.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeAfterSave(outcome.result);
       return;
     }
     const failedField = findFailedField(outcome.failure);
@@ -69,19 +67,13 @@ export function ItemForm({
       header={<StackHeader title={title} subtitle={subtitle} onBack={navigation.goBack} />}
       footer={
         <StickyFooter>
-          {blocker ? (
-            <Notice kind="warning" message={blocker} />
-          ) : (
-            <FailureNotice
-              failure={findFailedField(failure) ? null : failure}
-              onRetry={submitForm}
-            />
-          )}
-          <Button
+          <Notice kind="warning" message={blocker} />
+          <SubmitControls
             label={submitLabel}
             isBusy={isBusy}
-            isDisabled={blocker !== null}
-            onPress={submitForm}
+            isDisabled={Boolean(blocker)}
+            failure={blocker || findFailedField(failure) ? null : failure}
+            onSubmit={submitForm}
           />
         </StickyFooter>
       }

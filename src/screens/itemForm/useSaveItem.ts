@@ -39,6 +39,7 @@ export function useSaveItem(item: WorkItem) {
         const input = { projectId: item.projectId, items: [getVersionedItem()], toUserId };
         await dispatch(runOperation('reassignItems', input));
       }
+      return `${item.key} saved`;
     });
 
   return { saveItem, isBusy, failure };
