@@ -25,13 +25,13 @@ export function AppNavigator() {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
   const RootComponent = useAppSelector(selectRootComponent);
-  const { navigationRef, openDestination, reportVisibleScreen } = useDestinations(
+  const { containerRef, openDestination, reportVisibleScreen } = useDestinations(
     RootComponent === MainStack,
   );
 
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={containerRef}
       onStateChange={reportVisibleScreen}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

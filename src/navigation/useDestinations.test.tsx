@@ -28,7 +28,7 @@ async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
     const routeNames = canNavigate ? ['Tabs', 'Item', 'ItemLink'] : ['SignIn'];
     return (
       <NavigationContainer
-        ref={destinations.navigationRef}
+        ref={destinations.containerRef}
         onStateChange={destinations.reportVisibleScreen}
       >
         <Stack.Navigator key={routeNames[0]}>
@@ -56,7 +56,7 @@ async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
       act(async () =>
         Linking.addEventListener.mock.calls.forEach(([, handler]) => handler({ url })),
       ),
-    getRoutes: () => destinations.navigationRef.getRootState().routes,
+    getRoutes: () => destinations.containerRef.getRootState().routes,
   };
 }
 

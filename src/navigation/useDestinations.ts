@@ -17,14 +17,14 @@ import { createDestinationAction } from './createDestinationAction';
 export function useDestinations(canNavigate: boolean) {
   const dispatch = useAppDispatch();
   const { device, tray } = useServices();
-  const navigationRef = useNavigationContainerRef();
+  const containerRef = useNavigationContainerRef();
   const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
 
   const getVisibleScreen = useCallback(() => {
-    const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+    const route = containerRef.isReady() ? containerRef.getCurrentRoute() : undefined;
     // An item is in view on any of its tabs.
     return parseAlertDestination({ ...route?.params, screen: route?.name, tab: undefined });
-  }, [navigationRef]);
+  }, [containerRef]);
 
   const openDestination = useCallback(
     (destination: Destination | null) => setPendingDestination(pending => destination ?? pending),
@@ -42,11 +42,11 @@ export function useDestinations(canNavigate: boolean) {
 
   useEffect(() => {
     if (canNavigate && pendingDestination) {
-      navigationRef.dispatch(createDestinationAction(pendingDestination, getVisibleScreen()));
+      containerRef.dispatch(createDestinationAction(pendingDestination, getVisibleScreen()));
       setPendingDestination(null);
     }
-  }, [canNavigate, pendingDestination, navigationRef, getVisibleScreen]);
+  }, [canNavigate, pendingDestination, containerRef, getVisibleScreen]);
 
   const reportVisibleScreen = () => dispatch(visibleScreenChanged(getVisibleScreen()));
-  return { navigationRef, openDestination, reportVisibleScreen };
+  return { containerRef, openDestination, reportVisibleScreen };
 }
