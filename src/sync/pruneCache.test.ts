@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 import { launchDisconnectedApp } from '../../test/support/disconnectedApp';
 import { createItem } from '../../test/support/factories';
+import { selectRefusedEntries } from '../store/selectors/outbox';
 import { draftChanged, getDraftKey } from '../store/slices/drafts';
-import { itemReceived } from '../store/slices/items';
+import { itemDenied, itemReceived } from '../store/slices/items';
 import { RECENT_ITEM_LIMIT, watchStarted, watchStopped } from '../store/slices/watches';
 import { queueWrite } from '../usecases/queueWrite';
 
@@ -40,4 +41,21 @@ it.each([
   ['a queued write', queueWrite(item, { kind: 'deleteComment', commentId: 'comment-1' })],
 ])('keeps an item that has %s', async (_name, action) => {
   expect(await listCachedIdsAfter([], action)).toContain(item.id);
+});
+
+it('moves the draft of a deleted item to the outbox once its screen closes', async () => {
+  const app = await launchDisconnectedApp(new Map(), { isStreamOpen: true });
+  await app.signInWithInbox([item]);
+  await app.dispatchAndSave(
+    watchStarted({ watcherId: 'screen', topic: { name: 'item', itemId: item.id } }),
+    draftChanged({ key: getDraftKey('chat', item.id), draft: { text: 'Half' } }),
+    itemDenied(item.id),
+  );
+  expect(selectRefusedEntries(app.store.getState())).toEqual([]);
+
+  await app.dispatchAndSave(watchStopped('screen'));
+
+  expect(selectRefusedEntries(app.store.getState())).toMatchObject([
+    { write: { body: 'Half' }, failure: { reason: 'notFound' } },
+  ]);
 });

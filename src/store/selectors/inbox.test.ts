@@ -13,6 +13,7 @@ import { createInboxStore } from '../../../test/support/inboxStore';
 import { dayChanged } from '../slices/device';
 import { projectsReceived } from '../slices/directory';
 import { groupToggled, inboxPrefsChanged } from '../slices/inboxPrefs';
+import { assignedItemsReceived } from '../slices/items';
 import {
   selectInboxRows,
   selectInboxSummary,
@@ -130,4 +131,11 @@ test.each([
   ['when a cached item was unreadable', { assignedIds: ['item-1'] }, false],
 ])('whether the inbox is loaded %s', (_name, storedState, expected) => {
   expect(selectIsInboxLoaded(createInboxStore([], storedState).getState())).toBe(expected);
+});
+
+it('is not loaded while only another chunk of projects has been reported', () => {
+  const store = createInboxStore([], { assignedIds: null });
+  store.dispatch(assignedItemsReceived({ projectIds: ['project-31'], items: [] }));
+
+  expect(selectIsInboxLoaded(store.getState())).toBe(false);
 });
