@@ -1,16 +1,27 @@
 import { sortBy } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import { sweepJobs } from '../../../functions/src/sweeps/jobs';
 import { runSweep } from '../../../functions/src/sweeps/runSweep';
 
 export const JOB_ORDERS = ['oldest first', 'newest first'] as const;
 
+type JobOrder = (typeof JOB_ORDERS)[number];
+
 /** Runs every pending job twice. Use it only in a test file that imports `withoutTriggers`. */
-export async function runPendingSweeps(order: (typeof JOB_ORDERS)[number] = 'oldest first') {
-  const jobs = sortBy((await sweepJobs.get()).docs, [job => job.createTime.valueOf()]);
+export async function runPendingJobs(
+  collection: Query<unknown>,
+  runJob: (jobId: string) => Promise<void>,
+  order: JobOrder,
+) {
+  const jobs = sortBy((await collection.get()).docs, [job => job.createTime.valueOf()]);
   for (const job of order === 'oldest first' ? jobs : jobs.reverse()) {
-    await runSweep(job.id);
-    await runSweep(job.id);
+    await runJob(job.id);
+    await runJob(job.id);
   }
+}
+
+export function runPendingSweeps(order: JobOrder = 'oldest first') {
+  return runPendingJobs(sweepJobs, runSweep, order);
 }
 
 /** Makes call number `callNumber` of `target[method]` reject, as a crash at that point would. */
