@@ -12,7 +12,7 @@ const projectJobSchema = z.object({
 });
 export type ProjectJob = z.infer<typeof projectJobSchema>;
 
-const sweepJobSchema = z.discriminatedUnion('kind', [
+export const sweepJobSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('deleteItem'), itemId: z.string(), projectId: z.string() }),
   z.object({ kind: z.literal('deleteUser'), userId: z.string(), orgId: z.string().nullable() }),
   z.object({ kind: z.literal('deleteOrganization'), orgId: z.string() }),

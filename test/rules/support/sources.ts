@@ -26,3 +26,15 @@ export function findCaptures(text: string, pattern: RegExp): string[] {
 export function getLineNumber(text: string, offset: number): number {
   return text.slice(0, offset).split('\n').length;
 }
+
+const MATCH_STATEMENT = /match \/(?!databases\/)(\S+) \{/g;
+const COLLECTION_CALL = /(?:createCollection|\.collection(?:Group)?)(?:<.*>)?\(\s*['`](.+?)['`]/g;
+
+/** Every collection that the rules or the functions name. */
+export function listCollectionIds(): Set<string> {
+  const ruleCollections = findCaptures(RULES_SOURCE, MATCH_STATEMENT).map(getCollectionId);
+  const functionCollections = readSourceFiles('functions/src')
+    .flatMap(({ text }) => findCaptures(text, COLLECTION_CALL))
+    .map(collectionPath => path.posix.basename(collectionPath));
+  return new Set([...ruleCollections, ...functionCollections]);
+}

@@ -38,7 +38,7 @@ const codeRecordSchema = z.object({
 export type CodeRecord = z.infer<typeof codeRecordSchema>;
 
 /** `verificationCodes/{hash of the address}`: server-only. An address's codes and rate limits. */
-const codeRecords = createCollection('verificationCodes', codeRecordSchema);
+export const codeRecords = createCollection('verificationCodes', codeRecordSchema);
 
 export function getCodeRecordReference(email: string): DocumentReference<CodeRecord> {
   return codeRecords.doc(hashEmail(email));
