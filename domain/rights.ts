@@ -13,6 +13,11 @@ export function canReadProject(user: User, projectId: string): boolean {
   return user.projectIds.includes(projectId);
 }
 
+/** A null `projectId` stands for the whole organization. */
+export function canReadScope(user: User, projectId: string | null): boolean {
+  return projectId === null ? isAdmin(user) : canReadProject(user, projectId);
+}
+
 /** Covers creating, editing and deleting items, and members, states and archiving. */
 export function canManageProject(user: User, project: Project): boolean {
   const isProjectLead = user.role === 'lead' && project.leadIds.includes(user.id);

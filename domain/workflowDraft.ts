@@ -31,11 +31,17 @@ function insertByCategory(states: StateDraft[], state: StateDraft): StateDraft[]
   return insertAt(states, lastIndex === -1 ? states.length : lastIndex + 1, state);
 }
 
-/** Updates `state`, or adds it if it is new or was deleted. */
+/** Updates `state`, or adds it if it is new. */
 export function upsertState(draft: WorkflowDraft, state: StateDraft): WorkflowDraft {
   const states = findById(draft.states, state.id)
     ? draft.states.map(other => (other.id === state.id ? state : other))
     : insertByCategory(draft.states, state);
+  return { ...draft, states };
+}
+
+/** Undoes the deletion of `state`, one of `draft.baseStates`. */
+export function restoreState(draft: WorkflowDraft, state: StateDraft): WorkflowDraft {
+  const states = insertAt(draft.states, draft.baseStates.indexOf(state), state);
   return { ...draft, states, replacements: omit(draft.replacements, [state.id]) };
 }
 

@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 import { getLocalTimeZone } from '../../domain/calendar';
-import { dashboardReceived, ORGANIZATION_SCOPE } from '../store/slices/dashboards';
+import { ORGANIZATION_SCOPE } from '../store/slices/dashboards';
 import { runOperation } from '../usecases/runOperation';
+import { storeDashboard } from '../usecases/storeDashboard';
 import { useAutoRefresh } from './useAutoRefresh';
 import { useLatestRequest } from './useLatestRequest';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -17,10 +18,9 @@ export function useDashboard(projectId: string | null) {
     () =>
       trackRequest(
         dispatch(runOperation('getDashboard', { projectId, timeZone: getLocalTimeZone() })),
-        figures =>
-          dispatch(dashboardReceived({ scope, dashboard: { ...figures, loadedAt: Date.now() } })),
+        figures => dispatch(storeDashboard(projectId, figures)),
       ),
-    [dispatch, projectId, scope, trackRequest],
+    [dispatch, projectId, trackRequest],
   );
   useAutoRefresh(refreshDashboard);
 

@@ -20,7 +20,11 @@ export function ChartCard({ title, trailing, renderChart }: ChartCardProps) {
         </AppText>
         {trailing}
       </View>
-      <View style={styles.chart} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        testID="chart"
+        style={styles.chart}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && renderChart(width)}
       </View>
     </Card>

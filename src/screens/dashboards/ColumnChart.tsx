@@ -46,7 +46,7 @@ export function ColumnChart({ columns, width, minLabelWidth }: ColumnChartProps)
     <View style={styles.rows}>
       {chunk(columns, columnCount).map((rowColumns, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          <View aria-hidden style={styles.bars}>
+          <View aria-hidden style={[styles.bars, { left: (columnWidth - barWidth) / 2 }]}>
             <BarChart
               data={rowColumns.map(({ value, tone }) => ({
                 value: getBarHeight(value),
@@ -57,7 +57,7 @@ export function ColumnChart({ columns, width, minLabelWidth }: ColumnChartProps)
               maxValue={PLOT_HEIGHT}
               barWidth={barWidth}
               spacing={columnWidth - barWidth}
-              initialSpacing={(columnWidth - barWidth) / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={radii.badge}
               barBorderTopRightRadius={radii.badge}
@@ -108,6 +108,7 @@ function ColumnOverlay({ column, width, barHeight }: ColumnOverlayProps) {
         color="faint"
         align="center"
         numberOfLines={3}
+        style={styles.label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {label}
@@ -132,11 +133,11 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   bars: {
     position: 'absolute',
     top: 0,
-    left: 0,
     right: 0,
     height: PLOT_HEIGHT,
     overflow: 'hidden',
     pointerEvents: 'none',
   },
+  label: { paddingHorizontal: 2 },
   plot: { height: PLOT_HEIGHT, justifyContent: 'flex-end', marginBottom: spacing.xs },
 }));

@@ -31,9 +31,10 @@ export function DashboardView({ project, projectChooser, scopeSwitch }: Dashboar
   const isOnline = useAppSelector(selectIsOnline);
   const { dashboard, failure, refreshDashboard } = useDashboard(project?.id ?? null);
   const { refreshControl, refreshButton } = useManualRefresh(refreshDashboard);
+  const emptySubtitle = isOnline && !failure ? 'Updating…' : 'Not updated yet';
   const subtitle = dashboard
     ? `Updated ${formatAge(dashboard.loadedAt, now, today)}`
-    : 'Not updated yet';
+    : emptySubtitle;
 
   return (
     <Screen
@@ -43,8 +44,8 @@ export function DashboardView({ project, projectChooser, scopeSwitch }: Dashboar
       contentStyle={styles.content}
       header={
         <>
-          <ConnectionStrip />
           <TitleHeader title="Dashboards" subtitle={subtitle} actions={projectChooser} />
+          <ConnectionStrip />
           {scopeSwitch && <View style={styles.scopeSwitch}>{scopeSwitch}</View>}
         </>
       }

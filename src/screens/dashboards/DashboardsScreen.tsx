@@ -31,8 +31,8 @@ export function DashboardsScreen() {
         hasBottomBar
         header={
           <>
-            <ConnectionStrip />
             <TitleHeader title="Dashboards" />
+            <ConnectionStrip />
           </>
         }
       >

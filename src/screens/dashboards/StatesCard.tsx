@@ -1,14 +1,21 @@
+import { clamp } from 'es-toolkit';
 import type { Dashboard, ItemFilter } from '../../../domain/operations/queries';
 import { formatCount } from '../../../domain/text';
-import { DEFAULT_STATES } from '../../../domain/workflow';
 import { STATE_TONES } from '../../components/itemAppearance';
 import { AppText } from '../../components/ui';
 import { ChartCard } from './ChartCard';
 import { ColumnChart } from './ColumnChart';
 
-/** The default states fit one row of the narrowest phone. Added states tend to have longer names. */
-const DEFAULT_LABEL_WIDTH = 64;
-const CUSTOM_LABEL_WIDTH = 80;
+/** Four columns of the minimum width fit the narrowest phone. */
+const MIN_LABEL_WIDTH = 64;
+const MAX_LABEL_WIDTH = 120;
+const LETTER_WIDTH = 6.8;
+
+/** A width at which no word of `names` has to break. */
+function getLabelWidth(names: string[]): number {
+  const wordLengths = names.flatMap(name => name.split(' ')).map(word => word.length);
+  return clamp(Math.max(...wordLengths) * LETTER_WIDTH, MIN_LABEL_WIDTH, MAX_LABEL_WIDTH);
+}
 
 interface StatesCardProps {
   itemsByState: Dashboard['itemsByState'];
@@ -25,8 +32,7 @@ export function StatesCard({ itemsByState, onOpenItems }: StatesCardProps) {
     onPress: () => onOpenItems(stateId === null ? { stateCategory: category } : { stateId }),
   }));
   const isEmpty = itemsByState.every(({ count }) => count === 0);
-  const minLabelWidth =
-    columns.length > DEFAULT_STATES.length ? CUSTOM_LABEL_WIDTH : DEFAULT_LABEL_WIDTH;
+  const minLabelWidth = getLabelWidth(itemsByState.map(({ name }) => name));
 
   return (
     <ChartCard

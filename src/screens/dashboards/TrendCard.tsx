@@ -8,7 +8,7 @@ import { createThemedStyles, useAppTheme } from '../../theme';
 import { ChartCard } from './ChartCard';
 import { estimateNumberWidth, formatValue, getAxisStep, MAX_FONT_SCALE } from './chartLayout';
 
-const PLOT_HEIGHT = 68;
+const PLOT_HEIGHT = 70;
 const SECTION_COUNT = 2;
 const POINT_SIZE = 8;
 
@@ -72,6 +72,8 @@ function TrendChart({ weeks, width }: TrendProps & { width: number }) {
           yAxisLabelWidth={axisWidth}
           yAxisTextStyle={styles.axisLabel}
           yAxisThickness={0}
+          yAxisExtraHeight={POINT_SIZE + 2}
+          overflowBottom={POINT_SIZE}
           xAxisColor={colors.line}
           rulesColor={colors.line}
           rulesType="solid"
@@ -107,7 +109,6 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
   firstLegendLabel: { marginRight: spacing.xs },
   plot: {
     height: PLOT_HEIGHT + spacing.xl,
-    paddingTop: spacing.xs,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { findNamesakeIds } from '../../../domain/memberSearch';
 import type { ItemFilter } from '../../../domain/operations/queries';
+import { FORMER_MEMBER_NAME } from '../../../domain/people';
 import { DEFAULT_STATES } from '../../../domain/workflow';
 import { Chooser, SegmentedControl, type SelectOption } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -63,6 +64,7 @@ export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
       <View style={styles.choosers}>
         <Chooser
           label="Filter by state"
+          placeholder="Deleted state"
           appearance="pill"
           options={stateOptions}
           value={getStateValue(filter)}
@@ -70,6 +72,7 @@ export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
         />
         <Chooser
           label="Filter by assignee"
+          placeholder={FORMER_MEMBER_NAME}
           appearance="pill"
           options={assigneeOptions}
           value={getAssigneeValue(filter)}

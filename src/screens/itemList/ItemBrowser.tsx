@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { WorkItem } from '../../../domain/models';
 import type { ItemFilter } from '../../../domain/operations/queries';
@@ -51,6 +51,10 @@ export function ItemBrowser({
   );
   const selection = useItemSelection(items);
   const isSelecting = canManage && selection.isActive;
+  // Android's back button ends the selection before it leaves the screen.
+  usePreventRemove(isSelecting, ({ data: { action } }) =>
+    action.type === 'GO_BACK' ? selection.endSelection() : navigation.dispatch(action),
+  );
 
   const createItem = () => navigation.navigate('ItemForm', { projectId: projectId ?? undefined });
   const changeFilter = (nextFilter: ItemFilter) => {

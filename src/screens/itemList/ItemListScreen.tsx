@@ -1,4 +1,4 @@
-import { canReadProject, isAdmin } from '../../../domain/rights';
+import { canReadScope } from '../../../domain/rights';
 import { AccessGate } from '../../components/AccessGate';
 import { useProfile } from '../../hooks/useProfile';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -6,9 +6,7 @@ import { ItemBrowser } from './ItemBrowser';
 
 export function ItemListScreen({ route }: StackScreenProps<'ItemList'>) {
   const { title, filter } = route.params;
-  const profile = useProfile();
-  const hasAccess =
-    filter.projectId === null ? isAdmin(profile) : canReadProject(profile, filter.projectId);
+  const hasAccess = canReadScope(useProfile(), filter.projectId);
 
   return (
     <AccessGate hasAccess={hasAccess}>

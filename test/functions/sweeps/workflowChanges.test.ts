@@ -50,6 +50,19 @@ test('refuses an invalid workflow', async () => {
   });
 });
 
+test('refuses an edit that started from outdated states', async () => {
+  const baseStates = DEFAULT_STATES.map(state => omit(state, ['order']));
+  const input = {
+    projectId: team.project.id,
+    baseStates,
+    states: [...baseStates, REVIEW],
+    replacements: {},
+  };
+  await expect(call(team.lead, 'saveWorkflow', input)).rejects.toMatchObject({
+    reason: 'conflict',
+  });
+});
+
 describe('deleting a state', () => {
   test('needs no replacement when it is unused', async () => {
     await saveWorkflow([REVIEW]);

@@ -4,6 +4,7 @@ import type { StateDraft } from '../../../../domain/workflow';
 import {
   deleteState,
   moveState,
+  restoreState,
   upsertState,
   type WorkflowDraft,
 } from '../../../../domain/workflowDraft';
@@ -66,7 +67,7 @@ export function StateList({ projectId, draft, onChange }: StateListProps) {
       <DeletedStates
         draft={draft}
         onChooseReplacement={replacementSheet.openSheet}
-        onRestore={saveState}
+        onRestore={state => onChange(restoreState(draft, state))}
       />
       {stateSheet.subject && (
         <StateSheet
