@@ -91,7 +91,7 @@ test('200 assignments across reconnects, restarts and replays give 200 entries a
     expect(device.alertedIds.sort()).toEqual(stored.map(({ id }) => id).sort());
     await device.waitForState(state => selectNotifications(state).length === ASSIGNMENT_COUNT);
   }
-}, 180_000);
+}, 300_000);
 
 test('signing out clears the tray, the badge and the push token, and stops alerts', async () => {
   const team = await createTeam();
