@@ -1,4 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { CODE_LIMITS } from '../../../domain/operations/accounts';
 import { findVerificationCode } from '../../../domain/verificationCode';
 import { TextField } from '../../components/ui';
 import { createThemedStyles } from '../../theme';
@@ -37,6 +38,7 @@ export function CodeField<Values extends FieldValues>({
       label="6-digit code"
       value={field.value}
       error={fieldState.error?.message ?? error}
+      hint={`It works for ${CODE_LIMITS.lifetimeMinutes} minutes.`}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

@@ -5,7 +5,7 @@ import { formatInvitationExpiry, isInvitationExpired } from '../../../domain/inv
 import { ROLE_LABELS } from '../../../domain/labels';
 import { foldText } from '../../../domain/text';
 import { ROLE_PHRASES } from '../../components/roleAppearance';
-import { Badge, CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
+import { CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
@@ -14,8 +14,8 @@ import { getInvitationActions } from './invitationActions';
 import { OperationMenu } from './OperationMenu';
 import { RowList } from './RowList';
 
-const PENDING = { label: 'Pending', tone: 'amber' } as const;
-const EXPIRED = { label: 'Expired', tone: 'red' } as const;
+const PENDING = { icon: 'mail-outline', tone: 'amber' } as const;
+const EXPIRED = { icon: 'alert-circle-outline', tone: 'red' } as const;
 
 export function InvitationList({ searchText }: { searchText: string }) {
   const styles = useStyles();
@@ -63,11 +63,9 @@ export function InvitationList({ searchText }: { searchText: string }) {
             const status = isInvitationExpired(invitation, now) ? EXPIRED : PENDING;
             return (
               <ListRow
-                leading={<IconCircle icon="mail-outline" tone={status.tone} />}
+                leading={<IconCircle {...status} />}
                 title={invitation.email}
                 subtitle={`${ROLE_LABELS[invitation.role]} · ${formatInvitationExpiry(invitation, now)}`}
-                trailing={<Badge {...status} />}
-                hasChevron={false}
                 style={styles.row}
                 onPress={() => setSelectedId(invitation.id)}
               />

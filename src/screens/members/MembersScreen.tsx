@@ -6,7 +6,7 @@ import { Button, Screen, SearchField, SegmentedControl, StackHeader } from '../.
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import { selectUsers } from '../../store/selectors/directory';
-import { selectOrganizationName } from '../../store/selectors/organization';
+import { selectMemberListStatus, selectOrganizationName } from '../../store/selectors/organization';
 import { createThemedStyles } from '../../theme';
 import { AdminGate } from './AdminGate';
 import { InvitationList } from './InvitationList';
@@ -24,8 +24,9 @@ function MemberDirectory() {
   useWatch({ name: 'members' });
   useWatch({ name: 'sentInvitations' });
   const organizationName = useAppSelector(selectOrganizationName);
+  const status = useAppSelector(selectMemberListStatus);
   const userCount = useAppSelector(state =>
-    state.directory.hasAllMembers ? selectUsers(state).length : 0,
+    status === 'complete' ? selectUsers(state).length : 0,
   );
   const invitationCount = useAppSelector(state => state.directory.sentInvitations?.length ?? 0);
   const [segment, setSegment] = useState<Segment>('people');
@@ -65,6 +66,7 @@ function MemberDirectory() {
         <SearchField
           label={segment === 'people' ? 'Search by name or e-mail' : 'Search by e-mail'}
           value={searchText}
+          isBusy={status === 'loading'}
           onChangeText={setSearchText}
         />
       </View>

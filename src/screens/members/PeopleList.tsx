@@ -15,8 +15,8 @@ import {
   Notice,
 } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
 import { selectUsers } from '../../store/selectors/directory';
+import { selectMemberListStatus } from '../../store/selectors/organization';
 import { selectUserId } from '../../store/selectors/session';
 import { createThemedStyles } from '../../theme';
 import { getMemberActions } from './memberActions';
@@ -45,8 +45,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
   const styles = useStyles();
   const ownId = useAppSelector(selectUserId);
   const users = useAppSelector(selectUsers);
-  const hasAllMembers = useAppSelector(state => state.directory.hasAllMembers);
-  const isOnline = useAppSelector(selectIsOnline);
+  const status = useAppSelector(selectMemberListStatus);
   const [filter, setFilter] = useState(EVERYONE);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const matches = useMemo(
@@ -54,9 +53,6 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
     [users, filter, searchText],
   );
 
-  if (!hasAllMembers && isOnline) {
-    return <CardListSkeleton hasAvatar label="Loading members" />;
-  }
   const selectedUser = users.find(user => user.id === selectedId);
   const menu = selectedUser && {
     title: selectedUser.displayName,
@@ -80,17 +76,21 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
           />
         ))}
       </ChipRow>
-      {!hasAllMembers && (
+      {status === 'incomplete' && (
         <Notice message="This list may be incomplete until you are online." style={styles.notice} />
       )}
-      {matches.length === 0 ? (
+      {matches.length === 0 && status === 'loading' && (
+        <CardListSkeleton hasAvatar label="Loading members" />
+      )}
+      {matches.length === 0 && status !== 'loading' && (
         <EmptyState
           icon="search-outline"
           tone="neutral"
           title="Nobody matches"
           action={{ label: 'Show everyone', onPress: showEveryone }}
         />
-      ) : (
+      )}
+      {matches.length > 0 && (
         <RowList
           key={`${filter.label}:${searchText}`}
           rows={matches}

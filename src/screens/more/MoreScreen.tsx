@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { isAdmin } from '../../../domain/rights';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Badge, IconCircle, ListGroup, ListRow, Screen, TitleHeader } from '../../components/ui';
@@ -22,7 +23,7 @@ export function MoreScreen() {
     </>
   );
   return (
-    <Screen isScrollable hasBottomBar header={header}>
+    <Screen isScrollable hasBottomBar header={header} contentStyle={styles.content}>
       <ProfileCard onPress={() => navigation.navigate('Settings')} />
       <ReceivedInvitations />
       <ListGroup title="Work">
@@ -69,3 +70,7 @@ export function MoreScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

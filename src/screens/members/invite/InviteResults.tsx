@@ -7,7 +7,15 @@ import {
   type InvitationOutcome,
 } from '../../../../domain/operations/organization';
 import { formatCount } from '../../../../domain/text';
-import { Badge, Button, ButtonRow, ListGroup, ListRow, Notice } from '../../../components/ui';
+import {
+  Button,
+  ButtonRow,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  Notice,
+  type IconName,
+} from '../../../components/ui';
 import { useOperation } from '../../../hooks/useOperation';
 import type { Tone } from '../../../theme';
 import { InviteLayout } from './InviteLayout';
@@ -16,11 +24,11 @@ export interface InvitationBatch extends OperationResult<'inviteMembers'> {
   input: OperationInput<'inviteMembers'>;
 }
 
-const OUTCOME_BADGES: Record<InvitationOutcome, { label: string; tone: Tone }> = {
-  invited: { label: 'Invited', tone: 'brand' },
-  alreadyInvited: { label: 'Already invited', tone: 'neutral' },
-  alreadyMember: { label: 'Already a member', tone: 'neutral' },
-  mailFailed: { label: 'Not sent', tone: 'red' },
+const OUTCOMES: Record<InvitationOutcome, { label: string; icon: IconName; tone: Tone }> = {
+  invited: { label: 'Invited', icon: 'checkmark', tone: 'brand' },
+  alreadyInvited: { label: 'Already invited', icon: 'time-outline', tone: 'amber' },
+  alreadyMember: { label: 'Already a member', icon: 'person-outline', tone: 'blue' },
+  mailFailed: { label: 'Not sent', icon: 'alert', tone: 'red' },
 };
 
 interface InviteResultsProps {
@@ -76,9 +84,17 @@ export function InviteResults({ batch, onInviteMore }: InviteResultsProps) {
         />
       )}
       <ListGroup>
-        {[...failedResults, ...otherResults].map(({ email, outcome }) => (
-          <ListRow key={email} title={email} trailing={<Badge {...OUTCOME_BADGES[outcome]} />} />
-        ))}
+        {[...failedResults, ...otherResults].map(({ email, outcome }) => {
+          const { label, icon, tone } = OUTCOMES[outcome];
+          return (
+            <ListRow
+              key={email}
+              leading={<IconCircle icon={icon} tone={tone} size={32} />}
+              title={email}
+              subtitle={label}
+            />
+          );
+        })}
       </ListGroup>
     </InviteLayout>
   );
