@@ -32,10 +32,11 @@ service cloud.firestore {
     }
 
     // The server issues custom tokens only to verified, active users.
-    // A password reset sets validAfter, which ends the sessions that began before it.
+    // A token holds the user's validAfter at issue. A password reset raises it, which ends the
+    // sessions of all earlier tokens, whenever they are redeemed.
     function hasValidSession() {
       return request.auth.token.firebase.sign_in_provider == 'custom'
-        && request.auth.token.auth_time >= getCaller().validAfter;
+        && request.auth.token.validAfter >= getCaller().validAfter;
     }
 
     function isActiveUser() {

@@ -23,7 +23,7 @@ export const userSchema = z.object({
   active: z.boolean(),
   /** The projects this user can read: their memberships or, for an admin, all in `orgId`. */
   projectIds: z.array(z.string()),
-  /** Epoch seconds. A sign-in whose `auth_time` is earlier is refused. */
+  /** Epoch seconds of the last password reset, or 0. Earlier sign-ins and tokens are refused. */
   validAfter: z.number(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -1,8 +1,8 @@
 import { AppError } from '../../../domain/errors';
 import { requireActiveUser } from '../core/caller';
 import { collections } from '../core/collections';
-import { auth } from '../core/firebase';
 import type { Handler } from '../core/handlers';
+import { createSessionToken } from './createSessionToken';
 import { requirePasswordSignIn } from './requirePasswordSignIn';
 
 export const issueToken: Handler<'issueToken'> = async (_input, context) => {
@@ -12,5 +12,5 @@ export const issueToken: Handler<'issueToken'> = async (_input, context) => {
     throw new AppError('unverified');
   }
   const user = requireActiveUser(signIn, userSnapshot.data());
-  return { customToken: await auth.createCustomToken(user.id) };
+  return { customToken: await createSessionToken(user) };
 };

@@ -5,17 +5,19 @@ import { auth } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { saveCredentials } from './authAccounts';
 import { createCodeError, redeemCode } from './codes/redeemCode';
+import { createSessionToken } from './createSessionToken';
 import { findUserByEmail } from './findUserByEmail';
 
 /**
- * `auth_time` has whole seconds, so `validAfter` is the next second, and this resolves once that
+ * `auth_time` has whole seconds, so `validAfter` is the next second, and is returned once that
  * second has begun. It reads the clock itself: the old password still worked at the request's `now`.
  */
-async function invalidateSignIns(userId: string): Promise<void> {
+async function invalidateSignIns(userId: string): Promise<number> {
   const validAfter = Math.floor(Date.now() / 1000) + 1;
   await collections.users.doc(userId).update({ validAfter });
   await auth.revokeRefreshTokens(userId);
   await delay(Math.max(0, validAfter * 1000 - Date.now()));
+  return validAfter;
 }
 
 export const resetPassword: Handler<'resetPassword'> = async (input, context) => {
@@ -30,6 +32,6 @@ export const resetPassword: Handler<'resetPassword'> = async (input, context) =>
   }
 
   await saveCredentials(user, password);
-  await invalidateSignIns(user.id);
-  return { customToken: await auth.createCustomToken(user.id) };
+  const validAfter = await invalidateSignIns(user.id);
+  return { customToken: await createSessionToken({ ...user, validAfter }) };
 };

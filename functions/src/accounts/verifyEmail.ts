@@ -3,10 +3,11 @@ import { LIMITS } from '../../../domain/limits';
 import type { User } from '../../../domain/models';
 import { truncateText } from '../../../domain/text';
 import { collections } from '../core/collections';
-import { auth, firestore } from '../core/firebase';
+import { firestore } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { findAuthAccount, saveCredentials } from './authAccounts';
 import { createCodeError, redeemCode } from './codes/redeemCode';
+import { createSessionToken } from './createSessionToken';
 import { findUserByEmail } from './findUserByEmail';
 
 /** Falls back to the address for an Auth account that `signUp` did not create. */
@@ -49,5 +50,5 @@ export const verifyEmail: Handler<'verifyEmail'> = async (input, context) => {
   // password change and token revocation. The code's id is new, and the same on a replay.
   const user = await getOrCreateUser({ id: codeId, email, displayName });
   await saveCredentials(user, password);
-  return { customToken: await auth.createCustomToken(user.id) };
+  return { customToken: await createSessionToken(user) };
 };

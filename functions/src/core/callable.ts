@@ -55,8 +55,8 @@ function getSignIn({ auth }: CallableRequest): SignIn | null {
   if (!auth) {
     return null;
   }
-  const { firebase, auth_time: authTime } = auth.token;
-  return { uid: auth.uid, provider: firebase.sign_in_provider, authTime };
+  const { firebase, auth_time: authTime, validAfter } = auth.token;
+  return { uid: auth.uid, provider: firebase.sign_in_provider, authTime, validAfter };
 }
 
 /** Every failure reaches the client with a `Failure` in the error's `details`. */

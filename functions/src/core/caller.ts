@@ -9,6 +9,8 @@ export interface SignIn {
   provider: string;
   /** Epoch seconds. */
   authTime: number;
+  /** The user's `validAfter` when the custom token was issued. Absent for a password sign-in. */
+  validAfter?: number;
 }
 
 export function requireCustomSignIn(signIn: SignIn | null): SignIn {
@@ -18,9 +20,14 @@ export function requireCustomSignIn(signIn: SignIn | null): SignIn {
   return signIn;
 }
 
+function isSignInCurrent({ provider, authTime, validAfter }: SignIn, user: User): boolean {
+  const credentialTime = provider === 'custom' ? validAfter : authTime;
+  return credentialTime !== undefined && credentialTime >= user.validAfter;
+}
+
 /** An ID token outlives deactivation and password resets, so the user document decides. */
 export function requireActiveUser(signIn: SignIn, user: User | undefined): User {
-  if (!user || signIn.authTime < user.validAfter) {
+  if (!user || !isSignInCurrent(signIn, user)) {
     throw new AppError('unauthenticated');
   }
   if (!user.active) {

@@ -149,6 +149,25 @@ describe('after a password reset', () => {
     expect(await readOrganizationName(await resetPassword(admin.email), orgId)).toBe('Acme Ops');
   });
 
+  test('the resetting device keeps access when its ID token is refreshed', async () => {
+    const { admin, orgId } = await createAdmin();
+    const client = await resetPassword(admin.email);
+    await client.firebase.auth.currentUser!.getIdToken(true);
+    expect(await readOrganizationName(client, orgId)).toBe('Acme Ops');
+  });
+
+  test('a custom token that was issued before it and is redeemed after it gives no access', async () => {
+    const { admin, orgId } = await createAdmin();
+    await resetPassword(admin.email);
+    const client = createSignedOutClient();
+    await signInWithCustomToken(client.firebase.auth, admin.customToken);
+
+    await expect(readOrganizationName(client, orgId)).rejects.toMatchObject(PERMISSION_DENIED);
+    await expect(client.callOperation('setWeekStart', { weekStart: 'sun' })).rejects.toMatchObject(
+      UNAUTHENTICATED,
+    );
+  });
+
   test('only the new password signs in', async () => {
     const { admin, orgId } = await createAdmin();
     await resetPassword(admin.email);

@@ -30,8 +30,8 @@ export function createOperationCaller(handlers: Parameters<typeof dispatchOperat
     options: CallOptions = {},
   ): Promise<OperationResult<Name>> {
     const { now = NOW, clientId = randomUUID(), clientIp = null } = options;
-    const authTime = Math.floor(now / 1000);
-    const signIn = user && { uid: user.id, provider: 'custom', authTime, ...options.signIn };
+    const claims = { provider: 'custom', authTime: Math.floor(now / 1000), validAfter: 0 };
+    const signIn = user && { uid: user.id, ...claims, ...options.signIn };
     try {
       const body = { operation, clientId, input };
       return (await dispatchOperation(handlers, body, {

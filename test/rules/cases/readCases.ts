@@ -7,7 +7,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { createInvitation, createShare, createUser } from '../../support/factories';
-import { ACTORS, createActor, SIGN_IN_TIME } from '../support/actors';
+import { ACTORS, createActor, RESET_TIME } from '../support/actors';
 import { ARCHIVED_PROJECT, DELETED_ITEM, OWNER_ID, toFields } from '../support/documents';
 import type { Outcome, RuleCase } from '../support/ruleCase';
 import { getCollectionId } from '../support/sources';
@@ -39,8 +39,17 @@ const listOwnMarks = createListRequest(where('userId', '==', OWNER_ID));
 const newcomer = createActor({ orgId: null, projectIds: [], email: invitedEmail });
 
 const SESSION_CASES = [
-  createReadCase('allowed', 'a sign-in in the second of the password reset', ITEM_PATH, {
-    actor: createActor({ validAfter: SIGN_IN_TIME }),
+  createReadCase('allowed', 'a token issued after the password reset', ITEM_PATH, {
+    actor: createActor(
+      { validAfter: RESET_TIME },
+      { validAfter: RESET_TIME, auth_time: RESET_TIME },
+    ),
+  }),
+  createReadCase('denied', 'a token issued before the reset and redeemed after it', ITEM_PATH, {
+    actor: createActor({ validAfter: RESET_TIME }, { validAfter: 0, auth_time: RESET_TIME + 60 }),
+  }),
+  createReadCase('denied', 'a custom token without a validAfter claim', ITEM_PATH, {
+    actor: createActor({}, { validAfter: undefined }),
   }),
   createReadCase('denied', 'a custom token whose user document is gone', ITEM_PATH, {
     documents: { [PROFILE_PATH]: null },

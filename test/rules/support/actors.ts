@@ -12,14 +12,15 @@ export interface Actor {
 }
 
 /** Epoch seconds. */
-export const SIGN_IN_TIME = 1_600_000_000;
+export const RESET_TIME = 1_600_000_000;
 
 export function createActor(overrides: Partial<User>, claims: TokenOptions = {}): Actor {
   const user = createUser(overrides);
   return {
     userId: user.id,
     token: {
-      auth_time: SIGN_IN_TIME,
+      auth_time: RESET_TIME - 1,
+      validAfter: 0,
       email: user.email,
       email_verified: true,
       firebase: { sign_in_provider: 'custom' },
@@ -43,7 +44,7 @@ export const ACTORS = {
     documents: NO_PROFILE,
   },
   passwordOnly: createActor({}, PASSWORD_SIGN_IN),
-  staleSignIn: createActor({ validAfter: SIGN_IN_TIME + 1 }),
+  staleSignIn: createActor({ validAfter: RESET_TIME }),
   deactivated: createActor({ active: false }),
   foreignAdmin: createActor({
     id: 'foreign-admin',
