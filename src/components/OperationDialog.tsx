@@ -24,12 +24,11 @@ export interface OperationPrompt {
 
 interface OperationDialogProps {
   prompt: OperationPrompt | null;
-  onSuccess?(): void;
   onClose(): void;
 }
 
 /** Confirms and runs a server operation. After a failure it stays open for a retry. */
-export function OperationDialog({ prompt, onSuccess, onClose }: OperationDialogProps) {
+export function OperationDialog({ prompt, onClose }: OperationDialogProps) {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const { runRequest, isBusy, failure, clearFailure } = useRequest();
@@ -45,7 +44,6 @@ export function OperationDialog({ prompt, onSuccess, onClose }: OperationDialogP
     const { isSuccess } = await runRequest(() => dispatch(runOperation(name, input, clientId)));
     if (isSuccess) {
       dispatch(toastShown({ message: successMessage }));
-      onSuccess?.();
       closeDialog();
     }
   };

@@ -3,6 +3,7 @@ import { buffers, eventChannel } from 'redux-saga';
 import { delay, fork, put, take } from 'typed-redux-saga';
 import type { AppError } from '../../domain/errors';
 import type { Subscribe } from '../repositories/Subscribe';
+import { syncRequested } from '../store/slices/connection';
 import { getBackoffMs } from './backoff';
 
 type ListenerEvent<Value> = { value: Value } | { error: AppError };
@@ -49,6 +50,11 @@ export function forkListener<Value>(
         return;
       }
       yield* delay(getBackoffMs(retryCount));
+      // The profile change that caused a denial should have cancelled this task by now. The stream
+      // can withhold that change until its next request, which the connection probe supplies.
+      if (error.reason === 'noAccess') {
+        yield* put(syncRequested());
+      }
     }
   });
 }

@@ -4,10 +4,9 @@ import { InvitationCard } from '../../components/InvitationCard';
 import { OperationDialog, type OperationPrompt } from '../../components/OperationDialog';
 import { Button } from '../../components/ui';
 import { useOpenInvitations } from '../../hooks/useOpenInvitations';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import { selectIsOnlyMember, selectOrganizationName } from '../../store/selectors/organization';
-import { syncRequested } from '../../store/slices/connection';
 
 function createJoinPrompt({ id, orgName }: Invitation, ownOrgName: string): OperationPrompt {
   return {
@@ -21,14 +20,11 @@ function createJoinPrompt({ id, orgName }: Invitation, ownOrgName: string): Oper
 
 /** Offers invitations to the only member of an organization without projects. */
 export function ReceivedInvitations() {
-  const dispatch = useAppDispatch();
   const invitations = useOpenInvitations() ?? [];
   useWatch(invitations.length > 0 ? { name: 'members' } : null);
   const isOnlyMember = useAppSelector(state => invitations.length > 0 && selectIsOnlyMember(state));
   const ownOrgName = useAppSelector(selectOrganizationName) ?? 'Your organization';
   const [prompt, setPrompt] = useState<OperationPrompt | null>(null);
-  // Joining denies every listener of the old organization, which can stall the shared stream.
-  const checkConnection = () => dispatch(syncRequested());
 
   return (
     <>
@@ -41,11 +37,7 @@ export function ReceivedInvitations() {
             />
           </InvitationCard>
         ))}
-      <OperationDialog
-        prompt={prompt}
-        onSuccess={checkConnection}
-        onClose={() => setPrompt(null)}
-      />
+      <OperationDialog prompt={prompt} onClose={() => setPrompt(null)} />
     </>
   );
 }
