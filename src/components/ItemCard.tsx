@@ -84,6 +84,7 @@ export const ItemCard = memo(function ItemCardView({
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             color={isSelected ? 'brand' : 'faint'}
+            style={styles.checkbox}
           />
         )}
       </View>
@@ -112,6 +113,8 @@ const useStyles = createThemedStyles(({ spacing, tones }) => ({
   besidePinButton: { paddingRight: 28 },
   project: { flex: 1 },
   newMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Taller than the heading's line, and must not make the card grow when a selection starts.
+  checkbox: { marginVertical: -2 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

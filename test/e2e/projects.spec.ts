@@ -83,7 +83,7 @@ test('a removed member loses access and a successor takes their items', async ({
   await openProject(page);
   await chooseProjectOption(page, 'Members');
 
-  await page.getByRole('button', { name: 'Leo Costa' }).click();
+  await page.getByRole('button', { name: team.member.email }).click();
   await page.getByRole('button', { name: 'Remove from project' }).click();
   await page
     .getByRole('radiogroup', { name: 'Who takes over their 1 open item?' })
