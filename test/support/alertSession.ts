@@ -2,8 +2,6 @@ import { orderBy } from 'es-toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { createBrowserTray } from '../../dev/browser/browserTray';
 import { PAGE_SIZE } from '../../domain/page';
-import { createStore } from '../../src/store/createStore';
-import { stateRestored } from '../../src/store/events';
 import { selectBanner } from '../../src/store/selectors/alerts';
 import { foregroundChanged } from '../../src/store/slices/device';
 import { conversationsReceived } from '../../src/store/slices/items';
@@ -12,12 +10,13 @@ import {
   unreadNotificationsReceived,
 } from '../../src/store/slices/notifications';
 import { ownMarksReceived } from '../../src/store/slices/readMarks';
-import { sessionEnded, sessionRestored, signedIn } from '../../src/store/slices/session';
+import { sessionEnded } from '../../src/store/slices/session';
 import { settingsReceived } from '../../src/store/slices/settings';
 import { threadReloaded } from '../../src/store/slices/threads';
 import { runAlerts } from '../../src/sync/alerts/runAlerts';
 import { TABLES } from '../../src/sync/storage/tables';
 import { createChatSummary, createItem, createNotification, createUser, NOW } from './factories';
+import { createTestStore } from './testStore';
 
 /** The assignment of OPS-`number`, `number` seconds after `NOW`. */
 export function createAssignment(number, overrides = {}) {
@@ -47,9 +46,8 @@ export async function startAlertSession({
     { permission, permissionResponse: 'granted' },
     jest.fn(),
   );
-  const dependencies = { services: { tray, push } };
-  const sagaMiddleware = createSagaMiddleware({ context: dependencies });
-  const store = createStore(dependencies, sagaMiddleware);
+  const users = { 'user-2': createUser({ id: 'user-2', displayName: 'Lena Fischer' }) };
+  const store = createTestStore({ users, ...storedState }, { services: { tray, push } });
 
   async function dispatchAll(...actions) {
     actions.forEach(action => store.dispatch(action));
@@ -79,14 +77,8 @@ export async function startAlertSession({
     return true;
   }
 
-  const users = { 'user-2': createUser({ id: 'user-2', displayName: 'Lena Fischer' }) };
-  await dispatchAll(
-    signedIn('user-1'),
-    stateRestored({ profile: createUser(), users, ...storedState }),
-    sessionRestored(),
-    foregroundChanged(isForeground),
-  );
-  const task = sagaMiddleware.run(runAlerts, saveTables);
+  await dispatchAll(foregroundChanged(isForeground));
+  const task = store.runSaga(runAlerts, saveTables);
   await reportNotifications(notifications);
   await dispatchAll(settingsReceived(settings), ownMarksReceived([]));
   await (messages.length > 0

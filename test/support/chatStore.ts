@@ -1,11 +1,7 @@
 import createSagaMiddleware from 'redux-saga';
-import { createStore } from '../../src/store/createStore';
 import { livenessChanged } from '../../src/store/slices/connection';
-import { projectsReceived, usersReceived } from '../../src/store/slices/directory';
-import { itemReceived } from '../../src/store/slices/items';
-import { ownMarksReceived } from '../../src/store/slices/readMarks';
-import { profileReceived, signedIn } from '../../src/store/slices/session';
 import { createItem, createMessage, createProject, createUser, NOW } from './factories';
+import { createTestStore } from './testStore';
 
 export const MAYA = createUser({ id: 'user-1', displayName: 'Maya Chen' });
 export const LENA = createUser({ id: 'user-2', displayName: 'Lena Berg' });
@@ -30,17 +26,14 @@ export function createNewestPage(messages, pageSize = 50) {
 
 /** A store in which Maya is signed in and online, with Lena, project OPS and item OPS-1. */
 export function createChatStore(repositories = {}) {
-  const dependencies = { repositories, services: {} };
-  const sagaMiddleware = createSagaMiddleware({ context: dependencies });
-  const store = createStore(dependencies, sagaMiddleware);
-  [
-    signedIn(MAYA.id),
-    profileReceived(MAYA),
-    usersReceived([LENA]),
-    projectsReceived([createProject()]),
-    itemReceived(createItem()),
-    ownMarksReceived([]),
-    livenessChanged(true),
-  ].forEach(action => store.dispatch(action));
-  return { ...store, runSaga: sagaMiddleware.run };
+  const storedState = {
+    profile: MAYA,
+    users: { [MAYA.id]: MAYA, [LENA.id]: LENA },
+    projects: { 'project-1': createProject() },
+    items: { 'item-1': createItem() },
+    readMarkCursor: 0,
+  };
+  const store = createTestStore(storedState, { repositories });
+  store.dispatch(livenessChanged(true));
+  return store;
 }

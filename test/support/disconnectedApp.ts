@@ -35,7 +35,7 @@ function createUnresponsiveRepositories(overrides) {
  */
 export async function launchDisconnectedApp(
   values = new Map<string, string>(),
-  { getCapacity = () => Infinity, isStreamOpen = false } = {},
+  { getCapacity = () => Infinity, isStreamOpen = false, repositoryMethods = {} } = {},
 ) {
   const services = {
     storage: createMemoryStorage(values, getCapacity),
@@ -46,7 +46,11 @@ export async function launchDisconnectedApp(
     watchUserId: () => reportOnce(createUser().id),
     watchLiveness: () => reportOnce(true),
   };
-  const { store } = startSync(services, createUnresponsiveRepositories(isStreamOpen && openStream));
+  const repositories = createUnresponsiveRepositories({
+    ...(isStreamOpen && openStream),
+    ...repositoryMethods,
+  });
+  const { store } = startSync(services, repositories);
   await jest.advanceTimersByTimeAsync(10);
 
   /** Dispatches `actions`, and lets the delayed cache save run. */
