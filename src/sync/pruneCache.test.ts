@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit';
+import { LIMITS } from '../../domain/limits';
 import { launchDisconnectedApp } from '../../test/support/disconnectedApp';
-import { createItem } from '../../test/support/factories';
+import { createItem, createUser } from '../../test/support/factories';
 import { selectRefusedEntries } from '../store/selectors/outbox';
-import { draftChanged, getDraftKey } from '../store/slices/drafts';
+import { draftChanged, getDraftKey, getEditDraftKey } from '../store/slices/drafts';
 import { itemDenied, itemReceived } from '../store/slices/items';
+import { profileReceived } from '../store/slices/session';
 import { RECENT_ITEM_LIMIT, watchStarted, watchStopped } from '../store/slices/watches';
 import { queueWrite } from '../usecases/queueWrite';
 
@@ -38,6 +40,10 @@ it('keeps an inbox item that was never opened', async () => {
 
 it.each([
   ['a draft', draftChanged({ key: getDraftKey('comment', item.id), draft: { text: 'Half' } })],
+  [
+    'an unfinished message edit',
+    draftChanged({ key: getEditDraftKey('message-1', item.id), draft: { text: 'Half' } }),
+  ],
   ['a queued write', queueWrite(item, { kind: 'deleteComment', commentId: 'comment-1' })],
 ])('keeps an item that has %s', async (_name, action) => {
   expect(await listCachedIdsAfter([], action)).toContain(item.id);
@@ -58,4 +64,56 @@ it('moves the draft of a deleted item to the outbox once its screen closes', asy
   expect(selectRefusedEntries(app.store.getState())).toMatchObject([
     { write: { body: 'Half' }, failure: { reason: 'notFound' } },
   ]);
+});
+
+describe('the drafts of an unreadable item', () => {
+  const saveDraft = key => draftChanged({ key, draft: { text: 'Half' } });
+
+  async function listRefusedEntriesAfter(inboxItems, ...actions) {
+    const app = await launchDisconnectedApp(new Map(), { isStreamOpen: true });
+    await app.signInWithInbox(inboxItems);
+    await app.dispatchAndSave(...actions);
+    return selectRefusedEntries(app.store.getState());
+  }
+
+  it('include an unfinished message edit', async () => {
+    const draft = saveDraft(getEditDraftKey('message-1', item.id));
+
+    expect(await listRefusedEntriesAfter([item], draft, itemDenied(item.id))).toMatchObject([
+      { write: { kind: 'editMessage', messageId: 'message-1', body: 'Half' } },
+    ]);
+  });
+
+  it('reach the outbox although the item is not cached', async () => {
+    const draft = saveDraft(getDraftKey('status', item.id));
+
+    expect(await listRefusedEntriesAfter([], draft, itemDenied(item.id))).toMatchObject([
+      { write: { commentKind: 'status', body: 'Half' }, failure: { reason: 'notFound' } },
+    ]);
+  });
+
+  it('reach the outbox once when the project of an open item is revoked', async () => {
+    const entries = await listRefusedEntriesAfter(
+      [item],
+      watchStarted({ watcherId: 'screen', topic: { name: 'item', itemId: item.id } }),
+      saveDraft(getDraftKey('chat', item.id)),
+      profileReceived(createUser({ projectIds: [] })),
+      watchStopped('screen'),
+    );
+
+    expect(entries).toMatchObject([{ failure: { reason: 'noAccess' } }]);
+  });
+
+  it('reach the outbox when a project with a full inbox is revoked', async () => {
+    const otherItems = range(LIMITS.openItemsPerAssignee - 1).map(index =>
+      createItem({ id: `other-${index}` }),
+    );
+    const entries = await listRefusedEntriesAfter(
+      [...otherItems, item],
+      saveDraft(getDraftKey('chat', item.id)),
+      profileReceived(createUser({ projectIds: [] })),
+    );
+
+    expect(entries).toMatchObject([{ write: { body: 'Half' } }]);
+  });
 });

@@ -1,9 +1,10 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import { fork, put, select, takeEvery, throttle } from 'typed-redux-saga';
 import { PAGE_SIZE } from '../../domain/page';
 import { itemsEvicted, projectsRevoked } from '../store/events';
 import type { RootState } from '../store/rootReducer';
 import { selectCachedChatIds, selectEvictableItemIds } from '../store/selectors/cache';
+import { selectItemDrafts } from '../store/selectors/drafts';
 import { selectItemDenial } from '../store/selectors/items';
 import { selectOpenChatIds, selectOpenItemIds } from '../store/selectors/watches';
 import { syncConfirmed } from '../store/slices/connection';
@@ -31,21 +32,29 @@ function* evictUnusedData() {
 }
 
 function* evictDeniedItem({ payload: itemId }: ReturnType<typeof itemDenied>) {
-  const denial = yield* select(selectItemDenial, itemId);
-  yield* parkDrafts([itemId], denial === 'deleted' ? 'notFound' : 'noAccess');
+  const state = yield* select(selectState);
+  const item = state.items.byId[itemId];
+  if (item) {
+    yield* fork(() => parkDrafts(item, selectItemDenial(state, itemId) ?? 'unknown'));
+  } else if (!selectOpenItemIds(state).includes(itemId)) {
+    // Drafts outlive the cache, which signing out clears.
+    const unknownItem = { id: itemId, projectId: '', key: 'Unknown item', title: '' };
+    yield* parkDrafts(unknownItem, 'unknown');
+  }
   yield* put(itemsEvicted([itemId]));
 }
 
 function* evictProjects(projectIds: string[]) {
   const state = yield* select(selectState);
-  const itemIds = Object.values(state.items.byId)
-    .filter(item => projectIds.includes(item.projectId))
-    .map(item => item.id);
-  for (const itemId of intersection(itemIds, selectOpenItemIds(state))) {
-    yield* put(itemDenied(itemId));
+  const items = Object.values(state.items.byId).filter(item => projectIds.includes(item.projectId));
+  for (const item of items) {
+    if (selectOpenItemIds(state).includes(item.id)) {
+      yield* put(itemDenied(item.id));
+    } else if (selectItemDrafts(state, item.id).length > 0) {
+      yield* parkDrafts(item, 'noAccess');
+    }
   }
-  yield* parkDrafts(itemIds, 'noAccess');
-  yield* put(itemsEvicted(itemIds));
+  yield* put(itemsEvicted(items.map(item => item.id)));
   yield* put(projectsRevoked(projectIds));
 }
 

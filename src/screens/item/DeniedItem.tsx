@@ -2,37 +2,27 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
-import { AppError } from '../../../domain/errors';
-import { COMMENT_KINDS } from '../../../domain/models';
+import { DENIAL_FAILURES, type ItemDenial } from '../../../domain/itemDenial';
 import { AppText, Card, EmptyState } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsForeground } from '../../store/selectors/device';
-import { draftChanged, getDraftKey } from '../../store/slices/drafts';
+import { selectItemDrafts } from '../../store/selectors/drafts';
+import { draftsRemoved } from '../../store/slices/drafts';
 import { toastShown } from '../../store/slices/toast';
 import { ItemFallbackFrame } from './ItemFallbackFrame';
 
-const DENIAL_MESSAGES = {
-  deleted: new AppError('notFound').message,
-  noAccess: new AppError('noAccess').message,
-  unknown: 'This item was deleted, or you no longer have access.',
-};
-
-function listDraftKeys(itemId: string): string[] {
-  return [...COMMENT_KINDS, 'chat' as const].map(kind => getDraftKey(kind, itemId));
-}
-
 function selectUnsentText(state: RootState, itemId: string): string {
-  return listDraftKeys(itemId)
-    .flatMap(key => state.drafts[key]?.text ?? [])
+  return selectItemDrafts(state, itemId)
+    .map(draft => draft.text)
     .join('\n\n');
 }
 
 interface DeniedItemProps {
   itemId: string;
   itemKey?: string;
-  denial: keyof typeof DENIAL_MESSAGES;
+  denial: ItemDenial;
   hasOpenModal?: boolean;
 }
 
@@ -54,7 +44,7 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
   const leaveUnlessDrafted = useEffectEvent(() => {
     // Read from the store, because a composer saves its draft on unmount, after this render.
     if (selectUnsentText(store.getState(), itemId) === '') {
-      store.dispatch(toastShown({ message: DENIAL_MESSAGES[denial] }));
+      store.dispatch(toastShown({ message: DENIAL_FAILURES[denial].message }));
       returnHome();
     }
   });
@@ -66,9 +56,8 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
 
   const discardAndLeave = () => {
     returnHome();
-    listDraftKeys(itemId).forEach(key =>
-      store.dispatch(draftChanged({ key, draft: { text: '' } })),
-    );
+    const drafts = selectItemDrafts(store.getState(), itemId);
+    store.dispatch(draftsRemoved(drafts.map(draft => draft.key)));
   };
 
   const copyAndLeave = () => {
@@ -93,7 +82,7 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
       <EmptyState
         icon={denial === 'deleted' ? 'trash-outline' : 'lock-closed-outline'}
         tone="red"
-        title={DENIAL_MESSAGES[denial]}
+        title={DENIAL_FAILURES[denial].message}
         {...(unsentText !== '' && recoveryProps)}
       />
     </ItemFallbackFrame>

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { CommentKind } from '../../../domain/models';
+import type { QueuedWrite } from '../../../domain/queuedWrites';
 import { stateRestored } from '../events';
 
 export const draftSchema = z.object({
@@ -15,8 +16,27 @@ export function getDraftKey(kind: 'chat' | CommentKind, itemId: string): string 
   return `${kind}:${itemId}`;
 }
 
+export function getEditDraftKey(messageId: string, itemId: string): string {
+  return `messageEdit:${messageId}:${itemId}`;
+}
+
+/** Every draft key ends in its item id. */
 export function getDraftItemId(key: string): string {
-  return key.slice(key.indexOf(':') + 1);
+  return key.slice(key.lastIndexOf(':') + 1);
+}
+
+/** The write that submits `body` from the input whose draft is `key`. */
+export function createDraftWrite(key: string, body: string): QueuedWrite {
+  const [kind, messageId = ''] = key.split(':');
+  switch (kind) {
+    case 'comment':
+    case 'status':
+      return { kind: 'addComment', commentKind: kind, body };
+    case 'messageEdit':
+      return { kind: 'editMessage', messageId, body, mentions: [] };
+    default:
+      return { kind: 'sendMessage', body, mentions: [], replyToId: null };
+  }
 }
 
 const initialState: Record<string, Draft> = {};
@@ -33,9 +53,12 @@ export const draftsSlice = createSlice({
         state[payload.key] = payload.draft;
       }
     },
+    draftsRemoved(state, { payload: keys }: PayloadAction<string[]>) {
+      keys.forEach(key => delete state[key]);
+    },
   },
   extraReducers: builder =>
     builder.addCase(stateRestored, (state, { payload }) => payload.drafts ?? state),
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, draftsRemoved } = draftsSlice.actions;

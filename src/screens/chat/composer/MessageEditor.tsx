@@ -6,19 +6,18 @@ import { useDraft } from '../../../hooks/useDraft';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { RootState } from '../../../store/rootReducer';
 import { selectMessages, type DisplayedMessage } from '../../../store/selectors/chatMessages';
+import { getEditDraftKey } from '../../../store/slices/drafts';
 import { editMessage } from '../../../usecases/editMessage';
 import { ComposerBanner } from './ComposerBanner';
 import { MessageForm } from './MessageForm';
 
-/** Ends in the item id, like every draft key, which keeps the item in the cache. */
-function getEditDraftKey({ id, itemId }: DisplayedMessage): string {
-  return `messageEdit:${id}:${itemId}`;
-}
-
 /** The message whose edit was neither saved nor cancelled when the user left the chat. */
 export function selectUnfinishedEditId(state: RootState, itemId: string): string | null {
   const messages = selectMessages(state, itemId);
-  return messages.find(message => getEditDraftKey(message) in state.drafts)?.id ?? null;
+  return (
+    messages.find(({ id, deleted }) => !deleted && getEditDraftKey(id, itemId) in state.drafts)
+      ?.id ?? null
+  );
 }
 
 interface MessageEditorProps {
@@ -30,7 +29,7 @@ interface MessageEditorProps {
 export function MessageEditor({ item, message, onClose }: MessageEditorProps) {
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
-  const draftControls = useDraft(getEditDraftKey(message), {
+  const draftControls = useDraft(getEditDraftKey(message.id, item.id), {
     text: message.body,
     mentionIds: message.mentions,
   });
