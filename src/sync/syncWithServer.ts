@@ -16,6 +16,7 @@ import { CONNECT_TIMEOUT_MS, monitorConnection } from './monitorConnection';
 import { drainOutbox } from './outbox/drainOutbox';
 import { sendCoalescedWrites } from './outbox/sendCoalescedWrites';
 import { pruneCache } from './pruneCache';
+import { restartOnError } from './restartOnError';
 import type { StateSaver } from './storage/createStateSaver';
 
 const authConfirmed = createAction('session/authConfirmed');
@@ -35,7 +36,7 @@ function* reportAuthTimeouts() {
 }
 
 /** Nothing is read or sent until Auth confirms `userId`, so one user's queue never goes as another's. */
-export function* syncWithServer(userId: string, saveTables: StateSaver) {
+function* runServerTasks(userId: string, saveTables: StateSaver) {
   const { auth, directory } = yield* getRepositories();
   yield* fork(runAlerts, saveTables);
   yield* forkListener(auth.watchUserId(), authUserId =>
@@ -57,4 +58,9 @@ export function* syncWithServer(userId: string, saveTables: StateSaver) {
   yield* fork(listenToInbox, userId);
   yield* fork(listenToPersonalData, userId);
   yield* fork(catchUpChats);
+}
+
+/** An error that reached the root saga would also stop the saving of the user's work. */
+export function syncWithServer(userId: string, saveTables: StateSaver) {
+  return restartOnError(() => runServerTasks(userId, saveTables));
 }
