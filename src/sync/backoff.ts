@@ -1,6 +1,7 @@
+const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
 
-/** Doubles `initialMs` for each of `retryCount` earlier retries, up to a minute. */
-export function getBackoffMs(retryCount: number, initialMs = 1000): number {
-  return Math.min(initialMs * 2 ** retryCount, MAX_BACKOFF_MS);
+/** Doubles for each of `retryCount` earlier retries. */
+export function getBackoffMs(retryCount: number): number {
+  return Math.min(INITIAL_BACKOFF_MS * 2 ** retryCount, MAX_BACKOFF_MS);
 }

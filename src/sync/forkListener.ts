@@ -20,12 +20,14 @@ function* forwardUntilError<Value>(
       ),
     buffers.expanding(),
   );
+  let hasReported = false;
   try {
     while (true) {
       const event = yield* take(channel);
       if ('error' in event) {
-        return event.error;
+        return { error: event.error, hasReported };
       }
+      hasReported = true;
       yield* put(createAction(event.value));
     }
   } finally {
@@ -44,10 +46,13 @@ export function forkListener<Value>(
 ) {
   return fork(function* () {
     for (let retryCount = 0; ; retryCount++) {
-      const error = yield* forwardUntilError(subscribe, createAction);
+      const { error, hasReported } = yield* forwardUntilError(subscribe, createAction);
       if (deniedAction && error.reason === 'noAccess') {
         yield* put(deniedAction);
         return;
+      }
+      if (hasReported) {
+        retryCount = 0;
       }
       yield* delay(getBackoffMs(retryCount));
       // The profile change that caused a denial should have cancelled this task by now. The stream
