@@ -9,6 +9,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { z } from 'zod';
+import { AppError } from '../../domain/errors';
 import type { Page } from '../../domain/page';
 import { decodeTimestamps } from '../../domain/timestamps';
 import { toAppError } from './firebaseErrors';
@@ -26,11 +27,23 @@ interface WatchOptions {
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
-function decodeDocument<Model>(snapshot: DocumentSnapshot, schema: z.ZodType<Model>): Model {
-  return schema.parse({
+function readFields(snapshot: DocumentSnapshot) {
+  return {
     ...decodeTimestamps(snapshot.data({ serverTimestamps: 'previous' }) ?? {}),
     id: snapshot.id,
-  });
+  };
+}
+
+/**
+ * Returns undefined for a document that `schema` rejects, such as one from a newer server. An error
+ * thrown in a snapshot callback would crash the app.
+ */
+function decodeDocument<Model>(snapshot: DocumentSnapshot, schema: z.ZodType<Model>) {
+  const { data, error } = schema.safeParse(readFields(snapshot));
+  if (error) {
+    console.error(`Document ${snapshot.ref.path} does not match its schema`, error);
+  }
+  return data;
 }
 
 /** Decodes changed documents only, so an unchanged model keeps its identity between reports. */
@@ -41,7 +54,7 @@ function watchSnapshots<Model, Value>(
   createValue: (records: Model[], documentCount: number) => Value,
 ): Subscribe<Value> {
   return (onValue, onError) => {
-    const modelsById = new Map<string, Model>();
+    const modelsById = new Map<string, Model | undefined>();
     return onSnapshot(source, WITH_METADATA, {
       next: snapshot => {
         for (const { type, doc } of snapshot.docChanges(WITH_METADATA)) {
@@ -91,8 +104,14 @@ export function watchDocument<Model>(
     onSnapshot(reference, WITH_METADATA, {
       next: snapshot => {
         const { fromCache, hasPendingWrites } = snapshot.metadata;
-        if (!fromCache && (includeLocalWrites || !hasPendingWrites)) {
-          onValue(snapshot.exists() ? decodeDocument(snapshot, schema) : null);
+        if (fromCache || (hasPendingWrites && !includeLocalWrites)) {
+          return;
+        }
+        const model = snapshot.exists() ? decodeDocument(snapshot, schema) : null;
+        if (model === undefined) {
+          onError(new AppError('server'));
+        } else {
+          onValue(model);
         }
       },
       error: error => onError(toAppError(error)),
@@ -104,7 +123,7 @@ export async function fetchDocument<Model>(
   schema: z.ZodType<Model>,
 ): Promise<Model | null> {
   const snapshot = await getDocFromServer(reference);
-  return snapshot.exists() ? decodeDocument(snapshot, schema) : null;
+  return snapshot.exists() ? schema.parse(readFields(snapshot)) : null;
 }
 
 export async function fetchPage<Model>(
@@ -115,7 +134,7 @@ export async function fetchPage<Model>(
   const snapshot = await getDocsFromServer(query(source, limit(pageSize)));
   const storedDocuments = snapshot.docs.filter(doc => !doc.metadata.hasPendingWrites);
   return {
-    records: storedDocuments.map(doc => decodeDocument(doc, schema)),
+    records: storedDocuments.flatMap(doc => decodeDocument(doc, schema) ?? []),
     hasMore: snapshot.size === pageSize,
   };
 }
