@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit';
 import { formatRecentTime } from '../../../domain/timeText';
 import type { RootState } from '../rootReducer';
@@ -34,4 +34,6 @@ export const selectConnectionStatus = createSelector(
     }
     return message ? { kind: hasRefusal ? 'refused' : 'waiting', message } : null;
   },
+  // The default memoizer would keep an entry for every value of `lastSyncedAt`.
+  { memoize: lruMemoize },
 );
