@@ -1,7 +1,6 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
-import type { User } from '../../../domain/models';
 import { MEMBER_LIMIT_MESSAGE } from '../../../domain/operations/projects';
 import { collections } from '../core/collections';
 

@@ -60,7 +60,9 @@ async function seedRandomOrganization(weekStart, seed) {
   for (const { item } of deletedRows) {
     await call(team.lead, 'deleteItem', { itemId: item.id });
   }
-  for (const { item } of projectRows.filter(row => !row.item.isOpen).slice(0, 4)) {
+  const isReopenable = ({ item }) =>
+    !item.isOpen && team.project.memberIds.includes(item.assigneeId);
+  for (const { item } of projectRows.filter(isReopenable).slice(0, 4)) {
     await call(team.lead, 'updateItem', { itemId: item.id, version: 1, edit: { stateId: 'open' } });
     Object.assign(item, { stateId: 'open', stateCategory: 'open', isOpen: true, closedAt: null });
   }
