@@ -1,5 +1,6 @@
 import { delay, range } from 'es-toolkit';
 import { createAssignment, startAlertSession } from '../../../test/support/alertSession';
+import { createMessage, NOW } from '../../../test/support/factories';
 import { foregroundChanged } from '../../store/slices/device';
 import { markAllNotificationsRead } from '../../usecases/setNotificationsRead';
 import { BURST_GAP_MS, SEPARATE_ALERT_LIMIT } from './trayAlerts';
@@ -105,4 +106,27 @@ test('the icon badge and Mark all as read cover notifications beyond the first p
   expect(session.trayControls.getBadgeCount()).toBe(250);
   await session.dispatchAll(markAllNotificationsRead());
   expect(session.trayControls.getBadgeCount()).toBe(0);
+});
+
+test('deleting the message that a chat alert quotes dismisses the alert', async () => {
+  const session = await startInBackground();
+  const earlier = createMessage({ id: 'earlier', sentAt: NOW + 1000 });
+  const later = createMessage({ id: 'later', sentAt: NOW + 2000, body: 'Wrong chat' });
+  await session.reportMessages([earlier, later]);
+  expect(session.trayControls.getAlerts()[0].body).toContain('Wrong chat');
+
+  await session.reportMessages([earlier, { ...later, body: '', deleted: true }]);
+
+  expect(session.trayControls.getAlerts()).toEqual([]);
+});
+
+test('deleting the message that a mention alert quotes dismisses the alert', async () => {
+  const session = await startInBackground();
+  const mention = createAssignment(1, { type: 'mention', cause: null, preview: 'Wrong chat' });
+  await session.reportNotifications([mention]);
+  expect(session.trayControls.getAlerts()[0].body).toContain('Wrong chat');
+
+  await session.reportNotifications([{ ...mention, preview: '' }]);
+
+  expect(session.trayControls.getAlerts()).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { compact, pickBy, union, without } from 'es-toolkit';
 import type { TakeableChannel } from 'redux-saga';
 import { actionChannel, call, delay, put, race, select, take } from 'typed-redux-saga';
 import { describeEvents, type AlertContent } from '../../../domain/alerts/alertContent';
+import type { AlertEvent } from '../../../domain/alerts/alertEvents';
 import type { TrayAlert } from '../../services/NotificationTray';
 import type { RootState } from '../../store/rootReducer';
 import { selectActiveEvents } from '../../store/selectors/alerts';
@@ -110,9 +111,19 @@ export function* showChatAlerts(tray: TrayQueue) {
   }
 }
 
+/** Deleting a message blanks the preview of its mention, and moves its chat's event back in time. */
+function selectIsMessageDeleted(state: RootState, { id, at, category, preview }: AlertEvent) {
+  return category === 'mention' ? preview === '' : at < (state.alerts.logs.chats?.atById[id] ?? 0);
+}
+
+function selectIsEventCurrent(state: RootState, eventId: string): boolean {
+  const event = selectActiveEvents(state)[eventId];
+  return event !== undefined && !selectIsMessageDeleted(state, event);
+}
+
 function selectObsoleteAlertIds(state: RootState): string[] | null {
   const alertIds = Object.entries(state.alerts.trayAlerts)
-    .filter(([, eventIds]) => !eventIds.some(id => id in selectActiveEvents(state)))
+    .filter(([, eventIds]) => !eventIds.some(id => selectIsEventCurrent(state, id)))
     .map(([alertId]) => alertId);
   return alertIds.length > 0 ? alertIds : null;
 }
