@@ -18,8 +18,9 @@ import { selectOutboxEntries } from '../../store/selectors/outbox';
 import { selectUnreadChat } from '../../store/selectors/unreadChat';
 import { foregroundChanged } from '../../store/slices/device';
 import { projectsReceived, usersReceived } from '../../store/slices/directory';
-import { writePostponed } from '../../store/slices/outbox';
+import { writePostponed, writeRefused } from '../../store/slices/outbox';
 import { listenToOpenItems } from '../../sync/listeners/itemListeners';
+import { queueWrite } from '../../usecases/queueWrite';
 import { ChatThread } from './ChatThread';
 import * as bubbleModule from './list/MessageBubble';
 
@@ -153,6 +154,20 @@ test('Retry sends a failed message again', async () => {
 
   pressButton('Retry');
   expect(screen.getByText('Sending')).toBeOnTheScreen();
+});
+
+test('Retry also sends the edit that was parked with a refused message', async () => {
+  await renderThread();
+  typeText('Helo');
+  pressButton('Send');
+  const messageId = getEntries()[0].id;
+  dispatchAction(queueWrite(ITEM, { kind: 'editMessage', messageId, body: 'Hello', mentions: [] }));
+  dispatchAction(
+    writeRefused({ entryId: messageId, failure: { reason: 'archived', message: 'Archived' } }),
+  );
+
+  pressButton('Retry');
+  expect(getEntries().map(entry => entry.status)).toEqual(['pending', 'pending']);
 });
 
 test('@ offers active members only, and tells namesakes apart', async () => {

@@ -7,8 +7,8 @@ import {
   getDeliveryStatus,
   type DisplayedMessage,
 } from '../../../store/selectors/chatMessages';
-import { writeRetried } from '../../../store/slices/outbox';
 import { createThemedStyles } from '../../../theme';
+import { retryWrite } from '../../../usecases/resendWrite';
 
 function DeliveryFailure({ entry }: { entry: OutboxEntry }) {
   const styles = useStyles();
@@ -23,7 +23,7 @@ function DeliveryFailure({ entry }: { entry: OutboxEntry }) {
       <Button
         variant="text"
         label="Retry"
-        onPress={() => dispatch(writeRetried(entry.id))}
+        onPress={() => dispatch(retryWrite(entry))}
         style={styles.retry}
       />
     </View>
