@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
-import { selectItemEditEntries } from '../../store/selectors/items';
+import { selectUnsentEditEntries } from '../../store/selectors/items';
 import { FailureNotice } from '../FailureNotice';
 import { ItemLabel } from '../ItemLabel';
 import { Button, EmptyState, Notice, Sheet } from '../ui';
@@ -33,10 +33,7 @@ interface RecipientFormSheetProps extends ItemSheetProps {
 /** A hand-over that overtook the user's own queued edit would make that edit conflict. */
 function selectSubmitBlocker(state: RootState, itemId: string, action: RecipientAction) {
   const isWaitingForEdit =
-    action !== 'share' &&
-    selectItemEditEntries(state).some(
-      entry => entry.itemId === itemId && entry.status !== 'refused',
-    );
+    action !== 'share' && selectUnsentEditEntries(state).some(entry => entry.itemId === itemId);
   return (
     selectItemActionBlocker(state, itemId, action) ??
     (isWaitingForEdit ? 'Your last change to this item is still being sent.' : null)

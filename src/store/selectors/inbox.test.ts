@@ -10,10 +10,12 @@ import {
   TODAY,
 } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
+import { queueWrite } from '../../usecases/queueWrite';
 import { dayChanged } from '../slices/device';
 import { projectsReceived } from '../slices/directory';
 import { groupToggled, inboxPrefsChanged } from '../slices/inboxPrefs';
 import { assignedItemsReceived } from '../slices/items';
+import { writeRefused } from '../slices/outbox';
 import {
   selectInboxRows,
   selectInboxSummary,
@@ -138,4 +140,18 @@ it('is not loaded while only another chunk of projects has been reported', () =>
   store.dispatch(assignedItemsReceived({ projectIds: ['project-31'], items: [] }));
 
   expect(selectIsInboxLoaded(store.getState())).toBe(false);
+});
+
+test('a refused edit does not keep an item that has left the inbox', () => {
+  const item = createItem();
+  const store = createInboxStore([item]);
+  const write = { kind: 'updateItem', version: 1, edit: { priority: 'high' } };
+  store.dispatch(queueWrite(item, write, { id: 'edit-1' }));
+
+  store.dispatch(assignedItemsReceived({ projectIds: [item.projectId], items: [] }));
+  store.dispatch(
+    writeRefused({ entryId: 'edit-1', failure: { reason: 'notFound', message: 'Deleted' } }),
+  );
+
+  expect(listRows(store)).toEqual([]);
 });

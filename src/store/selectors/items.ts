@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { uniq } from 'es-toolkit';
+import type { ItemDenial } from '../../../domain/itemDenial';
 import { applyItemEdit } from '../../../domain/itemEdits';
 import { canReadProject } from '../../../domain/rights';
 import type { RootState } from '../rootReducer';
@@ -7,13 +8,16 @@ import { selectProjectsById } from './directory';
 import { createEntrySelector } from './outbox';
 import { selectUserId } from './session';
 
-export const selectItemEditEntries = createEntrySelector('updateItem');
+/** The item edits that have yet to be sent. */
+export const selectUnsentEditEntries = createSelector(
+  [createEntrySelector('updateItem')],
+  entries => entries.filter(entry => entry.status !== 'refused'),
+);
 
 /** Cached items with the user's unsent edits applied. */
 export const selectItemsById = createSelector(
-  [(state: RootState) => state.items.byId, selectItemEditEntries, selectProjectsById],
-  (serverItems, entries, projects) => {
-    const unsentEntries = entries.filter(entry => entry.status !== 'refused');
+  [(state: RootState) => state.items.byId, selectUnsentEditEntries, selectProjectsById],
+  (serverItems, unsentEntries, projects) => {
     if (unsentEntries.length === 0) {
       return serverItems;
     }
@@ -35,7 +39,7 @@ export const selectItem = (state: RootState, itemId: string) => selectItemsById(
 export const selectAssignedItems = createSelector(
   [
     (state: RootState) => state.items.assignedIds,
-    selectItemEditEntries,
+    selectUnsentEditEntries,
     selectItemsById,
     selectProjectsById,
     selectUserId,
@@ -54,10 +58,7 @@ export const selectAssignedItems = createSelector(
  * Why the server refuses to read an item, or null if it does not. The rules answer alike for a
  * deleted item and a foreign one, so the cause is `unknown` for an item that was never cached.
  */
-export function selectItemDenial(
-  { items, session }: RootState,
-  itemId: string,
-): 'deleted' | 'noAccess' | 'unknown' | null {
+export function selectItemDenial({ items, session }: RootState, itemId: string): ItemDenial | null {
   const denial = items.deniedItems[itemId];
   if (!denial) {
     return null;
