@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { OpenModalsProvider } from './components/ui/OpenModals';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -22,7 +23,9 @@ function ThemedApp() {
 
   return (
     <AppThemeProvider scheme={themeChoice === 'system' ? systemScheme : themeChoice}>
-      <AppNavigator />
+      <OpenModalsProvider>
+        <AppNavigator />
+      </OpenModalsProvider>
     </AppThemeProvider>
   );
 }

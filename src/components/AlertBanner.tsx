@@ -6,12 +6,18 @@ import { enableTrayAlerts } from '../usecases/enableTrayAlerts';
 import { ItemLabel } from './ItemLabel';
 import { NOTIFICATION_APPEARANCES } from './notificationAppearance';
 import { Toast } from './ui';
+import { useAutoDismiss } from './useAutoDismiss';
+
+const DURATION_MS = 7000;
 
 /** The alert that is shown while the app is in front. */
 export function AlertBanner({ onOpen }: { onOpen(destination: Destination): void }) {
   const dispatch = useAppDispatch();
   const banner = useAppSelector(selectBanner);
   const permission = useAppSelector(state => state.trayPermission.current);
+  const eventIds = useAppSelector(state => state.alerts.bannerEventIds);
+  useAutoDismiss(eventIds.length > 0 ? eventIds : null, DURATION_MS, bannerDismissed);
+
   if (!banner) {
     return null;
   }

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { toastDismissed } from '../store/slices/toast';
 import { Toast } from './ui';
+import { useAutoDismiss } from './useAutoDismiss';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_BUTTON_MS = 8000;
@@ -9,15 +9,7 @@ const DURATION_WITH_BUTTON_MS = 8000;
 export function ToastHost() {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
-
-  useEffect(() => {
-    if (!toast) {
-      return;
-    }
-    const durationMs = toast.button ? DURATION_WITH_BUTTON_MS : DURATION_MS;
-    const timer = setTimeout(() => dispatch(toastDismissed()), durationMs);
-    return () => clearTimeout(timer);
-  }, [dispatch, toast]);
+  useAutoDismiss(toast, toast?.button ? DURATION_WITH_BUTTON_MS : DURATION_MS, toastDismissed);
 
   if (!toast) {
     return null;

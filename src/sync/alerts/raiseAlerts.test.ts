@@ -11,7 +11,6 @@ import { selectUnreadNotificationCount } from '../../store/selectors/notificatio
 import { bannerDismissed, visibleScreenChanged } from '../../store/slices/alerts';
 import { ownMarksReceived } from '../../store/slices/readMarks';
 import { setItemMuted } from '../../usecases/setItemMuted';
-import { BANNER_DURATION_MS } from './runAlerts';
 
 jest.useFakeTimers();
 
@@ -51,10 +50,10 @@ describe('notifications', () => {
     });
   });
 
-  test('an arrival after the banner has expired gets its own', async () => {
+  test('an arrival after the banner was dismissed gets its own', async () => {
     const session = await startAlertSession();
     await session.reportNotifications([first]);
-    await jest.advanceTimersByTimeAsync(BANNER_DURATION_MS);
+    await session.dispatchAll(bannerDismissed());
     await session.reportNotifications([first, second]);
     expect(session.getBanner().item.key).toBe('OPS-2');
   });

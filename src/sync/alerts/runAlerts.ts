@@ -1,9 +1,8 @@
 import { isSubset } from 'es-toolkit';
-import { all, call, debounce, fork, join, put, select, take } from 'typed-redux-saga';
+import { all, call, fork, join, put, select, take } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectUnreadNotificationCount } from '../../store/selectors/notifications';
 import { selectProjectIdChunks } from '../../store/selectors/session';
-import { bannerDismissed, bannerRaised } from '../../store/slices/alerts';
 import { foregroundChanged } from '../../store/slices/device';
 import { conversationsReceived } from '../../store/slices/items';
 import {
@@ -19,12 +18,6 @@ import { connectPushService } from './connectPushService';
 import { createTrayQueue, type TrayQueue } from './createTrayQueue';
 import { raiseAlerts } from './raiseAlerts';
 import { dismissObsoleteAlerts, showChatAlerts, showNotificationAlerts } from './trayAlerts';
-
-export const BANNER_DURATION_MS = 7000;
-
-function* dismissBanner() {
-  yield* put(bannerDismissed());
-}
 
 /** The user can change the permission in the system's settings, which reports no event. */
 function* monitorPermission() {
@@ -94,7 +87,6 @@ function* startAlertsAfterSync(tray: TrayQueue) {
 export function* runAlerts(saveTables: StateSaver) {
   const tray = createTrayQueue(yield* getServices());
   try {
-    yield* debounce(BANNER_DURATION_MS, bannerRaised.match, dismissBanner);
     yield* all([
       call(monitorPermission),
       call(updateIconBadge, tray),
