@@ -4,6 +4,7 @@ import { formatHours } from './hours';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from './labels';
 import type { ItemChange, RouteEvent, RouteKind } from './models';
 import type { Page } from './page';
+import { joinWithAnd } from './text';
 import { formatDayWithWeekday } from './timeText';
 
 export type ActivityEvent = RouteEvent | ItemChange;
@@ -29,10 +30,6 @@ export function mergeActivityPages(pages: Page<ActivityEvent>[]): Page<ActivityE
   return { records: orderBy(events, ['at'], ['desc']), hasMore: incompletePages.length > 0 };
 }
 
-function joinClauses(clauses: string[]): string {
-  return compact([clauses.slice(0, -1).join(', '), clauses.at(-1)]).join(' and ');
-}
-
 function describeHandOver(event: RouteEvent, context: ActivityContext): string {
   const { kind, fromUserId, toUserId, state, reason, at } = event;
   const isCreation = kind === 'assign' && at === context.itemCreatedAt;
@@ -42,7 +39,7 @@ function describeHandOver(event: RouteEvent, context: ActivityContext): string {
       ? { name: 'you', reflexive: 'yourself' }
       : { name: context.getUserName(toUserId), reflexive: 'themselves' };
 
-  const predicate = joinClauses(
+  const predicate = joinWithAnd(
     compact([
       isCreation && 'created it',
       !(isCreation && isSelfAssigned) &&
@@ -55,7 +52,7 @@ function describeHandOver(event: RouteEvent, context: ActivityContext): string {
 
 function describeChange({ fields }: ItemChange, today: CalendarDay): string {
   const { title, description, type, state, priority, dueDate, estimateHours } = fields;
-  return joinClauses(
+  return joinWithAnd(
     compact([
       title && `renamed it to “${title}”`,
       description && 'edited the description',

@@ -1,16 +1,11 @@
 import { maxBy, partition } from 'es-toolkit';
 import { LIMITS } from './limits';
 import type { User } from './models';
-import { foldText } from './text';
+import { foldText, type TextRange } from './text';
 
 /** A mention is `@` and a display name in the text, with the user's id stored beside the text. */
 
 type NamedUser = Pick<User, 'id' | 'displayName'>;
-
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 interface MentionRange extends TextRange {
   /** More than one for namesakes. */
@@ -74,11 +69,11 @@ export function findMentionQuery(text: string, cursorIndex: number) {
 
 /** The `users` whose name begins with `query`, then those with a later word that does. */
 export function matchMentionQuery<Match extends NamedUser>(users: Match[], query: string): Match[] {
-  const normalize = (text: string) => ` ${foldText(text).replaceAll('-', ' ')}`;
-  const normalizedQuery = normalize(query);
+  const normalizeName = (text: string) => ` ${foldText(text).replaceAll('-', ' ')}`;
+  const normalizedQuery = normalizeName(query);
   return partition(
-    users.filter(user => normalize(user.displayName).includes(normalizedQuery)),
-    user => normalize(user.displayName).startsWith(normalizedQuery),
+    users.filter(user => normalizeName(user.displayName).includes(normalizedQuery)),
+    user => normalizeName(user.displayName).startsWith(normalizedQuery),
   ).flat();
 }
 

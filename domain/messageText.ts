@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { messageBodyField } from './fields';
 import { parseItemKey } from './itemLinks';
 import { LIMITS } from './limits';
-import { findMentionRanges, type TextRange } from './mentions';
+import { findMentionRanges } from './mentions';
 import type { User } from './models';
+import type { TextRange } from './text';
 
 export const messageContentSchema = z.object({
   body: messageBodyField,

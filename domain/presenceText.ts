@@ -1,5 +1,5 @@
 import { getFirstName } from './people';
-import { formatCount } from './text';
+import { formatCount, joinWithAnd } from './text';
 
 const MAX_LISTED_NAMES = 3;
 
@@ -11,7 +11,7 @@ function formatFirstNames(displayNames: string[]): string {
     names.length > MAX_LISTED_NAMES
       ? [...names.slice(0, shownCount), formatCount(names.length - shownCount, 'other')]
       : names;
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+  return joinWithAnd(parts);
 }
 
 /** Returns null for no names. */

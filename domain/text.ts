@@ -1,5 +1,11 @@
-import { deburr } from 'es-toolkit';
+import { compact, deburr } from 'es-toolkit';
 import { LIMITS } from './limits';
+
+/** UTF-16 indexes; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
 
 /** Lowercases `text` and removes accents, for comparisons that ignore both. */
 export function foldText(text: string): string {
@@ -22,7 +28,17 @@ export function createPreview(text: string): string {
   return truncateText(collapseWhitespace(text), LIMITS.previewLength);
 }
 
+/** `formatNumber(1200)` is "1,200". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
 /** `formatCount(2, 'item')` is "2 items". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "Leo", "Leo and Maya" or "Leo, Maya and Ravi". */
+export function joinWithAnd(parts: string[]): string {
+  return compact([parts.slice(0, -1).join(', '), parts.at(-1)]).join(' and ');
 }

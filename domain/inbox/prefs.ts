@@ -10,7 +10,6 @@ export const FILTER_FACETS = ['project', 'state', 'priority', 'type'] as const;
 export type FilterFacet = (typeof FILTER_FACETS)[number];
 
 export const DUE_PRESETS = ['overdue', 'today', 'thisWeek', 'noDate'] as const;
-export type DuePreset = (typeof DUE_PRESETS)[number];
 
 /** A preset moves with the calendar. A custom range includes both days, and null leaves it open. */
 const dueRangeSchema = z.union([

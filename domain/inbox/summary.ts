@@ -2,8 +2,8 @@ import { compact } from 'es-toolkit';
 import type { CalendarDay } from '../calendar';
 import { isOverdue } from '../dueText';
 import type { WorkItem } from '../models';
+import { formatNumber } from '../text';
 
-const formatNumber = (count: number) => count.toLocaleString('en');
 const preventWrapping = (text: string) => text.replace(/ /g, '\u00A0');
 
 /** "9 open · 1 overdue · 2 due today". The last two are left out when they are zero. */

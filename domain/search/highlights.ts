@@ -1,12 +1,6 @@
-import { collapseWhitespace, createPreview } from '../text';
+import { collapseWhitespace, createPreview, type TextRange } from '../text';
 import type { SearchQuery } from './query';
 import { foldWord, tokenizeText, type Token } from './tokens';
-
-/** UTF-16 indexes; `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 /** The most characters that a snippet shows before its first match. */
 const SNIPPET_CONTEXT_LENGTH = 24;

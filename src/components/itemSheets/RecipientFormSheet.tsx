@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isRetryable, type Failure } from '../../../domain/errors';
+import { findState } from '../../../domain/itemEdits';
 import { canManageProject } from '../../../domain/rights';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
@@ -63,7 +64,7 @@ export function RecipientFormSheet({
       return <Notice kind="warning" message={blocker} />;
     }
     if (failure?.reason === 'conflict') {
-      const stateName = project.states.find(state => state.id === item.stateId)?.name;
+      const stateName = findState(project, item.stateId)?.name;
       const assignee = item.assigneeId === profile.id ? 'you' : assigneeName;
       const message = `${item.key} is now ${stateName}, with ${assignee}. Send again if this still applies.`;
       return <Notice kind="error" title={failure.message} message={message} />;

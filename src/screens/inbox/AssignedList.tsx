@@ -1,6 +1,7 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { isGroupHeader, type InboxRow } from '../../../domain/inbox/rows';
+import { formatNumber } from '../../../domain/text';
 import { SectionHeader } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectGroupBy, selectInboxRows, selectSort } from '../../store/selectors/inbox';
@@ -54,7 +55,7 @@ export const AssignedList = memo(function AssignedListView() {
       return (
         <SectionHeader
           title={row.title}
-          count={row.itemCount.toLocaleString('en')}
+          count={formatNumber(row.itemCount)}
           isFolded={row.isFolded}
           onToggle={toggleGroup}
           style={styles.header}

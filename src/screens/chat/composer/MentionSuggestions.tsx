@@ -1,8 +1,7 @@
-import { countBy } from 'es-toolkit';
 import { ScrollView, View } from 'react-native';
 import { ROLE_LABELS } from '../../../../domain/labels';
+import { findNamesakeIds } from '../../../../domain/memberSearch';
 import type { User } from '../../../../domain/models';
-import { foldText } from '../../../../domain/text';
 import { AppText, Avatar, Card, Touchable } from '../../../components/ui';
 import { createThemedStyles } from '../../../theme';
 
@@ -17,7 +16,7 @@ export function MentionSuggestions({ users, onPick }: { users: User[]; onPick(us
     return null;
   }
 
-  const userCountsByName = countBy(users, user => foldText(user.displayName));
+  const namesakeIds = findNamesakeIds(users);
   return (
     <Card variant="raised" style={styles.card}>
       <ScrollView
@@ -33,7 +32,7 @@ export function MentionSuggestions({ users, onPick }: { users: User[]; onPick(us
               <AppText variant="smallMedium" numberOfLines={1}>
                 {user.displayName}
               </AppText>
-              {userCountsByName[foldText(user.displayName)] !== 1 && (
+              {namesakeIds.includes(user.id) && (
                 <AppText variant="meta" color="faint" numberOfLines={1}>
                   {user.email}
                 </AppText>
