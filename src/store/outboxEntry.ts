@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { failureSchema } from '../../domain/errors';
 import type { WorkItem } from '../../domain/models';
-import { queuedWriteSchema, type QueuedWrite } from '../../domain/queuedWrites';
+import { getTargetId, queuedWriteSchema, type QueuedWrite } from '../../domain/queuedWrites';
 
 export const outboxEntrySchema = z.object({
   /** The `clientId` of every attempt. */
@@ -41,4 +41,13 @@ export function createOutboxEntry(
 ): NewOutboxEntry {
   const { id: itemId, projectId, key: itemKey, title: itemTitle } = item;
   return { id, itemId, projectId, itemKey, itemTitle, write, queuedAt: Date.now() };
+}
+
+export function getEntryItem({ itemId, projectId, itemKey, itemTitle }: OutboxEntry): OutboxItem {
+  return { id: itemId, projectId, key: itemKey, title: itemTitle };
+}
+
+/** The id of the message, comment or time entry that `entry` creates or changes. */
+export function getDocumentId(entry: OutboxEntry): string {
+  return getTargetId(entry.write) ?? entry.id;
 }

@@ -1,18 +1,17 @@
 import { resolveMentionIds } from '../../domain/mentions';
 import { getTargetId, type QueuedWrite } from '../../domain/queuedWrites';
 import type { AppThunk } from '../store/createStore';
-import type { OutboxEntry } from '../store/outboxEntry';
+import { getEntryItem, type OutboxEntry } from '../store/outboxEntry';
 import { selectProjectMembers } from '../store/selectors/directory';
 import { selectRefusedEntries } from '../store/selectors/outbox';
 import { writeRetried } from '../store/slices/outbox';
 import { queueWrite } from './queueWrite';
 
 function replaceWrite(entry: OutboxEntry, write: QueuedWrite): AppThunk {
-  const { itemId: id, projectId, itemKey: key, itemTitle: title } = entry;
   return (dispatch, getState) => {
     // In a double tap, the first tap has already replaced the entry.
     if (getState().outbox.entries[entry.id]) {
-      dispatch(queueWrite({ id, projectId, key, title }, write, { replacesId: entry.id }));
+      dispatch(queueWrite(getEntryItem(entry), write, { replacesId: entry.id }));
     }
   };
 }

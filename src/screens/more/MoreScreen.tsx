@@ -5,8 +5,7 @@ import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Badge, IconCircle, ListGroup, ListRow, Screen, TitleHeader } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectRefusedEntries } from '../../store/selectors/outbox';
-import { selectUnsentCount } from '../../store/selectors/unsentCount';
+import { selectRefusedEntries, selectUnsentCount } from '../../store/selectors/outbox';
 import { ProfileCard } from './ProfileCard';
 import { ReceivedInvitations } from './ReceivedInvitations';
 

@@ -1,7 +1,7 @@
 import { formatCount } from '../../../domain/text';
 import { ConfirmDialog, Notice } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectUnsentCount } from '../../store/selectors/unsentCount';
+import { selectUnsentCount } from '../../store/selectors/outbox';
 import { sessionEnded } from '../../store/slices/session';
 
 export function SignOutDialog({ isVisible, onClose }: { isVisible: boolean; onClose(): void }) {

@@ -1,7 +1,8 @@
 import { AppError, toFailure } from '../../../domain/errors';
 import { createComment, createItem } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
-import { deleteComment, discardCommentWrites, editComment } from '../../usecases/changeComment';
+import { deleteComment, editComment } from '../../usecases/changeComment';
+import { discardRefusedWrites } from '../../usecases/discardRefusedWrites';
 import { queueWrite } from '../../usecases/queueWrite';
 import { commentSaved, itemDetailsReceived } from '../slices/itemDetails';
 import { writeRefused } from '../slices/outbox';
@@ -69,7 +70,7 @@ test('a refused edit shows the typed text until it is discarded', () => {
   refuseFirstEntry();
   expect(getBodies()).toEqual(['Edited']);
 
-  store.dispatch(discardCommentWrites('stored'));
+  store.dispatch(discardRefusedWrites('stored'));
   expect(getBodies()).toEqual(['Stored']);
 });
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CommentKind, ItemComment } from '../../../domain/models';
-import { getTargetId } from '../../../domain/queuedWrites';
+import { getDocumentId } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
 import { createEntrySelector, type OutboxEntryOf } from './outbox';
 import { selectUserId } from './session';
@@ -56,7 +56,7 @@ export const selectCommentRows = createSelector(
           ...rows,
         ];
       }
-      const commentId = getTargetId(write) ?? id;
+      const commentId = getDocumentId(entry);
       rows = rows.flatMap(row => (row.id === commentId ? (applyEntry(row, entry) ?? []) : row));
     }
     return rows;

@@ -38,3 +38,6 @@ export function createEntrySelector<Kind extends WriteKind>(...kinds: Kind[]) {
     { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
   );
 }
+
+export const selectUnsentCount = (state: RootState) =>
+  selectWaitingEntries(state).length + selectRefusedEntries(state).length;

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy, pick } from 'es-toolkit';
 import type { TimeEntry } from '../../../domain/models';
-import { getTargetId } from '../../../domain/queuedWrites';
 import { sumHours } from '../../../domain/timeEntries';
+import { getDocumentId } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
 import { selectCurrentWeek } from './device';
 import { createEntrySelector, type OutboxEntryOf } from './outbox';
@@ -42,7 +42,7 @@ function applyTimeWrites(
   const rowsById = new Map<string, TimeRow>(records.map(record => [record.id, record]));
   for (const outboxEntry of outboxEntries) {
     const { write, status, itemId, projectId, queuedAt: createdAt } = outboxEntry;
-    const id = getTargetId(write) ?? outboxEntry.id;
+    const id = getDocumentId(outboxEntry);
     const row = rowsById.get(id);
 
     if (write.kind === 'logTime') {

@@ -1,8 +1,8 @@
 import { toFailure } from '../../../domain/errors';
 import type { ChatMessage, ItemComment } from '../../../domain/models';
-import { getTargetId, type DocumentWrite } from '../../../domain/queuedWrites';
+import type { DocumentWrite } from '../../../domain/queuedWrites';
 import type { Repositories } from '../../repositories';
-import type { OutboxEntry } from '../../store/outboxEntry';
+import { getDocumentId, type OutboxEntry } from '../../store/outboxEntry';
 
 function writeDocument(
   { chat, comments }: Repositories,
@@ -32,9 +32,10 @@ function writeDocument(
 /** Reads the server's copy of the document that `entry` writes. */
 export function fetchWrittenDocument(
   { chat, comments }: Repositories,
-  { id, itemId, write }: OutboxEntry,
+  entry: OutboxEntry,
 ): Promise<ChatMessage | ItemComment | null> {
-  const documentId = getTargetId(write) ?? id;
+  const { itemId, write } = entry;
+  const documentId = getDocumentId(entry);
   return write.kind === 'sendMessage' || 'messageId' in write
     ? chat.fetchMessage(itemId, documentId)
     : comments.fetchComment(documentId);

@@ -2,8 +2,8 @@ import { call, put, select } from 'typed-redux-saga';
 import { getLocalTimeZone } from '../../../domain/calendar';
 import { applyItemEdit } from '../../../domain/itemEdits';
 import type { OperationInput, OperationName } from '../../../domain/operations';
-import { getTargetId, type OperationWrite } from '../../../domain/queuedWrites';
-import type { OutboxEntry } from '../../store/outboxEntry';
+import type { OperationWrite } from '../../../domain/queuedWrites';
+import { getDocumentId, type OutboxEntry } from '../../store/outboxEntry';
 import type { RootState } from '../../store/rootReducer';
 import { selectProject } from '../../store/selectors/directory';
 import type { OutboxEntryOf } from '../../store/selectors/outbox';
@@ -51,7 +51,7 @@ function* sendTimeEntry(entry: OutboxEntry, write: WriteOf<'logTime' | 'updateTi
   const project = yield* select(selectProject, projectId);
   if (project) {
     const userId = yield* select(selectUserId);
-    const identity = { id: getTargetId(write) ?? entry.id, itemId, projectId, userId };
+    const identity = { id: getDocumentId(entry), itemId, projectId, userId };
     yield* put(
       timeEntrySaved({ ...identity, ...fields, orgId: project.orgId, createdAt: entry.queuedAt }),
     );

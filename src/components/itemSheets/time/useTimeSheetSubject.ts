@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { TimeEntry } from '../../../../domain/models';
 import { useRetainedValue } from '../../../hooks/useRetainedValue';
 import { useAppSelector } from '../../../hooks/useStore';
-import type { OutboxItem } from '../../../store/outboxEntry';
+import { getEntryItem, type OutboxItem } from '../../../store/outboxEntry';
 import type { RootState } from '../../../store/rootReducer';
 import { selectItem } from '../../../store/selectors/items';
 import { selectWeekTimeRows } from '../../../store/selectors/timeEntries';
@@ -24,9 +24,9 @@ function selectRefusedSubject(state: RootState, outboxEntryId: string): TimeShee
   if (!entry || !('hours' in entry.write)) {
     return null;
   }
-  const { itemId, projectId, itemKey, itemTitle, write } = entry;
+  const { write } = entry;
   return {
-    item: { id: itemId, projectId, key: itemKey, title: itemTitle },
+    item: getEntryItem(entry),
     initialValues: write,
     timeEntryId: write.kind === 'updateTimeEntry' ? write.entryId : undefined,
     replacesId: outboxEntryId,

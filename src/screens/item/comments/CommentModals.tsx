@@ -6,7 +6,8 @@ import type { OutboxItem } from '../../../store/outboxEntry';
 import type { CommentRow } from '../../../store/selectors/comments';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
 import { toastShown } from '../../../store/slices/toast';
-import { deleteComment, discardCommentWrites } from '../../../usecases/changeComment';
+import { deleteComment } from '../../../usecases/changeComment';
+import { discardRefusedWrites } from '../../../usecases/discardRefusedWrites';
 import { EditCommentSheet } from './EditCommentSheet';
 
 export interface CommentRequest {
@@ -56,7 +57,7 @@ export function CommentModals({ item, request, onChange }: CommentModalsProps) {
   ];
 
   const confirmRemoval = ({ id }: CommentRow) => {
-    dispatch(isDiscarding ? discardCommentWrites(id) : deleteComment(item, id));
+    dispatch(isDiscarding ? discardRefusedWrites(id) : deleteComment(item, id));
     closeModal();
   };
 
