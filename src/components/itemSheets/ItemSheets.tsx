@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
+import type { SheetControls } from '../../hooks/useSheet';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import type { RootState } from '../../store/rootReducer';
@@ -10,7 +11,7 @@ import { RouteSheet } from './RouteSheet';
 import { ShareSheet } from './ShareSheet';
 import { TimeSheet } from './time/TimeSheet';
 import { useTimeSheetSubject } from './time/useTimeSheetSubject';
-import type { ItemSheetRequest, SheetVisibility } from './types';
+import type { ItemSheetRequest } from './types';
 
 export type { ItemSheetRequest };
 
@@ -48,7 +49,7 @@ function selectItemWithProject(state: RootState, itemId: string) {
   return item && project ? { item, project } : null;
 }
 
-interface RecipientSheetHostProps extends SheetVisibility {
+interface RecipientSheetHostProps extends SheetControls {
   kind: keyof typeof RECIPIENT_SHEETS;
   itemId: string;
 }
@@ -63,10 +64,7 @@ function RecipientSheetHost({ kind, itemId, ...visibility }: RecipientSheetHostP
   return subject && <RecipientSheet {...subject} {...visibility} />;
 }
 
-function TimeSheetHost({
-  request,
-  ...visibility
-}: SheetVisibility & { request: ItemSheetRequest }) {
+function TimeSheetHost({ request, ...visibility }: SheetControls & { request: ItemSheetRequest }) {
   const subject = useTimeSheetSubject(request);
   return subject && <TimeSheet {...subject} {...visibility} />;
 }

@@ -6,6 +6,7 @@ import { itemInputs } from '../../../domain/operations/items';
 import { getFirstName } from '../../../domain/people';
 import { getRejectedState } from '../../../domain/workflow';
 import { useOperation } from '../../hooks/useOperation';
+import { useSeenVersion } from '../../hooks/useSeenVersion';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectHandOverRecipients } from '../../store/selectors/recipients';
@@ -14,7 +15,6 @@ import { MemberPicker } from '../MemberPicker';
 import { FormTextField } from '../ui';
 import { RecipientFormSheet } from './RecipientFormSheet';
 import type { ItemSheetProps } from './types';
-import { useHandOverVersion } from './useHandOverVersion';
 
 const formSchema = itemInputs.rejectItem.omit({ itemId: true, version: true });
 
@@ -23,7 +23,7 @@ export function RejectSheet(props: ItemSheetProps) {
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(state => selectHandOverRecipients(state, item));
   const { submit, isBusy, failure } = useOperation('rejectItem');
-  const getVersion = useHandOverVersion(item, failure);
+  const { getVersion } = useSeenVersion(item, failure);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

@@ -5,6 +5,7 @@ import { LIMITS } from '../../../domain/limits';
 import { itemInputs } from '../../../domain/operations/items';
 import { getFirstName } from '../../../domain/people';
 import { useOperation } from '../../hooks/useOperation';
+import { useSeenVersion } from '../../hooks/useSeenVersion';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectHandOverRecipients } from '../../store/selectors/recipients';
@@ -13,7 +14,6 @@ import { MemberPicker } from '../MemberPicker';
 import { Chooser, FormTextField } from '../ui';
 import { RecipientFormSheet } from './RecipientFormSheet';
 import type { ItemSheetProps } from './types';
-import { useHandOverVersion } from './useHandOverVersion';
 
 const formSchema = itemInputs.routeItem.omit({ itemId: true, version: true });
 
@@ -25,7 +25,7 @@ export function RouteSheet(props: ItemSheetProps) {
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(state => selectHandOverRecipients(state, item));
   const { submit, isBusy, failure } = useOperation('routeItem');
-  const getVersion = useHandOverVersion(item, failure);
+  const { getVersion } = useSeenVersion(item, failure);
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),

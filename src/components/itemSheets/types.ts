@@ -1,4 +1,5 @@
 import type { Project, WorkItem } from '../../../domain/models';
+import type { SheetControls } from '../../hooks/useSheet';
 
 export type ItemSheetRequest =
   | { kind: 'route' | 'reject' | 'share' | 'logTime'; itemId: string }
@@ -7,13 +8,7 @@ export type ItemSheetRequest =
   /** Corrects a time entry, or an edit of one, that the server refused. */
   | { kind: 'redoTime'; outboxEntryId: string };
 
-export interface SheetVisibility {
-  isVisible: boolean;
-  onClose(): void;
-  onHidden(): void;
-}
-
-export interface ItemSheetProps extends SheetVisibility {
+export interface ItemSheetProps extends SheetControls {
   item: WorkItem;
   project: Project;
 }

@@ -5,12 +5,11 @@ import type { WorkItem } from '../../../domain/models';
 import { createPreview, truncateText } from '../../../domain/text';
 import { formatClockTime } from '../../../domain/timeText';
 import { ActionSheet, ConfirmDialog, type SheetAction } from '../../components/ui';
-import { useServices } from '../../hooks/useServices';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectMessage, type DisplayedMessage } from '../../store/selectors/chatMessages';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectUserId } from '../../store/selectors/session';
-import { toastShown } from '../../store/slices/toast';
 import { deleteMessage } from '../../usecases/deleteMessage';
 import { useMessageSpans, useOpenLink } from './useMessageSpans';
 
@@ -38,7 +37,7 @@ export function MessageMenu({
   onClose,
 }: MessageMenuProps) {
   const dispatch = useAppDispatch();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const openLink = useOpenLink();
   const userId = useAppSelector(selectUserId);
   const authorName = useAppSelector(state => message && selectUserName(state, message.authorId));
@@ -47,11 +46,6 @@ export function MessageMenu({
   );
   const spans = useMessageSpans(message ?? NO_CONTENT);
   const [deletionId, setDeletionId] = useState<string | null>(null);
-
-  const copyText = (text: string) => {
-    clipboard.setString(text);
-    dispatch(toastShown({ message: 'Message copied' }));
-  };
 
   const listActions = ({ id, authorId, body, sendEntry }: DisplayedMessage): SheetAction[] => {
     const isOwn = authorId === userId;
@@ -64,7 +58,7 @@ export function MessageMenu({
       },
       canWrite &&
         !isRefused && { label: 'Reply', icon: 'arrow-undo-outline', onPress: () => onReply(id) },
-      { label: 'Copy', icon: 'copy-outline', onPress: () => copyText(body) },
+      { label: 'Copy', icon: 'copy-outline', onPress: () => copyText(body, 'Message copied') },
       isOwn && canWrite && { label: 'Edit', icon: 'create-outline', onPress: () => onEdit(id) },
       isOwn &&
         (canWrite || isRefused) && {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { ItemLabel } from '../../components/ItemLabel';
+import { getMuteToggle } from '../../components/muteToggle';
 import { ActionSheet, type SheetAction } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { Conversation } from '../../store/selectors/conversations';
@@ -25,8 +26,7 @@ export function ConversationMenu({ conversation, onClose }: ConversationMenuProp
         onPress: () => dispatch(markChatSeen(item.id)),
       },
       {
-        label: isMuted ? 'Unmute' : 'Mute',
-        icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+        ...getMuteToggle(isMuted),
         onPress: () => dispatch(setItemMuted(item.id, !isMuted)),
       },
       {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { DENIAL_FAILURES, type ItemDenial } from '../../../domain/itemDenial';
 import { AppText, Card, EmptyState } from '../../components/ui';
-import { useServices } from '../../hooks/useServices';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsForeground } from '../../store/selectors/device';
@@ -33,7 +33,7 @@ interface DeniedItemProps {
 export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItemProps) {
   const store = useStore<RootState>();
   const navigation = useNavigation();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const isFocused = useIsFocused();
   const isForeground = useAppSelector(selectIsForeground);
   const unsentText = useAppSelector(state => selectUnsentText(state, itemId));
@@ -61,8 +61,7 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
   };
 
   const copyAndLeave = () => {
-    clipboard.setString(unsentText);
-    store.dispatch(toastShown({ message: 'Copied' }));
+    copyText(unsentText);
     discardAndLeave();
   };
 

@@ -6,10 +6,11 @@ import { ITEM_TYPE_LABELS } from '../../../domain/labels';
 import type { Project, WorkItem } from '../../../domain/models';
 import { canManageProject } from '../../../domain/rights';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { getMuteToggle } from '../../components/muteToggle';
 import { StateBadge } from '../../components/StateBadge';
 import { ActionSheet, IconButton, StackHeader, type SheetAction } from '../../components/ui';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useProfile } from '../../hooks/useProfile';
-import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectIsMuted } from '../../store/selectors/settings';
@@ -28,7 +29,7 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const profile = useProfile();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const isMuted = useAppSelector(state => selectIsMuted(state, item.id));
   const editBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'edit'));
   const deleteBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'delete'));
@@ -36,8 +37,7 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
 
   const memberActions: SheetAction[] = [
     {
-      label: isMuted ? 'Unmute' : 'Mute',
-      icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+      ...getMuteToggle(isMuted),
       onPress: () => {
         if (dispatch(setItemMuted(item.id, !isMuted))) {
           dispatch(toastShown({ message: `Alerts for ${item.key} are ${isMuted ? 'on' : 'off'}` }));
@@ -47,10 +47,7 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
     {
       label: 'Copy link',
       icon: 'link-outline',
-      onPress: () => {
-        clipboard.setString(buildItemLink(item.key));
-        dispatch(toastShown({ message: 'Link copied' }));
-      },
+      onPress: () => copyText(buildItemLink(item.key), 'Link copied'),
     },
   ];
   const leadActions: SheetAction[] = [

@@ -1,6 +1,7 @@
 import type { ItemNotification } from '../../../domain/models';
 import { getNotificationHeadline } from '../../../domain/notificationText';
 import { ItemLabel } from '../../components/ItemLabel';
+import { getMuteToggle } from '../../components/muteToggle';
 import { ActionSheet, type SheetAction } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsMuted } from '../../store/selectors/settings';
@@ -19,12 +20,13 @@ export function NotificationMenu({ notification, onClose }: NotificationMenuProp
   const isMuted = useAppSelector(
     state => notification !== null && selectIsMuted(state, notification.itemId),
   );
+  const muteToggle = getMuteToggle(isMuted);
 
   const listActions = ({ id, read, itemId, itemKey }: ItemNotification): SheetAction[] => [
     { ...getReadToggle(read), onPress: () => dispatch(setNotificationsRead([id], !read)) },
     {
-      label: `${isMuted ? 'Unmute' : 'Mute'} ${itemKey}`,
-      icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+      label: `${muteToggle.label} ${itemKey}`,
+      icon: muteToggle.icon,
       onPress: () => dispatch(setItemMuted(itemId, !isMuted)),
     },
   ];

@@ -5,6 +5,7 @@ import { createNotificationEvent, getEventDestination } from '../../../domain/al
 import type { ItemNotification } from '../../../domain/models';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Button, Screen, SectionHeader } from '../../components/ui';
+import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline, selectToday } from '../../store/selectors/device';
 import {
@@ -25,10 +26,11 @@ import {
   type NotificationListRow,
 } from './notificationRows';
 import { NotificationsHeader } from './NotificationsHeader';
-import { useCurrentTime } from './useCurrentTime';
 
 /** A new notification comes into view near the top, and moves nothing further down. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 80 };
+
+const CLOCK_INTERVAL_MS = 30_000;
 
 const getRowId = (row: NotificationListRow) => row.id;
 const getRowType = (row: NotificationListRow) => row.type;
@@ -37,7 +39,7 @@ export function NotificationsScreen() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const now = useCurrentTime();
+  const now = useNow(CLOCK_INTERVAL_MS);
   const today = useAppSelector(selectToday);
   const [filter, setFilter] = useState<NotificationFilter>('all');
   const [menuNotification, setMenuNotification] = useState<ItemNotification | null>(null);

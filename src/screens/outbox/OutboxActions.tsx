@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { Button } from '../../components/ui';
-import { useServices } from '../../hooks/useServices';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { OutboxEntry } from '../../store/outboxEntry';
 import { selectIsOnline } from '../../store/selectors/device';
-import { toastShown } from '../../store/slices/toast';
 import { createThemedStyles } from '../../theme';
 import { retryWrite } from '../../usecases/resendWrite';
 
@@ -23,7 +22,7 @@ interface OutboxActionsProps extends OutboxHandlers {
 export function OutboxActions({ entry, content, onEdit, onDiscard }: OutboxActionsProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const isOnline = useAppSelector(selectIsOnline);
   const { status, failure, write } = entry;
   const isRefused = status === 'refused';
@@ -31,17 +30,12 @@ export function OutboxActions({ entry, content, onEdit, onDiscard }: OutboxActio
   const canEdit = canResend && ('body' in write || 'hours' in write);
   const canRetry = canResend || (status === 'postponed' && isOnline);
 
-  const copyContent = () => {
-    clipboard.setString(content);
-    dispatch(toastShown({ message: 'Copied' }));
-  };
-
   return (
     <View style={styles.actions}>
       {isRefused && (
         <Button variant="text" tone="red" label="Discard" onPress={() => onDiscard(entry)} />
       )}
-      {content !== '' && <Button variant="text" label="Copy" onPress={copyContent} />}
+      {content !== '' && <Button variant="text" label="Copy" onPress={() => copyText(content)} />}
       {canEdit && <Button variant="text" label="Edit" onPress={() => onEdit(entry)} />}
       {canRetry && (
         <Button

@@ -4,13 +4,13 @@ import { v4 as createUuid } from 'uuid';
 import { entryHoursTextField } from '../../../../domain/hours';
 import { LIMITS } from '../../../../domain/limits';
 import { formatCount } from '../../../../domain/text';
+import type { SheetControls } from '../../../hooks/useSheet';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
 import { deleteTimeEntry } from '../../../usecases/deleteTimeEntry';
 import { saveTimeEntry } from '../../../usecases/saveTimeEntry';
 import { ItemLabel } from '../../ItemLabel';
 import { Button, ButtonRow, FormTextField, Notice, Sheet } from '../../ui';
-import type { SheetVisibility } from '../types';
 import { EntryDateField } from './EntryDateField';
 import { HoursField } from './HoursField';
 import { useTimeForm } from './useTimeForm';
@@ -23,7 +23,7 @@ export function TimeSheet({
   timeEntryId,
   replacesId,
   ...visibility
-}: TimeSheetSubject & SheetVisibility) {
+}: TimeSheetSubject & SheetControls) {
   const dispatch = useAppDispatch();
   const blocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'logTime'));
   const [writeId] = useState(() => createUuid());

@@ -1,11 +1,10 @@
 import { createPreview } from '../../../../domain/text';
 import { ActionSheet, ConfirmDialog, type SheetAction } from '../../../components/ui';
-import { useServices } from '../../../hooks/useServices';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { OutboxItem } from '../../../store/outboxEntry';
 import type { CommentRow } from '../../../store/selectors/comments';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
-import { toastShown } from '../../../store/slices/toast';
 import { deleteComment } from '../../../usecases/changeComment';
 import { discardRefusedWrites } from '../../../usecases/discardRefusedWrites';
 import { EditCommentSheet } from './EditCommentSheet';
@@ -25,7 +24,7 @@ interface CommentModalsProps {
 /** What an author can do with their own comment. */
 export function CommentModals({ item, request, onChange }: CommentModalsProps) {
   const dispatch = useAppDispatch();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const disabledReason =
     useAppSelector(state => selectItemActionBlocker(state, item.id, 'comment')) ?? undefined;
   const preview = request ? `“${createPreview(request.comment.body)}”` : undefined;
@@ -42,10 +41,7 @@ export function CommentModals({ item, request, onChange }: CommentModalsProps) {
     {
       label: 'Copy text',
       icon: 'copy-outline',
-      onPress: () => {
-        clipboard.setString(comment.body);
-        dispatch(toastShown({ message: 'Copied' }));
-      },
+      onPress: () => copyText(comment.body),
     },
     {
       label: 'Delete',
