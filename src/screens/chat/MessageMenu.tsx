@@ -6,12 +6,13 @@ import { createPreview, truncateText } from '../../../domain/text';
 import { formatClockTime } from '../../../domain/timeText';
 import { ActionSheet, ConfirmDialog, type SheetAction } from '../../components/ui';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useMessageSpans } from '../../hooks/useMessageSpans';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectMessage, type DisplayedMessage } from '../../store/selectors/chatMessages';
 import { selectUserName } from '../../store/selectors/directory';
 import { selectUserId } from '../../store/selectors/session';
 import { deleteMessage } from '../../usecases/deleteMessage';
-import { useMessageSpans, useOpenLink } from './useMessageSpans';
 
 const NO_CONTENT: MessageContent = { body: '', mentions: [] };
 const LINK_LABEL_LENGTH = 40;

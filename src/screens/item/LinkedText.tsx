@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { AppText, TextSpan } from '../../components/ui';
-import { useMessageSpans, useOpenLink } from '../chat/useMessageSpans';
+import { useMessageSpans } from '../../hooks/useMessageSpans';
+import { useOpenLink } from '../../hooks/useOpenLink';
 
 const NO_MENTIONS: string[] = [];
 

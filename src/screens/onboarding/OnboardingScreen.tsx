@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFirstName } from '../../../domain/people';
+import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { HeroScreen } from '../../components/HeroScreen';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Button, Notice } from '../../components/ui';
@@ -10,7 +11,6 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { sessionEnded } from '../../store/slices/session';
 import { LaunchScreen } from '../launch/LaunchScreen';
-import { DeleteAccountDialog } from '../settings/DeleteAccountDialog';
 import { CreateOrganizationForm } from './CreateOrganizationForm';
 import { JoinCard } from './JoinCard';
 

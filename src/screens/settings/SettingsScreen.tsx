@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { NEEDS_CONNECTION_TEXT } from '../../components/OfflineNotice';
 import {
   AppText,
@@ -19,7 +20,6 @@ import { selectIsOnline } from '../../store/selectors/device';
 import { themeChosen, type ThemeChoice } from '../../store/slices/device';
 import { createThemedStyles } from '../../theme';
 import { APP_VERSION } from './appVersion';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { NameSheet } from './NameSheet';
 import { NotificationSettings } from './NotificationSettings';
 import { SignOutDialog } from './SignOutDialog';

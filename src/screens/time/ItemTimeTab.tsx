@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
+import { ListPlaceholder } from '../../components/ListPlaceholder';
+import { ShowEarlierButton } from '../../components/ShowEarlierButton';
 import { AppText, Button, ListGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectItemTimeRows, selectTimeEntryPage } from '../../store/selectors/timeEntries';
 import { createThemedStyles } from '../../theme';
-import { ListPlaceholder } from '../item/ListPlaceholder';
-import { ShowEarlierButton } from '../item/ShowEarlierButton';
 import { AuthorTimeRow } from './AuthorTimeRow';
 
 /** Everyone's time on `item`. It has no scroll view of its own. */

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { isRightToLeft, type MessageContent } from '../../../../domain/messageText';
 import { AppText, TextSpan } from '../../../components/ui';
-import { useMessageSpans, useOpenLink } from '../useMessageSpans';
+import { useMessageSpans } from '../../../hooks/useMessageSpans';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 
 interface MessageTextProps {
   message: MessageContent;

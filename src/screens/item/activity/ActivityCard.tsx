@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import type { WorkItem } from '../../../../domain/models';
 import { PAGE_SIZE } from '../../../../domain/page';
 import { ItemLabel } from '../../../components/ItemLabel';
+import { ListPlaceholder } from '../../../components/ListPlaceholder';
+import { ShowEarlierButton } from '../../../components/ShowEarlierButton';
 import { AppText, Button, Card, Sheet } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWatch } from '../../../hooks/useWatch';
 import { selectActivity } from '../../../store/selectors/activity';
 import { createThemedStyles } from '../../../theme';
-import { ListPlaceholder } from '../ListPlaceholder';
-import { ShowEarlierButton } from '../ShowEarlierButton';
 import { ActivityPreview, ActivityTimeline } from './ActivityList';
 
 const PREVIEW_ROW_COUNT = 2;

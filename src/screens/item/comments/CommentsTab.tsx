@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import type { CommentKind, WorkItem } from '../../../../domain/models';
+import { ListPlaceholder } from '../../../components/ListPlaceholder';
+import { ShowEarlierButton } from '../../../components/ShowEarlierButton';
 import { AppText } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectCommentPage, selectCommentRows } from '../../../store/selectors/comments';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
 import { createThemedStyles } from '../../../theme';
-import { ListPlaceholder } from '../ListPlaceholder';
-import { ShowEarlierButton } from '../ShowEarlierButton';
 import { CommentComposer } from './CommentComposer';
 import { CommentListItem } from './CommentListItem';
 import type { CommentRequest } from './CommentModals';

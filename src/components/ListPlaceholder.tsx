@@ -1,7 +1,7 @@
-import { AppText, Skeleton, SkeletonGroup } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
-import { createThemedStyles } from '../../theme';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsOnline } from '../store/selectors/device';
+import { createThemedStyles } from '../theme';
+import { AppText, Skeleton, SkeletonGroup } from './ui';
 
 /** Stands in for a list that is not cached. `listName` is lowercase, such as "comments". */
 export function ListPlaceholder({ listName }: { listName: string }) {

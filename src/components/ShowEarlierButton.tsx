@@ -1,6 +1,6 @@
-import { Button } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsOnline } from '../store/selectors/device';
+import { Button } from './ui';
 
 interface ShowEarlierButtonProps {
   /** Lowercase, such as "comments". */

@@ -1,10 +1,10 @@
 import type { Store } from '@reduxjs/toolkit';
 import { useStore } from 'react-redux';
-import { isRetryable, type Failure } from '../../../domain/errors';
-import { useOperation } from '../../hooks/useOperation';
-import type { RootState } from '../../store/rootReducer';
-import { selectUserId } from '../../store/selectors/session';
-import { sessionEnded } from '../../store/slices/session';
+import { isRetryable, type Failure } from '../../domain/errors';
+import type { RootState } from '../store/rootReducer';
+import { selectUserId } from '../store/selectors/session';
+import { sessionEnded } from '../store/slices/session';
+import { useOperation } from './useOperation';
 
 /**
  * The server deletes the profile before it replies, so the profile listener can end the session

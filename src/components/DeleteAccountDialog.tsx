@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { FORMER_MEMBER_NAME } from '../../../domain/people';
-import { NEEDS_CONNECTION_TEXT, OfflineNotice } from '../../components/OfflineNotice';
-import { ConfirmDialog, TextField } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsOnline } from '../../store/selectors/device';
-import { selectOrganizationName } from '../../store/selectors/organization';
-import { selectOrgId } from '../../store/selectors/session';
-import { useDeleteAccount } from './useDeleteAccount';
+import { FORMER_MEMBER_NAME } from '../../domain/people';
+import { useDeleteAccount } from '../hooks/useDeleteAccount';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsOnline } from '../store/selectors/device';
+import { selectOrganizationName } from '../store/selectors/organization';
+import { selectOrgId } from '../store/selectors/session';
+import { NEEDS_CONNECTION_TEXT, OfflineNotice } from './OfflineNotice';
+import { ConfirmDialog, TextField } from './ui';
 
 const CONFIRMATION_WORD = 'DELETE';
 
