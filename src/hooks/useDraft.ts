@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import type { RootState } from '../store/rootReducer';
 import { selectIsForeground } from '../store/selectors/device';
-import { draftChanged, type Draft } from '../store/slices/drafts';
+import { draftChanged, isBlankDraft, type Draft } from '../store/slices/drafts';
 import { useAppSelector } from './useStore';
 
 const SAVE_INTERVAL_MS = 300;
@@ -28,6 +28,20 @@ export function useDraft(key: string, initialDraft = EMPTY_DRAFT) {
     [key, store],
   );
   useEffect(() => saveDraft.flush, [saveDraft, isForeground]);
+
+  // The stack can hold two screens of one item, and each must follow what the other saves.
+  useEffect(() => {
+    let previousDraft = store.getState().drafts[key];
+    return store.subscribe(() => {
+      const storedDraft = store.getState().drafts[key];
+      const ownDraft = isBlankDraft(draftRef.current) ? undefined : draftRef.current;
+      if (storedDraft !== previousDraft && storedDraft !== ownDraft) {
+        draftRef.current = storedDraft ?? EMPTY_DRAFT;
+        setDraft(draftRef.current);
+      }
+      previousDraft = storedDraft;
+    });
+  }, [key, store]);
 
   const changeDraft = useCallback(
     (nextDraft: Draft) => {

@@ -12,6 +12,10 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+export function isBlankDraft({ text }: Draft): boolean {
+  return text.trim() === '';
+}
+
 export function getDraftKey(kind: 'chat' | CommentKind, itemId: string): string {
   return `${kind}:${itemId}`;
 }
@@ -47,7 +51,7 @@ export const draftsSlice = createSlice({
   reducers: {
     /** A blank `text` removes the draft. */
     draftChanged(state, { payload }: PayloadAction<{ key: string; draft: Draft }>) {
-      if (payload.draft.text.trim() === '') {
+      if (isBlankDraft(payload.draft)) {
         delete state[payload.key];
       } else {
         state[payload.key] = payload.draft;
