@@ -33,7 +33,7 @@ describe('parseHours', () => {
     ['1:50', 'Try 1.75 or 2.'],
     ['20m', 'Try 0.25 or 0.5.'],
     ['5m', 'Try 0.25.'],
-  ])('names the neighbours of %j', (text, suggestion) => {
+  ])('names the nearest valid values to %j', (text, suggestion) => {
     expect(parseHours(text).message).toBe(`Hours go in steps of 0.25. ${suggestion}`);
   });
 

@@ -49,10 +49,12 @@ export function parseHours(text: string): ParsedHours {
   const hours = Number(match[1]) + Number(match[2]) / MINUTES_PER_HOUR;
   const lowerHours = Math.floor(hours / LIMITS.hoursStep) * LIMITS.hoursStep;
   if (hours !== lowerHours) {
-    const neighbours = [lowerHours, lowerHours + LIMITS.hoursStep].filter(value => value > 0);
+    const nearestValidHours = [lowerHours, lowerHours + LIMITS.hoursStep].filter(
+      value => value > 0,
+    );
     return {
       ok: false,
-      message: `Hours go in steps of ${LIMITS.hoursStep}. Try ${neighbours.join(' or ')}.`,
+      message: `Hours go in steps of ${LIMITS.hoursStep}. Try ${nearestValidHours.join(' or ')}.`,
     };
   }
   return { ok: true, hours };

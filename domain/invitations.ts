@@ -19,9 +19,9 @@ export function formatInvitationExpiry(invitation: Invitation, now: number): str
  * member, which their own document cannot show.
  */
 export function findOpenInvitations(invitations: Invitation[], user: User, now: number) {
-  const mayJoin = user.orgId === null || (isAdmin(user) && user.projectIds.length === 0);
+  const canJoin = user.orgId === null || (isAdmin(user) && user.projectIds.length === 0);
   return invitations.filter(
     invitation =>
-      mayJoin && invitation.orgId !== user.orgId && !isInvitationExpired(invitation, now),
+      canJoin && invitation.orgId !== user.orgId && !isInvitationExpired(invitation, now),
   );
 }

@@ -14,20 +14,20 @@ async function callOperation(_name, { cursor }) {
   };
 }
 
-const dispatch = thunk =>
-  thunk(dispatch, jest.fn(), { repositories: { operations: { callOperation } } });
+const dispatchThunk = thunk =>
+  thunk(dispatchThunk, jest.fn(), { repositories: { operations: { callOperation } } });
 
 test.each([
   [0, 2],
   [3, 4],
   [50, 5],
 ])('a minimum of %i items loads %i', async (minItemCount, expectedCount) => {
-  const list = await dispatch(loadItemList(FILTER, minItemCount));
+  const list = await dispatchThunk(loadItemList(FILTER, minItemCount));
   expect(list.items).toEqual(ITEMS.slice(0, expectedCount));
 });
 
 test('an item that moved to the next page is listed once', async () => {
   const firstPage = { filter: FILTER, items: ITEMS.slice(0, 2), nextCursor: '1', totalCount: 5 };
-  const list = await dispatch(loadNextItemPage(firstPage));
+  const list = await dispatchThunk(loadNextItemPage(firstPage));
   expect(list.items).toEqual(ITEMS.slice(0, 3));
 });

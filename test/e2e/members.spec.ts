@@ -69,14 +69,14 @@ test('the only member of an empty organization accepts an invitation from More',
   team,
   openDevice,
 }) => {
-  const founder = await createAccount('Noor Haddad');
-  await founder.callOperation('createOrganization', { name: 'Trial' });
+  const soleMember = await createAccount('Noor Haddad');
+  await soleMember.callOperation('createOrganization', { name: 'Trial' });
   await team.admin.callOperation('inviteMembers', {
-    emails: [founder.email],
+    emails: [soleMember.email],
     role: 'member',
     projectIds: [],
   });
-  const { page } = await openDevice(founder);
+  const { page } = await openDevice(soleMember);
 
   await page.getByRole('tab', { name: 'More' }).click();
   await getButton(page, 'Join Acme Ops').click();

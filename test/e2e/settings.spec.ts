@@ -86,9 +86,9 @@ test('deleting an account erases its stored work, even when the reply is lost', 
 });
 
 test('the only member confirms that the organization is deleted too', async ({ openDevice }) => {
-  const founder = await createAccount();
-  await founder.callOperation('createOrganization', { name: 'Trial' });
-  const { page, allowFailedRequests } = await openDevice(founder);
+  const soleMember = await createAccount();
+  await soleMember.callOperation('createOrganization', { name: 'Trial' });
+  const { page, allowFailedRequests } = await openDevice(soleMember);
   allowFailedRequests();
 
   await openMoreRow(page, 'Settings');

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { logTime, openLogTimeSheet, openTimeTab } from './support/sheets';
 import { waitForStoredText } from './support/storage';
 
-function logTimeElsewhere(account, item, hours) {
+function logTimeOnServer(account, item, hours) {
   const date = getLocalDay(Date.now());
   return account.callOperation('logTime', {
     itemId: item.id,
@@ -66,7 +66,7 @@ test('an entry that is refused after reconnecting keeps its note and can be corr
   await expect(page.getByRole('button', { name: /Fitted the sensor/ })).toContainText(
     'Waiting to send',
   );
-  await logTimeElsewhere(team.member, item, 23);
+  await logTimeOnServer(team.member, item, 23);
 
   await setOffline(false);
   await expect(page.getByRole('alert').filter({ hasText: 'Not logged' })).toContainText(
@@ -86,7 +86,7 @@ test('My week names an item outside the inbox and edits its entry, offline', asy
   openDevice,
 }) => {
   const item = await team.createItem({ assigneeId: team.admin.id, title: 'Audit the boiler' });
-  await logTimeElsewhere(team.member, item, 3);
+  await logTimeOnServer(team.member, item, 3);
   const { page, setOffline, launch } = await openDevice(team.member);
   await waitForStoredText(page, 'Audit the boiler');
   await setOffline(true);

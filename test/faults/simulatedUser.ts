@@ -96,8 +96,8 @@ export async function createSimulatedUser(user: User, items: WorkItem[]) {
     // Lets the fault strike at a varying point of the send in progress.
     await delay(variant);
     switch (fault) {
-      case 'cutConnections':
-        return client.proxy.cutConnections();
+      case 'dropConnections':
+        return client.proxy.dropConnections();
       case 'addLatency':
         return client.proxy.setLatency(variant * 2);
       case 'failRequests':

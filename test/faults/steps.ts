@@ -17,7 +17,7 @@ const ACTION_WEIGHTS = {
 };
 
 const FAULT_KINDS = [
-  'cutConnections',
+  'dropConnections',
   'addLatency',
   'failRequests',
   'dropResponses',

@@ -47,9 +47,9 @@ async function createDevice(account, { hasPush }) {
 
 /** Each fault starts before an assignment and ends after it. */
 const FAULTS = [
-  { start: () => {}, end: device => device.proxy.cutConnections() },
+  { start: () => {}, end: device => device.proxy.dropConnections() },
   { start: device => device.setNetwork(false), end: device => device.setNetwork(true) },
-  { start: device => device.kill(), end: device => device.restart() },
+  { start: device => device.killApp(), end: device => device.restart() },
   { start: device => device.restart(), end: () => {} },
 ];
 

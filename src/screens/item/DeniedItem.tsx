@@ -41,7 +41,7 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
 
   const returnHome = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
 
-  const leaveUnlessDrafted = useEffectEvent(() => {
+  const returnHomeIfNoDrafts = useEffectEvent(() => {
     // Read from the store, because a composer saves its draft on unmount, after this render.
     if (selectUnsentText(store.getState(), itemId) === '') {
       store.dispatch(toastShown({ message: DENIAL_FAILURES[denial].message }));
@@ -50,25 +50,25 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
   });
   useEffect(() => {
     if (isInView) {
-      leaveUnlessDrafted();
+      returnHomeIfNoDrafts();
     }
   }, [isInView]);
 
-  const discardAndLeave = () => {
+  const discardDraftsAndReturn = () => {
     returnHome();
     const drafts = selectItemDrafts(store.getState(), itemId);
     store.dispatch(draftsRemoved(drafts.map(draft => draft.key)));
   };
 
-  const copyAndLeave = () => {
+  const copyDraftsAndReturn = () => {
     copyText(unsentText);
-    discardAndLeave();
+    discardDraftsAndReturn();
   };
 
   const recoveryProps = {
     message: 'You had not sent this yet.',
-    action: { label: 'Copy text and go Home', onPress: copyAndLeave },
-    secondaryAction: { label: 'Discard text', onPress: discardAndLeave },
+    action: { label: 'Copy text and go Home', onPress: copyDraftsAndReturn },
+    secondaryAction: { label: 'Discard text', onPress: discardDraftsAndReturn },
     children: (
       <Card style={styles.draft}>
         <AppText selectable>{unsentText}</AppText>

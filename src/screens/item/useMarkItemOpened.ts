@@ -14,11 +14,11 @@ export function useMarkItemOpened(item: WorkItem) {
   const unreadCount = useAppSelector(
     state => selectUnreadNotifications(state).filter(({ itemId }) => itemId === item.id).length,
   );
-  const markOpened = useEffectEvent(() => dispatch(markItemOpened(item)));
+  const markCurrentItemOpened = useEffectEvent(() => dispatch(markItemOpened(item)));
 
   useEffect(() => {
     if (isFocused && isForeground) {
-      markOpened();
+      markCurrentItemOpened();
     }
   }, [isFocused, isForeground, item.assignedAt, unreadCount]);
 }

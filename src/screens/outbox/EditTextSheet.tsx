@@ -35,7 +35,7 @@ export function EditTextSheet({ entry, onClose }: EditTextSheetProps) {
     values: { body: entry && 'body' in entry.write ? entry.write.body : '' },
   });
 
-  const sendAgain = handleSubmit(({ body }) => {
+  const resendEntry = handleSubmit(({ body }) => {
     if (entry) {
       dispatch(resendWithBody(entry, body));
     }
@@ -49,7 +49,7 @@ export function EditTextSheet({ entry, onClose }: EditTextSheetProps) {
       subtitle={entry && <ItemLabel itemKey={entry.itemKey} title={entry.itemTitle} />}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Send again" onPress={sendAgain} />}
+      footer={<Button label="Send again" onPress={resendEntry} />}
     >
       <Notice kind="warning" message={entry?.failure?.message} />
       <FormTextField control={control} name="body" label={label} limit={limit} multiline />

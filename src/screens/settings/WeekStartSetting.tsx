@@ -25,7 +25,8 @@ export function WeekStartSetting() {
   const canChange = isAdmin(useProfile());
   const weekStart = useAppSelector(selectWeekStart);
   const [prompt, setPrompt] = useState<OperationPrompt | null>(null);
-  const offerOtherDay = () => setPrompt(createWeekStartPrompt(weekStart === 'mon' ? 'sun' : 'mon'));
+  const openWeekStartPrompt = () =>
+    setPrompt(createWeekStartPrompt(weekStart === 'mon' ? 'sun' : 'mon'));
 
   return (
     <>
@@ -35,7 +36,7 @@ export function WeekStartSetting() {
           title="Week starts on"
           subtitle={canChange ? undefined : 'Only an admin can change it'}
           value={DAY_NAMES[weekStart]}
-          onPress={canChange ? offerOtherDay : undefined}
+          onPress={canChange ? openWeekStartPrompt : undefined}
         />
       </ListGroup>
       <OperationDialog prompt={prompt} onClose={() => setPrompt(null)} />

@@ -73,13 +73,13 @@ function listItemIds(inbox) {
 }
 
 function listMatchingIds({ items, inboxPrefs: { filters } }) {
-  const accepts = (values, value) => values.length === 0 || values.includes(value);
+  const matchesFacet = (values, value) => values.length === 0 || values.includes(value);
   return items
     .filter(item => item.isOpen)
-    .filter(item => accepts(filters.project, item.projectId))
-    .filter(item => accepts(filters.state, STATE_VALUES[item.stateCategory]))
-    .filter(item => accepts(filters.priority, item.priority))
-    .filter(item => accepts(filters.type, item.type))
+    .filter(item => matchesFacet(filters.project, item.projectId))
+    .filter(item => matchesFacet(filters.state, STATE_VALUES[item.stateCategory]))
+    .filter(item => matchesFacet(filters.priority, item.priority))
+    .filter(item => matchesFacet(filters.type, item.type))
     .filter(item => !filters.due || (item.dueDate && item.dueDate >= filters.due.firstDay))
     .map(item => item.id);
 }

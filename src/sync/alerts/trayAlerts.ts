@@ -21,7 +21,7 @@ import type { TrayQueue } from './createTrayQueue';
 export const BURST_GAP_MS = 1500;
 /** More notifications than this are shown as one summary, however slowly they arrive. */
 export const SEPARATE_ALERT_LIMIT = 4;
-export const SUMMARY_ALERT_ID = 'summary';
+const SUMMARY_ALERT_ID = 'summary';
 
 type RaisedAction = ReturnType<typeof trayEventsRaised.notifications>;
 
@@ -66,7 +66,7 @@ function* showSummary(tray: TrayQueue, eventIds: string[]) {
   yield* showAlert(tray, SUMMARY_ALERT_ID, union(compact(Object.values(alerts)).flat(), eventIds));
 }
 
-function selectHasRoomForAlert(state: RootState): boolean {
+function selectIsBelowAlertLimit(state: RootState): boolean {
   const alertIds = Object.keys(selectNotificationAlerts(state));
   return alertIds.length < SEPARATE_ALERT_LIMIT && !alertIds.includes(SUMMARY_ALERT_ID);
 }
@@ -92,7 +92,7 @@ export function* showNotificationAlerts(tray: TrayQueue) {
   const arrivals = yield* actionChannel<RaisedAction>(trayEventsRaised.notifications.match);
   while (true) {
     const { payload: firstIds } = yield* take(arrivals);
-    const isSeparate = firstIds.length === 1 && (yield* select(selectHasRoomForAlert));
+    const isSeparate = firstIds.length === 1 && (yield* select(selectIsBelowAlertLimit));
     yield* call(isSeparate ? showSeparateAlerts : showSummary, tray, firstIds);
 
     const laterIds = yield* collectBurst(arrivals);

@@ -12,7 +12,7 @@ const queueMessage = id =>
   queueWrite(item, { kind: 'sendMessage', body: id, mentions: [], replyToId: null }, { id });
 const listQueuedIds = ({ store }) => selectOutboxEntries(store.getState()).map(entry => entry.id);
 const getToastMessage = ({ store }) => store.getState().toast.current?.message;
-const relaunch = ({ values }) => launchDisconnectedApp(new Map(values));
+const relaunchApp = ({ values }) => launchDisconnectedApp(new Map(values));
 
 async function launchWithInbox(options = {}) {
   const app = await launchDisconnectedApp(new Map(), options);
@@ -24,7 +24,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 it('restores the inbox while Auth is still refreshing an expired token', async () => {
-  const { store } = await relaunch(await launchWithInbox());
+  const { store } = await relaunchApp(await launchWithInbox());
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(store.getState().session.status).toBe('active');
@@ -35,7 +35,7 @@ it('restores the theme choice', async () => {
   const app = await launchDisconnectedApp();
   await app.dispatchAndSave(themeChosen('dark'));
 
-  expect((await relaunch(app)).store.getState().device.themeChoice).toBe('dark');
+  expect((await relaunchApp(app)).store.getState().device.themeChoice).toBe('dark');
 });
 
 it('saves a queued write without the delay that the cache has', async () => {
@@ -43,7 +43,7 @@ it('saves a queued write without the delay that the cache has', async () => {
   app.store.dispatch(queueMessage('first'));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(listQueuedIds(await relaunch(app))).toEqual(['first']);
+  expect(listQueuedIds(await relaunchApp(app))).toEqual(['first']);
 });
 
 describe('a corrupt outbox key', () => {
@@ -53,7 +53,7 @@ describe('a corrupt outbox key', () => {
     const app = await launchWithInbox();
     await app.dispatchAndSave(queueMessage('first'), queueMessage('second'));
     app.values.set('users/user-1/outbox/first', CORRUPT_TEXT);
-    return relaunch(app);
+    return relaunchApp(app);
   }
 
   it('leaves the other keys intact', async () => {
@@ -67,7 +67,7 @@ describe('a corrupt outbox key', () => {
     const app = await relaunchWithCorruptEntry();
 
     expect(getToastMessage(app)).toMatch('could not be read');
-    expect(getToastMessage(await relaunch(app))).toBeUndefined();
+    expect(getToastMessage(await relaunchApp(app))).toBeUndefined();
   });
 
   it('is copied to a quarantine key', async () => {
@@ -98,7 +98,7 @@ describe('full storage', () => {
   it('still saves unsent work that fits without the cache', async () => {
     const { app } = await queueOnFullStorage(1000);
 
-    expect(listQueuedIds(await relaunch(app))).toEqual(['first']);
+    expect(listQueuedIds(await relaunchApp(app))).toEqual(['first']);
   });
 
   it('saves earlier work once there is space again', async () => {
@@ -106,6 +106,6 @@ describe('full storage', () => {
     disk.capacity = Infinity;
     await app.dispatchAndSave(queueMessage('second'));
 
-    expect(listQueuedIds(await relaunch(app))).toEqual(['first', 'second']);
+    expect(listQueuedIds(await relaunchApp(app))).toEqual(['first', 'second']);
   });
 });

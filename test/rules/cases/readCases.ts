@@ -36,7 +36,7 @@ const ITEM_PATH = 'workItems/item-1';
 const { email: invitedEmail } = createInvitation();
 const listReceivedInvitations = createListRequest(where('email', '==', invitedEmail));
 const listOwnMarks = createListRequest(where('userId', '==', OWNER_ID));
-const newcomer = createActor({ orgId: null, projectIds: [], email: invitedEmail });
+const invitee = createActor({ orgId: null, projectIds: [], email: invitedEmail });
 
 const SESSION_CASES = [
   createReadCase('allowed', 'a token issued after the password reset', ITEM_PATH, {
@@ -61,17 +61,17 @@ const SESSION_CASES = [
 ];
 
 const NO_ORGANIZATION_CASES = [
-  createReadCase('allowed', "a newcomer's get of their profile", PROFILE_PATH, { actor: newcomer }),
-  createReadCase('denied', "a newcomer's get of another newcomer", 'users/stranger', {
-    actor: newcomer,
+  createReadCase('allowed', "an invitee's get of their profile", PROFILE_PATH, { actor: invitee }),
+  createReadCase('denied', "an invitee's get of another invitee", 'users/stranger', {
+    actor: invitee,
     documents: { 'users/stranger': toFields(createUser({ id: 'stranger', orgId: null })) },
   }),
-  createReadCase('denied', "a newcomer's list of all newcomers", PROFILE_PATH, {
-    actor: newcomer,
+  createReadCase('denied', "an invitee's list of all newcomers", PROFILE_PATH, {
+    actor: invitee,
     sendRequest: createListRequest(where('orgId', '==', null)),
   }),
-  createReadCase('allowed', "a newcomer's list of their invitations", INVITATION_PATH, {
-    actor: newcomer,
+  createReadCase('allowed', "an invitee's list of their invitations", INVITATION_PATH, {
+    actor: invitee,
     sendRequest: listReceivedInvitations,
   }),
   createReadCase('denied', "a list of invitations by the token's address alone", INVITATION_PATH, {

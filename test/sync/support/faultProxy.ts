@@ -96,15 +96,15 @@ export async function startFaultProxy() {
     }),
   );
 
-  const cutConnections = () => sockets.forEach(socket => socket.destroy());
+  const dropConnections = () => sockets.forEach(socket => socket.destroy());
 
   return {
     ports: { auth: ports.auth, firestore, functions },
-    cutConnections,
+    dropConnections,
     setMode(mode: LinkMode) {
       // A stream that has lost bytes cannot continue.
       if (link.mode !== 'pass' || mode === 'refuse') {
-        cutConnections();
+        dropConnections();
       }
       link.mode = mode;
     },
@@ -117,7 +117,7 @@ export async function startFaultProxy() {
     getCallableRequestCount: () => link.callableRequestCount,
     close() {
       servers.forEach(server => server.close());
-      cutConnections();
+      dropConnections();
     },
   };
 }

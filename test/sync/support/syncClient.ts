@@ -108,11 +108,11 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
     waitUntil(() => selector(getState()), { description: selector.toString() });
 
   /** Stops the app without warning. Storage keeps only what was written before this call. */
-  async function kill() {
+  async function killApp() {
     if (app.rootTask.isRunning()) {
       storage.values = new Map(storage.values);
       app.rootTask.cancel();
-      proxy.cutConnections();
+      proxy.dropConnections();
       await deleteApp(app.firebase.auth.app);
     }
   }
@@ -123,7 +123,7 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
     getState,
     dispatch,
     waitForState,
-    kill,
+    killApp,
     setForeground: foreground.set,
 
     setNetwork(hasNetwork: boolean) {
@@ -135,14 +135,14 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
      * Stops the app once the server has dropped its listeners. The emulator can fail a commit that
      * a killed client was listening to.
      */
-    async quit() {
+    async stopApp() {
       app.rootTask.cancel();
       await app.repositories.connection.probeServer(credentials.id);
       await deleteApp(app.firebase.auth.app);
     },
 
     async restart() {
-      await kill();
+      await killApp();
       app = await launchApp();
       await waitForState(state => state.session.status !== 'restoring');
     },
@@ -178,7 +178,7 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
       waitUntil(() => [...storage.values.values()].some(value => value.includes(text))),
 
     async close() {
-      await kill();
+      await killApp();
       proxy.close();
     },
   };
