@@ -8,8 +8,8 @@ import {
   openConversation,
   sendFromComposer,
 } from './support/chatPage';
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
-import { waitForStoredText } from './support/storage';
 
 const QUESTION = 'Can the line restart by 14:00?';
 

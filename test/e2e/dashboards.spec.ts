@@ -1,8 +1,8 @@
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { expectInboxRows } from './support/inbox';
 import { getChooser, openItem } from './support/item';
 import { goBack, openTab } from './support/projects';
-import { waitForStoredText } from './support/storage';
 
 const PAST_DAY = '2020-01-15';
 

@@ -1,5 +1,6 @@
 import { sendMessage } from '../../dev/client/documents';
 import { addDays, getDayInZone } from '../../domain/calendar';
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import {
   expectInboxRows,
@@ -9,7 +10,6 @@ import {
   openFilterSheet,
   swipeCard,
 } from './support/inbox';
-import { waitForStoredText } from './support/storage';
 
 test('acceptance 5: a pinned item moves to the top and stays there after a restart', async ({
   team,

@@ -1,8 +1,8 @@
 import { addComment, readItem } from '../../dev/client/documents';
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
 import { getAction, getChooser, getComments, openItem, postComment } from './support/item';
-import { waitForStoredText } from './support/storage';
 
 test('acceptance 7: offline, Route is disabled and cached comments stay visible', async ({
   team,

@@ -3,6 +3,7 @@ import { sendMessage } from '../../dev/client/documents';
 import { collections } from '../../functions/src/core/collections';
 import { storeDocuments } from '../functions/support/documents';
 import { createNotification } from '../support/factories';
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
 import {
@@ -11,7 +12,6 @@ import {
   getNotificationCard,
   getNotificationsTab,
 } from './support/notifications';
-import { waitForStoredText } from './support/storage';
 
 const getItemHeading = (page, item) => page.getByRole('heading', { name: item.title });
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readItem } from '../../dev/client/documents';
+import { sendFromComposer } from './support/chatPage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
 
@@ -9,8 +10,7 @@ const MESSAGE = 'The certificate expires on Friday, so this cannot wait.';
 async function sendMessageFromInbox(page: Page) {
   await getCard(page, 'OPS-1').click();
   await page.getByRole('tab', { name: /^Chat\b/ }).click();
-  await page.getByRole('textbox', { name: 'Message' }).fill(MESSAGE);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendFromComposer(page, MESSAGE);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 

@@ -1,7 +1,7 @@
 import { addDays, formatDay, getLocalDay, getLocalTimeZone } from '../../domain/calendar';
+import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { logTime, openLogTimeSheet, openTimeTab } from './support/sheets';
-import { waitForStoredText } from './support/storage';
 
 function logTimeOnServer(account, item, hours) {
   const date = getLocalDay(Date.now());

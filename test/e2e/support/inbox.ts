@@ -9,7 +9,7 @@ export function getCard(page: Page, itemKey = ITEM_KEY.source) {
 }
 
 /** The text of the cards' keys and group headers, from top to bottom. */
-export async function listInboxRows(page: Page): Promise<string[]> {
+async function listInboxRows(page: Page): Promise<string[]> {
   // The list recycles its cells, so their order in the document is not their order on screen.
   const texts = await getCard(page)
     .or(page.getByRole('button', { name: /^[^·]+ · [\d,]+$/ }))

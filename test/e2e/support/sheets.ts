@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getCard } from './inbox';
+import { getAction } from './item';
 
 /** Opens the card `itemKey`, then the sheet of `action` from the item's action bar. */
 export async function openItemSheet(
@@ -8,7 +9,7 @@ export async function openItemSheet(
   action: 'Route' | 'Reject' | 'Share',
 ) {
   await getCard(page, itemKey).click();
-  await page.getByRole('toolbar').getByRole('button', { name: action }).click();
+  await getAction(page, action).click();
   return page.getByRole('dialog', { name: action });
 }
 
