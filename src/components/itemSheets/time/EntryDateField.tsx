@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { CalendarDay } from '../../../../domain/calendar';
 import { sumHoursByDay } from '../../../../domain/timesheet';
 import { formatDayWithWeekday } from '../../../../domain/timeText';
@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { selectCurrentWeek, selectToday } from '../../../store/selectors/device';
 import { selectCountedWeekRows } from '../../../store/selectors/timeEntries';
 import { createThemedStyles } from '../../../theme';
+import { IS_DATE_PICKER_DIALOG } from '../../datePickerMode';
 import { FieldError, FieldLabel, IconButton } from '../../ui';
 import { DayOption } from './DayOption';
 
@@ -32,8 +33,11 @@ export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) 
   };
   const selectPickerDay = (day: CalendarDay) => {
     onChange(day);
-    // The inline calendar of iOS also reports each turn of its month wheel, so it stays open.
-    setIsPickerOpen(Platform.OS === 'ios');
+    setIsPickerOpen(!IS_DATE_PICKER_DIALOG);
+  };
+  const togglePicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
   };
 
   return (
@@ -47,7 +51,7 @@ export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) 
           color="brand"
           icon={isPickerOpen ? 'calendar' : 'calendar-outline'}
           label={isPickerOpen ? 'Hide calendar' : 'Show calendar'}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          onPress={togglePicker}
         />
       </View>
       <View role="radiogroup" aria-label="Date" style={styles.days}>
