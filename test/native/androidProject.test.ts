@@ -37,6 +37,10 @@ test.each(['SCHEDULE_EXACT_ALARM', 'FOREGROUND_SERVICE'])("notifee's %s is remov
   expect(manifest['uses-permission']).toContainEqual(removal);
 });
 
+test('a right-to-left system language does not mirror the layout', () => {
+  expect(application.supportsRtl).toBe('false');
+});
+
 test('backup is disabled', () => {
   expect(application).toMatchObject({
     allowBackup: 'false',

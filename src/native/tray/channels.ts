@@ -4,7 +4,7 @@ import type { AlertChannel } from '../../services/NotificationTray';
 type ChannelOptions = Omit<AndroidChannel, 'id'>;
 
 const AUDIBLE = { importance: AndroidImportance.HIGH, sound: 'default', vibration: true };
-const QUIET = { importance: AndroidImportance.LOW, vibration: false };
+const SILENT = { importance: AndroidImportance.LOW, vibration: false };
 
 /** Android fixes a channel's importance and sound at creation: changing them requires a new id. */
 export const CHANNELS: Record<AlertChannel, ChannelOptions> = {
@@ -16,7 +16,7 @@ export const CHANNELS: Record<AlertChannel, ChannelOptions> = {
   shared: { name: 'Shares', description: 'An item is shared with you', ...AUDIBLE },
   mention: { name: 'Mentions', description: 'Someone mentions you', ...AUDIBLE },
   rejected: { name: 'Rejections', description: 'One of your items is rejected', ...AUDIBLE },
-  chat: { name: 'Chat messages', description: 'New messages in your chats', ...QUIET },
+  chat: { name: 'Chat messages', description: 'New messages in your chats', ...SILENT },
   summary: { name: 'Summaries', description: 'Several updates at once', ...AUDIBLE },
 };
 

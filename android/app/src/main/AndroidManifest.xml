@@ -19,6 +19,7 @@
     <!--
       The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only.
       React Navigation does not support the predictive back gesture.
+      The interface is in English only, so a right-to-left system language must not mirror it.
     -->
     <application
         android:name=".MainApplication"
@@ -29,9 +30,10 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:roundIcon="@mipmap/ic_launcher_round"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
