@@ -47,7 +47,7 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
   };
 
   return (
-    <View role="group" aria-label="Calendar">
+    <View role="group" aria-label="Calendar" style={styles.calendar}>
       <View style={styles.row}>
         <IconButton
           variant="plain"
@@ -83,10 +83,11 @@ export function BrowserDatePicker({ value, onSelect }: DatePickerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing, tones }) => ({
+const useStyles = createThemedStyles(({ radii, sizes, spacing, tones }) => ({
+  calendar: { alignSelf: 'center', width: '100%', minWidth: DAYS_PER_WEEK * sizes.touchTarget },
   row: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
-  cell: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: spacing.xs },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs },
   day: {
     width: 36,
     height: 36,

@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="/page.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
     <script type="module" src="/main.ts"></script>
   </body>
 </html>

@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* As in React Native. A chart's canvas overflows its frame to draw the points on the axis. */
+svg {
+  flex-shrink: 0;
+}
+
 #root.framed {
   display: grid;
   grid-template-columns: 1fr auto 1fr;

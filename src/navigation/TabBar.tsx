@@ -1,6 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { AppText, CountBadge, Icon, Touchable, type IconName } from '../components/ui';
+import {
+  AppText,
+  CountBadge,
+  Icon,
+  Touchable,
+  useIsNarrowLayout,
+  type IconName,
+} from '../components/ui';
 import { useAppSelector } from '../hooks/useStore';
 import type { RootState } from '../store/rootReducer';
 import { selectUnreadNotificationCount } from '../store/selectors/notifications';
@@ -40,6 +47,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
   const styles = useStyles();
   const { icon, activeIcon, selectUnreadCount } = TABS[name];
   const unreadCount = useAppSelector(state => selectUnreadCount?.(state) ?? 0);
+  const isNarrow = useIsNarrowLayout();
   const color = isActive ? 'brand' : 'faint';
 
   return (
@@ -47,7 +55,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
       role="tab"
       aria-selected={isActive}
       aria-label={unreadCount > 0 ? `${name}, ${unreadCount} unread` : name}
-      style={styles.tab}
+      style={[styles.tab, !isNarrow && styles.equalWidth]}
       onPress={onPress}
     >
       <View>
@@ -63,7 +71,7 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
   );
 }
 
-/** Sizes each tab to its label, so that all five labels fit on a 320 px screen. */
+/** In a narrow layout each tab is sized to its label, so that all five labels fit at 320 px. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
@@ -94,5 +102,6 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.maxContentWidth },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  equalWidth: { flexBasis: 0 },
   badge: { position: 'absolute', top: -spacing.xs, left: 14, width: 40, alignItems: 'flex-start' },
 }));

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
+import { RevealChipContext } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -27,6 +29,7 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'radio',
 }: ChipProps) {
   const styles = useStyles();
+  const revealChip = useContext(RevealChipContext);
   const selectionState = isSelected ? 'selected' : 'idle';
   const appearance = isRemovable ? 'removable' : selectionState;
   const color = CONTENT_COLORS[appearance];
@@ -38,6 +41,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
       isDisabled={isDisabled}
       onPress={() => onPress()}
+      onLayout={({ nativeEvent }) => isSelected && revealChip(nativeEvent.layout)}
       style={styles.target}
     >
       <View style={[styles.chip, styles[appearance]]}>

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { noop } from 'es-toolkit';
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { createThemedStyles, useAppTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
+
+/** Scrolls the row so that the chip with this layout is in view. */
+export const RevealChipContext = createContext<(layout: LayoutRectangle) => void>(noop);
 
 interface ChipRowProps {
   /** The accessible name of the group. */
@@ -25,17 +29,32 @@ export function ChipRow({ label, icon, isWrapping, children }: ChipRowProps) {
     </View>
   );
 
-  if (isWrapping) {
-    return chips;
-  }
+  return isWrapping ? chips : <ChipScrollView>{chips}</ChipScrollView>;
+}
+
+function ChipScrollView({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { sizes, spacing } = useAppTheme();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const rowWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
+  const revealChip = useCallback(
+    ({ x, width }: LayoutRectangle) =>
+      scrollViewRef.current?.scrollTo({
+        x: Math.max(x + width + spacing.lg - rowWidth, 0),
+        animated: false,
+      }),
+    [rowWidth, spacing],
+  );
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
     >
-      {chips}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }

@@ -90,6 +90,8 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 400,
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radii.dialog,
     backgroundColor: colors.modal,
     boxShadow: shadows.raised,

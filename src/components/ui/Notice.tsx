@@ -47,7 +47,7 @@ export function Notice({ kind = 'info', title, message, icon, action, style }: N
           </AppText>
         </View>
       </View>
-      {action && <Button {...action} variant="text" tone={tone} />}
+      {action && <Button {...action} variant="text" tone={tone} style={styles.action} />}
     </View>
   );
 }
@@ -58,6 +58,7 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   content: {
@@ -65,7 +66,10 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     flexBasis: '70%',
     flexDirection: 'row',
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
+  // The touch target extends into the padding, so a wrapped label stays close to the message.
+  action: { marginVertical: -spacing.sm },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface TitleHeaderProps {
   title: string;
@@ -9,46 +10,42 @@ interface TitleHeaderProps {
   actions?: ReactNode;
 }
 
-/** The large header of a tab screen. */
+/**
+ * The large header of a tab screen. In a narrow layout the subtitle takes the full width, and
+ * `actions` wrap under the title when both do not fit.
+ */
 export function TitleHeader({ title, subtitle, actions }: TitleHeaderProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  const subtitleLine = !!subtitle && (
+    <AppText variant="caption" color="faint" maxFontSizeMultiplier={1.4}>
+      {subtitle}
+    </AppText>
+  );
+
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="screenTitle"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color="faint" maxFontSizeMultiplier={1.4}>
-            {subtitle}
+    <View style={[styles.header, isNarrow && styles.narrowHeader]}>
+      <View style={[styles.row, isNarrow && styles.wrappingRow]}>
+        <View style={isNarrow ? styles.narrowTitles : styles.titles}>
+          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+            {title}
           </AppText>
-        )}
+          {!isNarrow && subtitleLine}
+        </View>
+        <View style={[styles.actions, isNarrow && styles.narrowActions]}>{actions}</View>
       </View>
-      <View style={styles.actions}>{actions}</View>
+      {isNarrow && subtitleLine}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  narrowHeader: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   titles: { flex: 1 },
-  actions: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    maxWidth: '52%',
-  },
+  narrowTitles: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '52%' },
+  narrowActions: { maxWidth: '100%' },
 }));

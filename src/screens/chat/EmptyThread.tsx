@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
-import { EmptyState, Skeleton, SkeletonGroup } from '../../components/ui';
+import { EmptyState, OfflineState, Skeleton, SkeletonGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectIsCaughtUp } from '../../store/selectors/presence';
@@ -25,18 +25,13 @@ export function EmptyThread({ item, canWrite }: { item: WorkItem; canWrite: bool
       <EmptyState
         icon="chatbubbles-outline"
         title="No messages yet"
-        message={canWrite ? `Ask about ${item.key}, or type @ to bring in a teammate.` : undefined}
+        message={canWrite ? `Ask about ${item.key}, or type @ to bring in a colleague.` : undefined}
       />
     );
   }
   if (!isOnline) {
     return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="amber"
-        title="This chat is not on your phone yet"
-        message="It loads when you are back online, and what you write now is sent then."
-      />
+      <OfflineState message="This chat loads when you are back online, and what you write now is sent then." />
     );
   }
   return (

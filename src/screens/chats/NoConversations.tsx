@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { CardListSkeleton, EmptyState, type LabelledAction } from '../../components/ui';
+import {
+  CardListSkeleton,
+  EmptyState,
+  OfflineState,
+  type LabelledAction,
+} from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { CHAT_FILTERS, type ChatFilter } from './filterConversations';
@@ -30,18 +35,14 @@ export function NoConversations({
     return isOnline ? (
       <CardListSkeleton hasAvatar label="Loading chats" />
     ) : (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="amber"
-        title="Your chats are not on this phone yet"
-        message="They load when you are back online."
-      />
+      <OfflineState message="Your chats load when you are back online." />
     );
   }
   if (isSearching || filter !== CHAT_FILTERS.all) {
     return (
       <EmptyState
         icon={isSearching ? 'search-outline' : 'checkmark-done-outline'}
+        tone={isSearching ? 'neutral' : 'brand'}
         title={isSearching ? 'No chats match' : filter.emptyTitle}
         message={filter === CHAT_FILTERS.muted ? 'Press and hold a chat to mute it.' : undefined}
         action={{ label: 'Show all chats', onPress: onShowAll }}

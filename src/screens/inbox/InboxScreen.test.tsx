@@ -115,7 +115,7 @@ describe('the empty state', () => {
     store.dispatch(networkChanged(false));
     await renderInbox(store);
 
-    expect(screen.getByText('Your items are not on this phone yet')).toBeOnTheScreen();
+    expect(screen.getByText('Not on this phone yet')).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { CardListSkeleton, EmptyState } from '../../components/ui';
+import { CardListSkeleton, OfflineState } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectIsInboxLoaded } from '../../store/selectors/inbox';
@@ -15,12 +15,5 @@ export function WhenInboxLoaded({ children }: PropsWithChildren) {
   if (isOnline) {
     return <CardListSkeleton label="Loading your inbox" />;
   }
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="amber"
-      title="Your items are not on this phone yet"
-      message="They load as soon as you are back online, and stay available offline after that."
-    />
-  );
+  return <OfflineState message="Your items load when you are back online." />;
 }

@@ -6,6 +6,7 @@ import { ITEM_TYPE_LABELS } from '../../../domain/labels';
 import type { Project, WorkItem } from '../../../domain/models';
 import { canManageProject } from '../../../domain/rights';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { ItemLabel } from '../../components/ItemLabel';
 import { getMuteToggle } from '../../components/muteToggle';
 import { StateBadge } from '../../components/StateBadge';
 import { ActionSheet, IconButton, StackHeader, type SheetAction } from '../../components/ui';
@@ -88,8 +89,8 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
       <ConnectionStrip />
       <ActionSheet
         isVisible={isMenuOpen}
-        title={item.key}
-        subtitle={item.title}
+        title="Item options"
+        subtitle={<ItemLabel itemKey={item.key} title={item.title} />}
         actions={[...memberActions, ...(canManageProject(profile, project) ? leadActions : [])]}
         onClose={() => setIsMenuOpen(false)}
       />

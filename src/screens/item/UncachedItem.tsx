@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { EmptyState, Skeleton, SkeletonGroup } from '../../components/ui';
+import { OfflineState, Skeleton, SkeletonGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { createThemedStyles, useAppTheme } from '../../theme';
@@ -34,12 +34,7 @@ export function UncachedItem({ itemKey }: { itemKey?: string }) {
       {isOnline ? (
         <ItemSkeleton />
       ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="amber"
-          title="Not on this phone yet"
-          message="This item will open by itself when you are back online."
-        />
+        <OfflineState message="This item loads when you are back online." />
       )}
     </ItemFallbackFrame>
   );

@@ -17,8 +17,8 @@ export function MoreScreen() {
 
   const header = (
     <>
-      <ConnectionStrip />
       <TitleHeader title="More" />
+      <ConnectionStrip />
     </>
   );
   return (

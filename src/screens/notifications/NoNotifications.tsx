@@ -1,16 +1,16 @@
 import {
   CardListSkeleton,
   EmptyState,
+  OfflineState,
   type IconName,
   type LabelledAction,
 } from '../../components/ui';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import {
   selectHasSyncedNotifications,
   selectIsLoadingOlderNotifications,
 } from '../../store/selectors/notifications';
-import { syncRequested } from '../../store/slices/connection';
 import type { NotificationFilter } from './notificationRows';
 
 const EMPTY_STATES: Record<
@@ -57,7 +57,6 @@ interface NoNotificationsProps {
 }
 
 export function NoNotifications({ filter, loadOlderAction, onShowAll }: NoNotificationsProps) {
-  const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const hasSynced = useAppSelector(selectHasSyncedNotifications);
   const isLoadingOlder = useAppSelector(selectIsLoadingOlderNotifications);
@@ -66,15 +65,7 @@ export function NoNotifications({ filter, loadOlderAction, onShowAll }: NoNotifi
     return <CardListSkeleton hasAvatar label="Loading notifications" />;
   }
   if (!hasSynced) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="amber"
-        title="You're offline"
-        message="Your notifications load when the connection returns."
-        action={{ label: 'Retry', onPress: () => dispatch(syncRequested()) }}
-      />
-    );
+    return <OfflineState message="Your notifications load when you are back online." />;
   }
   const { subject, ...emptyState } = EMPTY_STATES[filter];
   return (

@@ -50,6 +50,7 @@ export function SearchResultList({ results, onLoadNextPage }: SearchResultListPr
     ) : (
       <EmptyState
         icon={isCacheOnly ? 'cloud-offline-outline' : 'search-outline'}
+        tone={isCacheOnly ? 'amber' : 'neutral'}
         title={`No items match “${text}”`}
         message={isCacheOnly ? OFFLINE_MESSAGE : 'Try fewer words, or the start of a word.'}
       />

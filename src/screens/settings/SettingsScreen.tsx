@@ -42,8 +42,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
 
   const header = (
     <>
-      <ConnectionStrip />
       <StackHeader title="Settings" onBack={navigation.goBack} />
+      <ConnectionStrip />
     </>
   );
   return (

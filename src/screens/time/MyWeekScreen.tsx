@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { formatShortDay } from '../../../domain/timeText';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { EmptyState, Screen, SegmentedControl, StackHeader } from '../../components/ui';
+import { Screen, SegmentedControl, StackHeader } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectCurrentWeek, selectToday } from '../../store/selectors/device';
 import { selectWeekTimeRows } from '../../store/selectors/timeEntries';
+import { EmptyWeek } from './EmptyWeek';
 import { TimeByDay } from './TimeByDay';
 import { TimeByItem } from './TimeByItem';
 import { WeekSummary } from './WeekSummary';
@@ -26,7 +27,7 @@ export function MyWeekScreen({ navigation }: StackScreenProps<'MyWeek'>) {
 
   return (
     <Screen
-      isScrollable
+      isScrollable={hasRows}
       header={
         <>
           <StackHeader
@@ -50,15 +51,7 @@ export function MyWeekScreen({ navigation }: StackScreenProps<'MyWeek'>) {
           <Timesheet onRequestSheet={setSheetRequest} />
         </>
       ) : (
-        <EmptyState
-          icon="time-outline"
-          title="No time logged this week"
-          message="Swipe an item in your inbox, or open its Time tab, to log your hours."
-          action={{
-            label: 'Go to Inbox',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Inbox' }),
-          }}
-        />
+        <EmptyWeek onOpenInbox={() => navigation.popTo('Tabs', { screen: 'Inbox' })} />
       )}
       <ItemSheets request={sheetRequest} onClose={() => setSheetRequest(null)} />
     </Screen>

@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { formatHours } from '../../../../domain/hours';
 import { stepHours } from '../../../../domain/hoursStepper';
 import { createThemedStyles } from '../../../theme';
-import { Chip, FieldError, FieldLabel, IconButton, TextField } from '../../ui';
+import { Chip, FieldError, FieldLabel, IconButton, TextField, useIsNarrowLayout } from '../../ui';
 
 const PRESET_HOURS = [0.25, 0.5, 1, 2, 4, 8];
+const NARROW_PRESET_HOURS = PRESET_HOURS.slice(1);
 
 interface HoursFieldProps {
   value: string;
@@ -14,6 +15,7 @@ interface HoursFieldProps {
 
 export function HoursField({ value, error, onChange }: HoursFieldProps) {
   const styles = useStyles();
+  const presetHours = useIsNarrowLayout() ? NARROW_PRESET_HOURS : PRESET_HOURS;
   return (
     <View style={styles.field}>
       <FieldLabel label="Hours" />
@@ -47,7 +49,7 @@ export function HoursField({ value, error, onChange }: HoursFieldProps) {
       </View>
       <FieldError message={error} />
       <View style={styles.presets}>
-        {PRESET_HOURS.map(hours => (
+        {presetHours.map(hours => (
           <Chip key={hours} label={formatHours(hours)} onPress={() => onChange(String(hours))} />
         ))}
       </View>
