@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useAppTheme, useReducedMotion } from '../../theme';
+import { useReportOpenModal } from './OpenModals';
 import { useExitTransition } from './useExitTransition';
 
 /** react-native-modal replaces a duration of 0 with its default. */
@@ -52,6 +53,7 @@ export function ModalFrame({
   const window = useWindowDimensions();
   const durationsMs = useReducedMotion() ? INSTANT_DURATIONS_MS : theme.durationsMs;
   const { content, isMounted, finishExit } = useExitTransition(isVisible, children, onHidden);
+  useReportOpenModal(isMounted);
   if (!isMounted) {
     return null;
   }

@@ -66,7 +66,7 @@ const NO_ORGANIZATION_CASES = [
     actor: invitee,
     documents: { 'users/stranger': toFields(createUser({ id: 'stranger', orgId: null })) },
   }),
-  createReadCase('denied', "an invitee's list of all newcomers", PROFILE_PATH, {
+  createReadCase('denied', "an invitee's list of all invitees", PROFILE_PATH, {
     actor: invitee,
     sendRequest: createListRequest(where('orgId', '==', null)),
   }),
