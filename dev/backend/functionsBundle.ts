@@ -22,10 +22,13 @@ const writeChangedOutput: Plugin = {
 };
 
 /** Mirrors the `build:functions` script, with the workspace as its output. */
-function getBuildOptions({ bundleFile }: Workspace): BuildOptions {
+function getBuildOptions(
+  { bundleFile }: Workspace,
+  entryPoint = 'functions/src/index.ts',
+): BuildOptions {
   return {
     absWorkingDir: PROJECT_ROOT,
-    entryPoints: ['functions/src/index.ts'],
+    entryPoints: [entryPoint],
     outfile: bundleFile,
     bundle: true,
     platform: 'node',
@@ -37,17 +40,17 @@ function getBuildOptions({ bundleFile }: Workspace): BuildOptions {
   };
 }
 
-export async function buildFunctions(workspace: Workspace): Promise<void> {
-  await build(getBuildOptions(workspace)).catch(() => {
+export async function buildFunctions(workspace: Workspace, entryPoint?: string): Promise<void> {
+  await build(getBuildOptions(workspace, entryPoint)).catch(() => {
     throw new CommandError('functions/src failed to build. The errors are listed above.');
   });
 }
 
 /** Rebuilds the functions of a running backend, and waits until the emulator has loaded them. */
-export async function reloadFunctions(workspace: Workspace): Promise<void> {
+export async function reloadFunctions(workspace: Workspace, entryPoint?: string): Promise<void> {
   const previousBundle = readFileSync(workspace.bundleFile);
   const logOffset = (await readLog(workspace)).length;
-  await buildFunctions(workspace);
+  await buildFunctions(workspace, entryPoint);
   if (!previousBundle.equals(readFileSync(workspace.bundleFile))) {
     await waitForFunctions(workspace, logOffset);
   }
