@@ -11,6 +11,7 @@ service cloud.firestore {
     function getLimits() {
       return {
         'displayNameLength': 60,
+        'nameTermsLength': 12000,
         'commentLength': 2000,
         'messageLength': 1000,
         'mentionsPerMessage': 20,
@@ -85,11 +86,17 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function areValidNameTerms(terms) {
+        return terms.values().hasOnly([true])
+          && terms.keys().join('').size() <= getLimits().nameTermsLength;
+      }
+
       // A deactivated user learns of the deactivation from this document.
       allow get: if request.auth.uid == userId && hasValidSession();
       allow read: if isInOrganization(resource.data.orgId);
       allow update: if isOwner(userId)
-        && changesOnly(['displayName'])
+        && changesOnly(['displayName', 'nameTerms'])
+        && areValidNameTerms(request.resource.data.get('nameTerms', {}))
         && isText(request.resource.data.displayName, getLimits().displayNameLength);
     }
 

@@ -1,6 +1,8 @@
 /** Text lengths are UTF-16 code units, the unit that the security rules count. */
 export const LIMITS = {
   displayNameLength: 60,
+  /** The search terms of one name, joined. No valid name reaches it. */
+  nameTermsLength: 12_000,
   emailLength: 254,
   passwordMinLength: 8,
   passwordLength: 128,

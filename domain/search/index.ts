@@ -1,4 +1,4 @@
 export { createSnippet, findHighlightRanges } from './highlights';
 export { matchesQuery, rankMatches } from './matching';
 export { parseSearchQuery, type SearchQuery } from './query';
-export { getItemTerms, getQueryTerms } from './terms';
+export { createTermSet, getItemTerms, getNameTerms, getQueryTerms, getTermKey } from './terms';

@@ -1,7 +1,7 @@
 import { union, uniq, windowed } from 'es-toolkit';
 import { getItemTokens, type SearchableText } from './itemTokens';
 import type { SearchQuery } from './query';
-import { isUnspacedWord } from './tokens';
+import { isUnspacedWord, tokenizeText } from './tokens';
 
 const PREFIX_LENGTH = 12;
 const UNSPACED_PREFIX_LENGTH = 2;
@@ -16,6 +16,20 @@ function getPrefixes(token: string): string[] {
   const maxLength = isUnspacedWord(token) ? UNSPACED_PREFIX_LENGTH : PREFIX_LENGTH;
   const characters = [...token].slice(0, maxLength);
   return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+/** Without the prefix, the SDK reads an absent term `constructor` from `Object.prototype`. */
+export function getTermKey(term: string): string {
+  return `_${term}`;
+}
+
+export function createTermSet(terms: string[]): Record<string, true> {
+  return Object.fromEntries(terms.map(term => [getTermKey(term), true]));
+}
+
+/** The `nameTerms` field of a user document, which is written together with `displayName`. */
+export function getNameTerms(displayName: string): Record<string, true> {
+  return createTermSet(tokenizeText(displayName).flatMap(token => getPrefixes(token.folded)));
 }
 
 /** The index terms of `item`. `allTerms` includes `titleTerms`. */

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { filterMembers, findNamesakeIds } from '../../domain/memberSearch';
 import type { User } from '../../domain/models';
+import { useDirectorySearch } from '../hooks/useDirectorySearch';
 import { useAppSelector } from '../hooks/useStore';
 import { selectUsers } from '../store/selectors/directory';
 import { selectUserId } from '../store/selectors/session';
@@ -28,6 +29,8 @@ interface MemberPickerProps {
   selectedIds: string[];
   onChange(selectedIds: string[]): void;
   isMultiple?: boolean;
+  /** Set when `users` are drawn from the whole organization, of which the store may hold a part. */
+  searchesOrganization?: boolean;
   error?: string;
 }
 
@@ -37,6 +40,7 @@ export function MemberPicker({
   selectedIds,
   onChange,
   isMultiple,
+  searchesOrganization = false,
   error,
 }: MemberPickerProps) {
   const styles = useStyles();
@@ -46,6 +50,10 @@ export function MemberPicker({
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   // Only the initial selection is listed first, so a row never moves when it is pressed.
   const [initialIds] = useState(selectedIds);
+  const isPartial = useAppSelector(
+    state => searchesOrganization && state.directory.memberPages.all?.hasMore === true,
+  );
+  useDirectorySearch('memberSearch', searchText, isPartial);
 
   const namesakeIds = useMemo(() => findNamesakeIds(knownUsers), [knownUsers]);
   const matches = useMemo(
@@ -56,13 +64,18 @@ export function MemberPicker({
     (user, index) => index < rowCount || selectedIds.includes(user.id),
   );
   const hiddenCount = matches.length - visibleUsers.length;
-  const isSearchable = users.length > INITIAL_ROW_COUNT || searchText !== '';
+  const isSearchable = isPartial || users.length > INITIAL_ROW_COUNT || searchText !== '';
 
   return (
     <View style={[styles.picker, isSearchable && styles.searchable]}>
       <FieldLabel label={label} />
       {isSearchable && (
         <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
+      )}
+      {isPartial && searchText === '' && (
+        <AppText variant="caption" color="faint">
+          Not everyone is listed. Search by name or e-mail.
+        </AppText>
       )}
       {visibleUsers.length === 0 ? (
         <AppText variant="small" color="faint" align="center" style={styles.empty}>

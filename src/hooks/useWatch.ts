@@ -10,12 +10,19 @@ export function useWatch(topic: WatchTopic | null) {
   const topicJson = topic && JSON.stringify(topic);
 
   useEffect(() => {
-    if (topicJson === null) {
+    if (topicJson !== null) {
+      dispatch(watchStarted({ watcherId, topic: JSON.parse(topicJson) as WatchTopic }));
+    }
+  }, [dispatch, watcherId, topicJson]);
+
+  // A new topic replaces the old one in one action, so what they share is not read again.
+  const isWatching = topic !== null;
+  useEffect(() => {
+    if (!isWatching) {
       return;
     }
-    dispatch(watchStarted({ watcherId, topic: JSON.parse(topicJson) as WatchTopic }));
     return () => {
       dispatch(watchStopped(watcherId));
     };
-  }, [dispatch, watcherId, topicJson]);
+  }, [dispatch, watcherId, isWatching]);
 }

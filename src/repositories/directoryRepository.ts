@@ -1,12 +1,31 @@
-import { collection, doc, query, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  FieldPath,
+  orderBy,
+  query,
+  updateDoc,
+  where,
+  type Query,
+} from 'firebase/firestore';
+import { MEMBER_FILTERS, type MemberFilter } from '../../domain/memberSearch';
 import {
   invitationSchema,
   organizationSchema,
   projectSchema,
   userSchema,
 } from '../../domain/models';
+import { PAGE_SIZE } from '../../domain/page';
+import { getNameTerms, getTermKey } from '../../domain/search';
 import type { RepositoryContext } from './RepositoryContext';
-import { fetchDocument, watchDocument, watchQuery } from './snapshots';
+import { fetchDocument, watchDocument, watchPage, watchQuery } from './snapshots';
+
+/** Sorts after every character of an e-mail address. */
+const LAST_CHARACTER = '\uf8ff';
+
+function queryEmailPrefix(source: Query, prefix: string): Query {
+  return query(source, where('email', '>=', prefix), where('email', '<', prefix + LAST_CHARACTER));
+}
 
 /** The organization, its people, projects and invitations. */
 export function createDirectoryRepository({ firestore, trackRequest }: RepositoryContext) {
@@ -14,6 +33,7 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
   const projects = collection(firestore, 'projects');
   const invitations = collection(firestore, 'invitations');
   const queryMembers = (orgId: string) => query(users, where('orgId', '==', orgId));
+  const queryInvitations = (orgId: string) => query(invitations, where('orgId', '==', orgId));
 
   return {
     watchUser: (userId: string) =>
@@ -22,9 +42,31 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
     fetchUser: (userId: string) => trackRequest(fetchDocument(doc(users, userId), userSchema)),
 
     saveDisplayName: (userId: string, displayName: string) =>
-      trackRequest(updateDoc(doc(users, userId), { displayName })),
+      trackRequest(
+        updateDoc(doc(users, userId), { displayName, nameTerms: getNameTerms(displayName) }),
+      ),
 
-    watchMembers: (orgId: string) => watchQuery(queryMembers(orgId), userSchema),
+    watchMembers(orgId: string, filter: MemberFilter, pageSize: number) {
+      const filters = Object.entries(MEMBER_FILTERS[filter]).map(([field, value]) =>
+        where(field, '==', value),
+      );
+      return watchPage(
+        query(queryMembers(orgId), ...filters, orderBy('displayName')),
+        pageSize,
+        userSchema,
+      );
+    },
+
+    /** Members whose name has all of the search `terms`. */
+    watchMembersByName(orgId: string, terms: string[]) {
+      const filters = terms.map(term =>
+        where(new FieldPath('nameTerms', getTermKey(term)), '==', true),
+      );
+      return watchPage(query(queryMembers(orgId), ...filters), PAGE_SIZE, userSchema);
+    },
+
+    watchMembersByEmail: (orgId: string, prefix: string) =>
+      watchPage(queryEmailPrefix(queryMembers(orgId), prefix), PAGE_SIZE, userSchema),
 
     /** The users who can read any of `projectIds`. */
     watchProjectUsers: (orgId: string, projectIds: string[]) =>
@@ -42,8 +84,15 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
     fetchProject: (projectId: string) =>
       trackRequest(fetchDocument(doc(projects, projectId), projectSchema)),
 
-    watchSentInvitations: (orgId: string) =>
-      watchQuery(query(invitations, where('orgId', '==', orgId)), invitationSchema),
+    watchSentInvitations: (orgId: string, pageSize: number) =>
+      watchPage(
+        query(queryInvitations(orgId), orderBy('sentAt', 'desc')),
+        pageSize,
+        invitationSchema,
+      ),
+
+    watchInvitationsByEmail: (orgId: string, prefix: string) =>
+      watchPage(queryEmailPrefix(queryInvitations(orgId), prefix), PAGE_SIZE, invitationSchema),
 
     watchReceivedInvitations: (email: string) =>
       watchQuery(query(invitations, where('email', '==', email)), invitationSchema),

@@ -1,4 +1,4 @@
-import { difference, omit, without } from 'es-toolkit';
+import { difference, omit } from 'es-toolkit';
 import { createActor } from './support/actors';
 import { ITEM_ADDRESS, OWNER_ID, PAST } from './support/documents';
 import {
@@ -11,7 +11,7 @@ import {
 import { createRulesEnvironment } from './support/rulesEnvironment';
 
 const METHODS = Object.keys(ARGUMENTS_BY_METHOD);
-const ADMIN_METHOD = 'directory.watchSentInvitations';
+const ADMIN_METHODS = ['directory.watchSentInvitations', 'directory.watchInvitationsByEmail'];
 const METHODS_WITHOUT_REQUEST = ['connection.watchStalls', 'connection.restartStreams'];
 
 let environment;
@@ -35,18 +35,18 @@ test('ARGUMENTS_BY_METHOD lists every repository method that reaches Firestore',
   expect(new Set(METHODS)).toEqual(new Set(difference(allMethods, METHODS_WITHOUT_REQUEST)));
 });
 
-test.each(without(METHODS, ADMIN_METHOD))('%s is allowed to a member of 30 projects', method =>
+test.each(difference(METHODS, ADMIN_METHODS))('%s is allowed to a member of 30 projects', method =>
   expect(callMethod(repositories, method)).resolves.toBeUndefined(),
 );
 
-test(`${ADMIN_METHOD} is allowed to an admin`, async () => {
+test.each(ADMIN_METHODS)('%s is allowed to an admin', async method => {
   await environment.resetDocuments(createActor({ role: 'admin' }).documents);
 
-  await expect(callMethod(repositories, ADMIN_METHOD)).resolves.toBeUndefined();
+  await expect(callMethod(repositories, method)).resolves.toBeUndefined();
 });
 
 test('a denied listener reports noAccess', async () => {
-  await expect(callMethod(repositories, ADMIN_METHOD)).rejects.toMatchObject({
+  await expect(callMethod(repositories, ADMIN_METHODS[0])).rejects.toMatchObject({
     reason: 'noAccess',
   });
 });

@@ -1,14 +1,15 @@
 import { displayNameField } from '../../../domain/fields';
 import { LIMITS } from '../../../domain/limits';
 import type { User } from '../../../domain/models';
+import { getNameTerms } from '../../../domain/search';
 import { truncateText } from '../../../domain/text';
-import { collections } from '../core/collections';
 import { firestore } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { findAuthAccount, saveCredentials } from './authAccounts';
 import { createCodeError, redeemCode } from './codes/redeemCode';
 import { createSessionToken } from './createSessionToken';
 import { findUserByEmail } from './findUserByEmail';
+import { storedUsers } from './storedUsers';
 
 /** Falls back to the address for an Auth account that `signUp` did not create. */
 async function getSignUpName(email: string): Promise<string> {
@@ -36,7 +37,8 @@ function getOrCreateUser(profile: Pick<User, 'id' | 'email' | 'displayName'>): P
       projectIds: [],
       validAfter: 0,
     };
-    transaction.create(collections.users.doc(user.id), user);
+    const nameTerms = getNameTerms(user.displayName);
+    transaction.create(storedUsers.doc(user.id), { ...user, nameTerms });
     return user;
   });
 }

@@ -1,9 +1,9 @@
 import { FieldPath, Filter, type DocumentSnapshot, type Query } from 'firebase-admin/firestore';
 import type { User } from '../../../domain/models';
 import { isAdmin } from '../../../domain/rights';
-import { getQueryTerms, type SearchQuery } from '../../../domain/search';
+import { getQueryTerms, getTermKey, type SearchQuery } from '../../../domain/search';
 import { chunkProjectIds } from '../queries/projectChunks';
-import { getTermKey, searchTerms } from './searchTerms';
+import { searchTerms } from './searchTerms';
 
 /** Each term shrinks a query's share of projects. `matchesQuery` checks the remaining ones. */
 const MAX_FILTER_TERMS = 6;

@@ -1,7 +1,7 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { WorkItem } from '../../../domain/models';
-import { getItemTerms } from '../../../domain/search';
+import { createTermSet, getItemTerms } from '../../../domain/search';
 import { createCollection } from '../core/collections';
 
 /** Terms are map keys, because Firestore intersects equality filters but not `array-contains`. */
@@ -23,15 +23,6 @@ export const searchTerms = createCollection('searchTerms', searchTermsSchema);
 /** A terms query can be ordered only by document id, so ids sort newest item first. */
 function getTermsReference(item: WorkItem): DocumentReference<SearchTerms> {
   return searchTerms.doc(`${Number.MAX_SAFE_INTEGER - item.createdAt}_${item.id}`);
-}
-
-/** Without the prefix, the SDK reads an absent term `constructor` from `Object.prototype`. */
-export function getTermKey(term: string): string {
-  return `_${term}`;
-}
-
-function createTermSet(terms: string[]): Record<string, true> {
-  return Object.fromEntries(terms.map(term => [getTermKey(term), true]));
 }
 
 /** Call it when `item` is created and when its title or description changes. */

@@ -8,7 +8,9 @@ import { useWatch } from '../../hooks/useWatch';
 import type { RootState } from '../../store/rootReducer';
 
 function selectHasInvited({ directory }: RootState): boolean {
-  return Object.keys(directory.users).length > 1 || Boolean(directory.sentInvitations?.length);
+  return (
+    Object.keys(directory.users).length > 1 || Boolean(directory.sentInvitations?.records.length)
+  );
 }
 
 interface SetupStepProps {

@@ -46,6 +46,10 @@ export function ItemBrowser({
   useSweepPolling(query);
   const { list, failure, refreshList } = query;
   const items = useAppSelector(state => selectCurrentResultItems(state, list?.items ?? NO_ITEMS));
+  const lacksMembers = useAppSelector(
+    state => projectId === null && state.directory.memberPages.all?.hasMore === true,
+  );
+  useWatch(lacksMembers ? { name: 'users', userIds: items.map(item => item.assigneeId) } : null);
   const canManage = useAppSelector(
     state => projectId === null || selectCanManageItems(state, projectId),
   );

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit';
+import { orderBy, unionBy } from 'es-toolkit';
 import { useState } from 'react';
 import { formatInvitationExpiry, isInvitationExpired } from '../../../domain/invitations';
 import { ROLE_LABELS } from '../../../domain/labels';
+import { PAGE_SIZE } from '../../../domain/page';
 import { foldText } from '../../../domain/text';
 import { ROLE_PHRASES } from '../../components/roleAppearance';
 import { CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
+import { useDirectorySearch } from '../../hooks/useDirectorySearch';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
@@ -17,15 +19,22 @@ import { RowList } from './RowList';
 const PENDING = { icon: 'mail-outline', tone: 'amber' } as const;
 const EXPIRED = { icon: 'alert-circle-outline', tone: 'red' } as const;
 
-export function InvitationList({ searchText }: { searchText: string }) {
+interface InvitationListProps {
+  searchText: string;
+  onChangePageSize(pageSize: number): void;
+}
+
+export function InvitationList({ searchText, onChangePageSize }: InvitationListProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const invitations = useAppSelector(state => state.directory.sentInvitations);
+  const page = useAppSelector(state => state.directory.sentInvitations);
+  const foundInvitations = useAppSelector(state => state.directory.foundInvitations);
+  useDirectorySearch('invitationSearch', searchText, page?.hasMore === true);
   const isOnline = useAppSelector(selectIsOnline);
   const now = useNow();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
-  if (invitations === null) {
+  if (page === null) {
     return isOnline ? (
       <CardListSkeleton hasAvatar label="Loading invitations" />
     ) : (
@@ -38,6 +47,14 @@ export function InvitationList({ searchText }: { searchText: string }) {
     );
   }
   const query = foldText(searchText).trim();
+  const isSearchingServer = page.hasMore && query !== '';
+  const invitations = unionBy(
+    page.records,
+    isSearchingServer ? foundInvitations : [],
+    ({ id }) => id,
+  );
+  const loadNextPage = () =>
+    page.hasMore && query === '' && onChangePageSize(page.records.length + PAGE_SIZE);
   const matches = invitations.filter(({ email }) => email.includes(query));
   const selected = invitations.find(invitation => invitation.id === selectedId);
   const menu = selected && {
@@ -59,6 +76,7 @@ export function InvitationList({ searchText }: { searchText: string }) {
         <RowList
           key={query}
           rows={orderBy(matches, ['sentAt', 'email'], ['desc', 'asc'])}
+          onEndReached={loadNextPage}
           renderRow={({ item: invitation }) => {
             const status = isInvitationExpired(invitation, now) ? EXPIRED : PENDING;
             return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
+import { PAGE_SIZE } from '../../../domain/page';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Button, Screen, SearchField, SegmentedControl, StackHeader } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -21,14 +22,16 @@ function appendCount(label: string, count: number): string {
 function MemberDirectory() {
   const styles = useStyles();
   const navigation = useNavigation();
-  useWatch({ name: 'members' });
-  useWatch({ name: 'sentInvitations' });
+  const [invitationPageSize, setInvitationPageSize] = useState(PAGE_SIZE);
+  useWatch({ name: 'sentInvitations', pageSize: invitationPageSize });
   const organizationName = useAppSelector(selectOrganizationName);
   const status = useAppSelector(selectMemberListStatus);
   const userCount = useAppSelector(state =>
     status === 'complete' ? selectUsers(state).length : 0,
   );
-  const invitationCount = useAppSelector(state => state.directory.sentInvitations?.length ?? 0);
+  const invitationCount = useAppSelector(({ directory: { sentInvitations } }) =>
+    sentInvitations?.hasMore === false ? sentInvitations.records.length : 0,
+  );
   const [segment, setSegment] = useState<Segment>('people');
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
@@ -73,7 +76,7 @@ function MemberDirectory() {
       {segment === 'people' ? (
         <PeopleList searchText={deferredSearchText} onClearSearch={() => setSearchText('')} />
       ) : (
-        <InvitationList searchText={deferredSearchText} />
+        <InvitationList searchText={deferredSearchText} onChangePageSize={setInvitationPageSize} />
       )}
     </Screen>
   );

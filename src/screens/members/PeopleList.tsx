@@ -1,8 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ROLE_LABELS } from '../../../domain/labels';
-import { filterMembers } from '../../../domain/memberSearch';
-import type { User } from '../../../domain/models';
-import { isAdmin } from '../../../domain/rights';
+import type { MemberFilter } from '../../../domain/memberSearch';
 import { RoleBadge } from '../../components/RoleBadge';
 import {
   Avatar,
@@ -13,8 +11,10 @@ import {
   EmptyState,
   ListRow,
   Notice,
+  type SelectOption,
 } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWatch } from '../../hooks/useWatch';
 import { selectUsers } from '../../store/selectors/directory';
 import { selectMemberListStatus } from '../../store/selectors/organization';
 import { selectUserId } from '../../store/selectors/session';
@@ -22,18 +22,13 @@ import { createThemedStyles } from '../../theme';
 import { getMemberActions } from './memberActions';
 import { OperationMenu } from './OperationMenu';
 import { RowList } from './RowList';
+import { usePeople } from './usePeople';
 
-interface PeopleFilter {
-  label: string;
-  matches(user: User): boolean;
-}
-
-const EVERYONE: PeopleFilter = { label: 'All', matches: () => true };
-const FILTERS: PeopleFilter[] = [
-  EVERYONE,
-  { label: 'Admins', matches: isAdmin },
-  { label: 'Leads', matches: user => user.role === 'lead' },
-  { label: 'Deactivated', matches: user => !user.active },
+const FILTERS: SelectOption<MemberFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'admins', label: 'Admins' },
+  { value: 'leads', label: 'Leads' },
+  { value: 'deactivated', label: 'Deactivated' },
 ];
 
 interface PeopleListProps {
@@ -46,11 +41,12 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
   const ownId = useAppSelector(selectUserId);
   const users = useAppSelector(selectUsers);
   const status = useAppSelector(selectMemberListStatus);
-  const [filter, setFilter] = useState(EVERYONE);
+  const [filter, setFilter] = useState<MemberFilter>('all');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const matches = useMemo(
-    () => filterMembers(users.filter(filter.matches), searchText),
-    [users, filter, searchText],
+  const { people: matches, loadNextPage } = usePeople(filter, searchText);
+  // The user's own menu depends on whether there is another admin.
+  useWatch(
+    selectedId === ownId && status === 'paged' ? { name: 'members', filter: 'admins' } : null,
   );
 
   const selectedUser = users.find(user => user.id === selectedId);
@@ -60,7 +56,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
     actions: getMemberActions(selectedUser, ownId, users),
   };
   const showEveryone = () => {
-    setFilter(EVERYONE);
+    setFilter('all');
     onClearSearch();
   };
 
@@ -71,8 +67,8 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
           <Chip
             key={option.label}
             label={option.label}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
+            isSelected={option.value === filter}
+            onPress={() => setFilter(option.value)}
           />
         ))}
       </ChipRow>
@@ -94,6 +90,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
         <RowList
           key={`${filter.label}:${searchText}`}
           rows={matches}
+          onEndReached={loadNextPage}
           renderRow={({ item: { id, displayName, email, role, active } }) => (
             <ListRow
               leading={<Avatar id={id} name={displayName} />}

@@ -9,17 +9,23 @@ const getId = ({ id }: { id: string }) => id;
 interface RowListProps<Row> {
   rows: Row[];
   renderRow: ListRenderItem<Row>;
+  onEndReached?(): void;
 }
 
 function RowSeparator() {
   return <Divider />;
 }
 
-export function RowList<Row extends { id: string }>({ rows, renderRow }: RowListProps<Row>) {
+export function RowList<Row extends { id: string }>({
+  rows,
+  renderRow,
+  onEndReached,
+}: RowListProps<Row>) {
   return (
     <FlashList
       data={rows}
       renderItem={renderRow}
+      onEndReached={onEndReached}
       keyExtractor={getId}
       ItemSeparatorComponent={RowSeparator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -13,7 +13,7 @@ export const selectUsersById = (state: RootState) => state.directory.users;
 export const selectUserName = (state: RootState, userId: string) =>
   state.directory.users[userId]?.displayName ?? FORMER_MEMBER_NAME;
 
-/** By name. Complete only while the `members` topic is watched. */
+/** By name. The whole organization only if `hasAllMembers` is set. */
 export const selectUsers = createSelector([selectUsersById], users =>
   sortByName(Object.values(users)),
 );

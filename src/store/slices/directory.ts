@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { keyBy } from 'es-toolkit';
+import type { MemberFilter } from '../../../domain/memberSearch';
 import type { Invitation, Organization, Project, User } from '../../../domain/models';
+import type { Page } from '../../../domain/page';
 import { isAdmin } from '../../../domain/rights';
 import { projectsRevoked, stateRestored } from '../events';
 import { profileReceived } from './session';
@@ -9,21 +11,27 @@ interface DirectoryState {
   organization: Organization | null;
   /** Colleagues in the user's projects, and any others that a screen has needed. */
   users: Record<string, User>;
-  /** True once `users` has held the whole organization in this run. */
+  /** True when the latest page of all members was the whole organization. */
   hasAllMembers: boolean;
+  /** The ids that the `members` topic last reported for each filter. */
+  memberPages: Partial<Record<MemberFilter, Page<string>>>;
   projects: Record<string, Project>;
   /** Null until loaded. Both lists include expired invitations. */
-  sentInvitations: Invitation[] | null;
+  sentInvitations: Page<Invitation> | null;
   receivedInvitations: Invitation[] | null;
+  /** The result of the latest `invitationSearch` topic. */
+  foundInvitations: Invitation[];
 }
 
 const initialState: DirectoryState = {
   organization: null,
   users: {},
   hasAllMembers: false,
+  memberPages: {},
   projects: {},
   sentInvitations: null,
   receivedInvitations: null,
+  foundInvitations: [],
 };
 
 export const directorySlice = createSlice({
@@ -41,17 +49,29 @@ export const directorySlice = createSlice({
     userRemoved(state, { payload: userId }: PayloadAction<string>) {
       delete state.users[userId];
     },
-    membersReceived(state, { payload }: PayloadAction<User[]>) {
-      state.users = keyBy(payload, user => user.id);
-      state.hasAllMembers = true;
+    membersReceived(state, { payload }: PayloadAction<{ filter: MemberFilter; page: Page<User> }>) {
+      const { records, hasMore } = payload.page;
+      state.memberPages[payload.filter] = { records: records.map(user => user.id), hasMore };
+      if (payload.filter === 'all') {
+        state.hasAllMembers = !hasMore;
+        // Only the whole organization shows which accounts were deleted.
+        state.users = hasMore ? state.users : {};
+      }
+      Object.assign(
+        state.users,
+        keyBy(records, user => user.id),
+      );
     },
     projectsReceived(state, { payload }: PayloadAction<Project[]>) {
       for (const project of payload) {
         state.projects[project.id] = project;
       }
     },
-    sentInvitationsReceived(state, { payload }: PayloadAction<Invitation[]>) {
+    sentInvitationsReceived(state, { payload }: PayloadAction<Page<Invitation>>) {
       state.sentInvitations = payload;
+    },
+    invitationsFound(state, { payload }: PayloadAction<Invitation[]>) {
+      state.foundInvitations = payload;
     },
     ownInvitationsReceived(state, { payload }: PayloadAction<Invitation[]>) {
       state.receivedInvitations = payload;
@@ -64,10 +84,12 @@ export const directorySlice = createSlice({
         const hasLeftOrganization = state.organization && state.organization.id !== payload.orgId;
         if (hasLeftOrganization || !isAdmin(payload)) {
           state.sentInvitations = null;
+          state.foundInvitations = [];
         }
         if (hasLeftOrganization) {
           state.organization = null;
           state.hasAllMembers = false;
+          state.memberPages = {};
         }
       })
       .addCase(projectsRevoked, (state, { payload: projectIds }) => {
@@ -87,5 +109,6 @@ export const {
   membersReceived,
   projectsReceived,
   sentInvitationsReceived,
+  invitationsFound,
   ownInvitationsReceived,
 } = directorySlice.actions;

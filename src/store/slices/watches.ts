@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { uniq } from 'es-toolkit';
+import type { MemberFilter } from '../../../domain/memberSearch';
 import type { CommentKind } from '../../../domain/models';
 import { stateRestored } from '../events';
 
@@ -11,8 +12,11 @@ export type WatchTopic =
   | { name: 'timeEntries'; itemId: string; pageSize: number }
   | { name: 'activity'; itemId: string; pageSize: number }
   | { name: 'projectUsers'; projectId: string }
-  | { name: 'members' }
-  | { name: 'sentInvitations' };
+  | { name: 'users'; userIds: string[] }
+  | { name: 'members'; filter?: MemberFilter; pageSize?: number }
+  | { name: 'memberSearch'; text: string }
+  | { name: 'sentInvitations'; pageSize?: number }
+  | { name: 'invitationSearch'; text: string };
 
 /** How many opened items stay cached besides those on Home and in Chats. */
 export const RECENT_ITEM_LIMIT = 100;

@@ -5,17 +5,16 @@ import { IN_FILTER_SIZE } from '../../../domain/limits';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnProjects } from '../../store/selectors/directory';
 import { selectOrgId, selectProjectIdChunks } from '../../store/selectors/session';
-import { createTopicSelector, selectWatchedTopics } from '../../store/selectors/watches';
+import { selectWatchedTopics } from '../../store/selectors/watches';
 import {
-  membersReceived,
   organizationReceived,
   ownInvitationsReceived,
   projectsReceived,
-  sentInvitationsReceived,
   usersReceived,
 } from '../../store/slices/directory';
 import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
+import { listenToMembers } from './memberListeners';
 import { fetchReferencedUsers } from './referencedUsers';
 
 const selectOwnProjectIds = createSelector([selectOwnProjects], projects =>
@@ -51,12 +50,7 @@ function* listenToOrganization(orgId: string) {
   yield* forkForEach(selectColleagueProjectChunks, projectIds =>
     forkListener(directory.watchProjectUsers(orgId, projectIds), usersReceived),
   );
-  yield* forkForEach(createTopicSelector('members'), () =>
-    forkListener(directory.watchMembers(orgId), membersReceived),
-  );
-  yield* forkForEach(createTopicSelector('sentInvitations'), () =>
-    forkListener(directory.watchSentInvitations(orgId), sentInvitationsReceived),
-  );
+  yield* fork(listenToMembers, orgId);
   yield* fork(fetchReferencedUsers);
 }
 

@@ -5,7 +5,7 @@ import type { WorkItem } from '../../../domain/models';
 import type { Thread } from '../../../domain/thread';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnProjects } from '../../store/selectors/directory';
-import { selectOpenItemIds } from '../../store/selectors/watches';
+import { createTopicSelector, selectOpenItemIds } from '../../store/selectors/watches';
 import { userRemoved, usersReceived } from '../../store/slices/directory';
 import type { ItemDetails } from '../../store/slices/itemDetails';
 import { forkForEach, getRepositories } from '../effects';
@@ -31,13 +31,15 @@ const selectUnlistenedUserIds = createSelector(
     (state: RootState) => state.itemDetails,
     (state: RootState) => state.threads,
     (state: RootState) => state.shares.page.records,
+    createTopicSelector('users'),
     selectOwnProjects,
   ],
-  (openItemIds, { byId, conversationIds }, details, threads, shares, projects) => {
+  (openItemIds, { byId, conversationIds }, details, threads, shares, userTopics, projects) => {
     const userIds = [
       ...openItemIds.flatMap(id => listUserIds(byId[id], details[id], threads[id])),
       ...(conversationIds ?? []).map(id => byId[id]?.chat?.lastAuthorId),
       ...shares.map(share => share.fromUserId),
+      ...userTopics.flatMap(topic => topic.userIds),
     ];
     const colleagueIds = projects.flatMap(project => project.memberIds);
     return difference(uniq(compact(userIds)), colleagueIds);

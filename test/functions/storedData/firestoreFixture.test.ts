@@ -3,6 +3,7 @@ import { redeemCode } from '../../../functions/src/accounts/codes/redeemCode';
 import { codeRecords } from '../../../functions/src/accounts/codes/codeRecords';
 import { codeMailCounters } from '../../../functions/src/accounts/codes/mailQuotas';
 import { findUserByEmail } from '../../../functions/src/accounts/findUserByEmail';
+import { storedUsers } from '../../../functions/src/accounts/storedUsers';
 import {
   collections,
   getMessageCollection,
@@ -43,6 +44,7 @@ const ROOT_COLLECTIONS = {
   receipts,
   searchTerms,
   sweepJobs,
+  users: storedUsers,
   verificationCodes: codeRecords,
 };
 

@@ -9,7 +9,7 @@ export const RENAME_USER = {
   name: 'rename',
   path: `users/${OWNER_ID}`,
   storedFields: toFields(factories.createUser()),
-  fields: { displayName: 'Maya Lindqvist' },
+  fields: { displayName: 'Maya Lindqvist', nameTerms: { _maya: true } },
 };
 
 export const CREATE_SETTINGS = {

@@ -16,7 +16,18 @@ const PRIVILEGED_VALUES = {
   validAfter: -1,
 };
 
+const LONGEST_NAME_TERMS = Object.fromEntries(
+  range(LIMITS.nameTermsLength / 12).map(index => [String(index).padStart(12, 'a'), true]),
+);
+
 const PROFILE_CASES = [
+  denyWrite(RENAME_USER, 'with text inside nameTerms', { fields: { nameTerms: { _maya: 'on' } } }),
+  allowWrite(RENAME_USER, 'with the longest nameTerms', {
+    fields: { nameTerms: LONGEST_NAME_TERMS },
+  }),
+  denyWrite(RENAME_USER, 'with oversized nameTerms', {
+    fields: { nameTerms: { ...LONGEST_NAME_TERMS, _: true } },
+  }),
   ...Object.entries(PRIVILEGED_VALUES).map(([field, value]) =>
     denyWrite(RENAME_USER, `that escalates ${field}`, { fields: { [field]: value } }),
   ),

@@ -6,7 +6,7 @@ import * as writes from './clientWrites';
 
 /** Fields that a write may leave out. */
 const OPTIONAL_FIELDS = new Map<ClientWrite, string[]>([
-  [writes.RENAME_USER, ['displayName']],
+  [writes.RENAME_USER, ['displayName', 'nameTerms']],
   [writes.MARK_NOTIFICATION, ['read']],
   [writes.CREATE_SETTINGS, Object.keys(writes.CREATE_SETTINGS.fields)],
   [writes.UPDATE_SETTINGS, Object.keys(writes.UPDATE_SETTINGS.fields)],

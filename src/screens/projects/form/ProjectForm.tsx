@@ -100,6 +100,7 @@ export function ProjectForm({ project }: { project: Project | null }) {
           {colleagues.length > 0 && (
             <MemberPicker
               isMultiple
+              searchesOrganization
               label="Members"
               users={colleagues}
               selectedIds={membersField.value}

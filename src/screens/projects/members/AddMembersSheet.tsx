@@ -51,6 +51,7 @@ export function AddMembersSheet({
       ) : (
         <MemberPicker
           isMultiple
+          searchesOrganization
           label="People"
           users={candidates}
           selectedIds={userIds}

@@ -32,7 +32,8 @@ export function ProjectMembers({ project }: { project: Project }) {
   const navigation = useNavigation();
   const profile = useProfile();
   const canManage = canManageProject(profile, project) && !project.archived;
-  useWatch(canManage ? { name: 'members' } : { name: 'projectUsers', projectId: project.id });
+  useWatch({ name: 'projectUsers', projectId: project.id });
+  useWatch(canManage ? { name: 'members' } : null);
   const members = useAppSelector(state => selectProjectMembers(state, project.id));
   const [searchText, setSearchText] = useState('');
   const [menuMember, setMenuMember] = useState<User | null>(null);
