@@ -88,7 +88,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
       )}
       {matches.length > 0 && (
         <RowList
-          key={`${filter.label}:${searchText}`}
+          key={`${filter}:${searchText}`}
           rows={matches}
           onEndReached={loadNextPage}
           renderRow={({ item: { id, displayName, email, role, active } }) => (

@@ -1,9 +1,11 @@
 import { compact, differenceWith, isEqual, uniqWith } from 'es-toolkit';
+import { MEMBER_FILTERS } from '../../../domain/memberSearch';
 import { fieldOverrides, indexes } from '../../../firestore.indexes.json';
 import {
   ARGUMENTS_BY_METHOD,
   callMethod,
   connectRepositories,
+  readFirstValue,
   REPOSITORY_DOCUMENTS,
 } from '../support/repositoryCalls';
 import { createRulesEnvironment } from '../support/rulesEnvironment';
@@ -43,6 +45,9 @@ async function runClientQueries() {
   const repositories = connectRepositories(environment);
   for (const method of Object.keys(ARGUMENTS_BY_METHOD)) {
     await callMethod(repositories, method);
+  }
+  for (const filter of Object.keys(MEMBER_FILTERS)) {
+    await readFirstValue(repositories.directory.watchMembers('org-1', filter, 1));
   }
   await environment.close();
 }
