@@ -8,6 +8,7 @@ import { deviceSlice } from './slices/device';
 import { directorySlice } from './slices/directory';
 import { draftsSlice } from './slices/drafts';
 import { inboxPrefsSlice } from './slices/inboxPrefs';
+import { inboxPreviewSlice } from './slices/inboxPreview';
 import { itemDetailsSlice } from './slices/itemDetails';
 import { itemsSlice } from './slices/items';
 import { notificationsSlice } from './slices/notifications';
@@ -33,6 +34,7 @@ const combinedReducer = combineSlices(
   directorySlice,
   draftsSlice,
   inboxPrefsSlice,
+  inboxPreviewSlice,
   itemDetailsSlice,
   itemsSlice,
   notificationsSlice,

@@ -7,6 +7,7 @@ import { alertLogsSchema } from './slices/alerts';
 import { cachedDashboardSchema } from './slices/dashboards';
 import { draftSchema } from './slices/drafts';
 import { inboxPrefsSchema } from './slices/inboxPrefs';
+import { inboxPreviewSchema } from './slices/inboxPreview';
 import { itemDetailsSchema } from './slices/itemDetails';
 import { outboxEntrySchema } from './outboxEntry';
 import { ownMarkSchema } from './slices/readMarks';
@@ -20,6 +21,7 @@ export const storedValueSchemas = {
   assignedIds: idListSchema.nullable(),
   conversationIds: idListSchema.nullable(),
   inboxPrefs: inboxPrefsSchema,
+  inboxPreview: inboxPreviewSchema.nullable(),
   lastSyncedAt: z.number().nullable(),
   organization: models.organizationSchema.nullable(),
   ownTimeEntries: z.array(models.timeEntrySchema),

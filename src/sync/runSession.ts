@@ -2,6 +2,7 @@ import { call, cancel, delay, fork, put, race, select } from 'typed-redux-saga';
 import { sessionCleared } from '../store/events';
 import type { RootState } from '../store/rootReducer';
 import { selectIsLive } from '../store/selectors/device';
+import { cacheRestored } from '../store/slices/inboxPreview';
 import { sessionRestored } from '../store/slices/session';
 import { getRepositories, getServices, waitUntil } from './effects';
 import { createStateSaver, type StateSaver } from './storage/createStateSaver';
@@ -34,8 +35,11 @@ export function* runSession(userId: string) {
   const { auth } = yield* getRepositories();
 
   const launchState = yield* restoreTables(userId, getTableNames('work', 'launchCache'));
-  yield* put(sessionRestored());
+  if (launchState.inboxPreview) {
+    yield* put(sessionRestored());
+  }
   const remainingState = yield* restoreTables(userId, getTableNames('cache'));
+  yield* put(launchState.inboxPreview ? cacheRestored() : sessionRestored());
   const saveTables = createStateSaver(storage, userId, { ...launchState, ...remainingState });
 
   const tasks = yield* fork(runSessionTasks, userId, saveTables);

@@ -51,6 +51,8 @@ export async function launchDisconnectedApp(
     ...repositoryMethods,
   });
   const { store } = startSync(services, repositories);
+  const states = [store.getState()];
+  store.subscribe(() => states.push(store.getState()));
   await jest.advanceTimersByTimeAsync(10);
 
   /** Dispatches `actions`, and lets the delayed cache save run. */
@@ -68,5 +70,5 @@ export async function launchDisconnectedApp(
       ),
     );
 
-  return { store, values, dispatchAndSave, signInWithInbox };
+  return { store, states, values, dispatchAndSave, signInWithInbox };
 }

@@ -4,7 +4,8 @@ import { isGroupHeader, type InboxRow } from '../../../domain/inbox/rows';
 import { formatNumber } from '../../../domain/text';
 import { SectionHeader } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectGroupBy, selectInboxRows, selectSort } from '../../store/selectors/inbox';
+import { selectGroupBy, selectSort } from '../../store/selectors/inbox';
+import { selectShownInboxRows } from '../../store/selectors/inboxPreview';
 import { groupToggled } from '../../store/slices/inboxPrefs';
 import { createThemedStyles } from '../../theme';
 import { AssignedEmptyState } from './AssignedEmptyState';
@@ -28,7 +29,7 @@ function findHeaderIndexes(rows: InboxRow[]): number[] {
 export const AssignedList = memo(function AssignedListView() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const rows = useAppSelector(selectInboxRows);
+  const rows = useAppSelector(selectShownInboxRows);
   const groupBy = useAppSelector(selectGroupBy);
   const sort = useAppSelector(selectSort);
   const chosenFilters = useAppSelector(state => state.inboxPrefs.filters);

@@ -8,10 +8,10 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
 import {
   selectFilterChips,
-  selectInboxSummary,
   selectReadableShares,
   selectWritableProjects,
 } from '../../store/selectors/inbox';
+import { selectShownInboxSummary } from '../../store/selectors/inboxPreview';
 import { selectPinnedItemIds } from '../../store/selectors/pins';
 import { FilterSheet } from './FilterSheet';
 import type { Segment } from './segments';
@@ -19,7 +19,7 @@ import type { Segment } from './segments';
 function selectSubtitle(state: RootState, segment: Segment): string {
   switch (segment) {
     case 'assigned':
-      return selectInboxSummary(state);
+      return selectShownInboxSummary(state);
     case 'shared':
       return `${selectReadableShares(state).length}${state.shares.page.hasMore ? '+' : ''} shared with you`;
     case 'pinned':

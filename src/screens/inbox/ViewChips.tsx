@@ -3,6 +3,7 @@ import { GROUPINGS } from '../../../domain/inbox/prefs';
 import { Chip, ChipRow } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFilterChips, selectGroupBy } from '../../store/selectors/inbox';
+import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
 import { selectAssignedItems } from '../../store/selectors/items';
 import { inboxPrefsChanged } from '../../store/slices/inboxPrefs';
 
@@ -13,7 +14,9 @@ export function ViewChips() {
   const dispatch = useAppDispatch();
   const groupBy = useAppSelector(selectGroupBy);
   const filterChips = useAppSelector(selectFilterChips);
-  const hasItems = useAppSelector(state => selectAssignedItems(state).length > 0);
+  const hasItems = useAppSelector(
+    state => selectIsRestoringCache(state) || selectAssignedItems(state).length > 0,
+  );
 
   return (
     <>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { OfflineState, Skeleton, SkeletonGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
+import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { ItemFallbackFrame } from './ItemFallbackFrame';
 
@@ -29,9 +30,10 @@ function ItemSkeleton() {
 /** Shown until an item that is not on the device arrives from the server. */
 export function UncachedItem({ itemKey }: { itemKey?: string }) {
   const isOnline = useAppSelector(selectIsOnline);
+  const isRestoring = useAppSelector(selectIsRestoringCache);
   return (
     <ItemFallbackFrame itemKey={itemKey}>
-      {isOnline ? (
+      {isOnline || isRestoring ? (
         <ItemSkeleton />
       ) : (
         <OfflineState message="This item loads when you are back online." />

@@ -1,8 +1,11 @@
-import { isPlainObject } from 'es-toolkit';
+import { chunk, isPlainObject } from 'es-toolkit';
 import type { KeyValueStorage } from '../../repositories/keyValueStorage';
 import { storedRecordSchemas, storedValueSchemas, type StoredState } from '../../store/storedState';
 import { getQuarantineKey, getTableKey, isRecordTable } from './storageKeys';
 import { TABLES, type TableName } from './tables';
+
+/** Taps and frames are handled between two reads, so a large cache does not freeze the screen. */
+const KEYS_PER_READ = 16;
 
 interface StoredEntry {
   name: TableName;
@@ -50,11 +53,14 @@ export async function listTableKeys(storage: KeyValueStorage, userId: string, na
 /** Reads and validates the tables in `names`. Invalid records are left out of `state`. */
 export async function loadTables(storage: KeyValueStorage, userId: string, names: TableName[]) {
   const tableKeys = await listTableKeys(storage, userId, names);
-  const texts = await storage.getMany(tableKeys.map(({ key }) => key));
-  const entries = tableKeys.map(({ name, key }): StoredEntry => {
-    const text = texts[key] ?? '';
-    return { name, key, text, ...validateValue(name, parseJson(text)) };
-  });
+  const entries: StoredEntry[] = [];
+  for (const batch of chunk(tableKeys, KEYS_PER_READ)) {
+    const texts = await storage.getMany(batch.map(({ key }) => key));
+    for (const { name, key } of batch) {
+      const text = texts[key] ?? '';
+      entries.push({ name, key, text, ...validateValue(name, parseJson(text)) });
+    }
+  }
 
   const state: Partial<Record<TableName, unknown>> = {};
   for (const { name, value } of entries) {

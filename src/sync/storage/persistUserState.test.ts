@@ -1,5 +1,11 @@
+import { range } from 'es-toolkit';
 import { launchDisconnectedApp } from '../../../test/support/disconnectedApp';
 import { createItem } from '../../../test/support/factories';
+import {
+  PREVIEW_ROW_COUNT,
+  selectShownInboxRows,
+  selectShownInboxSummary,
+} from '../../store/selectors/inboxPreview';
 import { selectAssignedItems } from '../../store/selectors/items';
 import { selectOutboxEntries } from '../../store/selectors/outbox';
 import { themeChosen } from '../../store/slices/device';
@@ -29,6 +35,33 @@ it('restores the inbox while Auth is still refreshing an expired token', async (
 
   expect(store.getState().session.status).toBe('active');
   expect(selectAssignedItems(store.getState())).toEqual([item]);
+});
+
+describe('a launch with a long inbox', () => {
+  const items = range(1, 101).map(number => createItem({ number }));
+  const rows = [expect.objectContaining({ title: 'No due date', itemCount: 100 }), ...items];
+
+  /** Returns the state in which the first screen is drawn, and the state after the launch. */
+  async function relaunchWithLongInbox() {
+    const app = await launchDisconnectedApp();
+    await app.signInWithInbox(items);
+    const { store, states } = await relaunch(app);
+    return [states.find(state => state.session.status === 'active'), store.getState()];
+  }
+
+  it('draws the top rows and the whole count before it reads the items', async () => {
+    const [firstState] = await relaunchWithLongInbox();
+
+    expect(firstState.items.byId).toEqual({});
+    expect(selectShownInboxRows(firstState)).toEqual(rows.slice(0, PREVIEW_ROW_COUNT));
+    expect(selectShownInboxSummary(firstState)).toMatch(/^100\sopen/);
+  });
+
+  it('then shows every row', async () => {
+    const [, finalState] = await relaunchWithLongInbox();
+
+    expect(selectShownInboxRows(finalState)).toEqual(rows);
+  });
 });
 
 it('restores the theme choice', async () => {

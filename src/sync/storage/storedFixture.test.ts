@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, without } from 'es-toolkit';
 import { coalescedWriteSchema } from '../../../domain/coalescedWrites';
 import { queuedWriteSchema } from '../../../domain/queuedWrites';
 import { jsonValues, textValues } from '../../../test/fixtures/deviceStorage.json';
@@ -48,6 +48,7 @@ describe('the fixture', () => {
 });
 
 describe('a launch on the fixture', () => {
+  let firstScreenState;
   let state;
 
   beforeAll(async () => {
@@ -55,6 +56,7 @@ describe('a launch on the fixture', () => {
     const values = { ...textValues, ...mapValues(jsonValues, value => JSON.stringify(value)) };
     const app = await launchDisconnectedApp(new Map(Object.entries(values)));
     await app.dispatchAndSave();
+    firstScreenState = app.states.find(({ session }) => session.status === 'active');
     state = app.store.getState();
   });
   afterAll(() => jest.clearAllTimers());
@@ -71,7 +73,11 @@ describe('a launch on the fixture', () => {
     expect(state.toast.current).toBeNull();
   });
 
-  test.each(TABLE_NAMES)('restores every field of %s', tableName => {
+  test('draws the stored inbox preview first', () => {
+    expect(firstScreenState.inboxPreview).toEqual(readFixtureTable('inboxPreview'));
+  });
+
+  test.each(without(TABLE_NAMES, 'inboxPreview'))('restores every field of %s', tableName => {
     expect([TABLES[tableName].select(state)]).toMatchObject([readFixtureTable(tableName)]);
   });
 });

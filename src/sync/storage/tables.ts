@@ -1,4 +1,5 @@
 import type { RootState } from '../../store/rootReducer';
+import { selectStoredInboxPreview } from '../../store/selectors/inboxPreview';
 import { selectStoredItemDetails, selectStoredThreads } from '../../store/selectors/storedPages';
 import type { StoredState } from '../../store/storedState';
 
@@ -8,7 +9,7 @@ interface Table<Name extends TableName> {
   select(state: RootState): StoredState[Name];
   /**
    * - `work`: typed or chosen by the user. Saved at once, and kept after signing out.
-   * - `launchCache`: server data that the inbox needs, restored before the first screen.
+   * - `launchCache`: what the first screen needs. None of it grows with the number of items.
    * - `cache`: other server data, restored afterwards.
    */
   kind: 'work' | 'launchCache' | 'cache';
@@ -24,24 +25,25 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
   inboxPrefs: { kind: 'work', select: state => state.inboxPrefs },
   outbox: { kind: 'work', select: state => state.outbox.entries },
 
-  assignedIds: { kind: 'launchCache', select: state => state.items.assignedIds },
-  items: { kind: 'launchCache', select: state => state.items.byId, shardCount: 64 },
+  inboxPreview: { kind: 'launchCache', select: selectStoredInboxPreview },
   lastSyncedAt: { kind: 'launchCache', select: state => state.connection.lastSyncedAt },
   organization: { kind: 'launchCache', select: state => state.directory.organization },
   pins: { kind: 'launchCache', select: state => state.pins },
   profile: { kind: 'launchCache', select: state => state.session.profile },
   projects: { kind: 'launchCache', select: state => state.directory.projects },
-  readMarkCursor: { kind: 'launchCache', select: state => state.readMarks.cursor },
-  readMarks: { kind: 'launchCache', select: state => state.readMarks.byItemId, shardCount: 16 },
   recentItemIds: { kind: 'launchCache', select: state => state.watches.recentItemIds },
   settings: { kind: 'launchCache', select: state => state.settings },
   shares: { kind: 'launchCache', select: state => state.shares.page },
 
   alertLogs: { kind: 'cache', select: state => state.alerts.logs },
+  assignedIds: { kind: 'cache', select: state => state.items.assignedIds },
   conversationIds: { kind: 'cache', select: state => state.items.conversationIds },
   dashboards: { kind: 'cache', select: state => state.dashboards },
   itemDetails: { kind: 'cache', select: selectStoredItemDetails },
+  items: { kind: 'cache', select: state => state.items.byId, shardCount: 64 },
   ownTimeEntries: { kind: 'cache', select: state => state.ownTimeEntries },
+  readMarkCursor: { kind: 'cache', select: state => state.readMarks.cursor },
+  readMarks: { kind: 'cache', select: state => state.readMarks.byItemId, shardCount: 16 },
   recentNotifications: {
     kind: 'cache',
     select: state => state.notifications.recent,
