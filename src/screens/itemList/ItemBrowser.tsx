@@ -92,8 +92,8 @@ export function ItemBrowser({
     <Screen
       header={
         <>
-          <ConnectionStrip />
           {header}
+          <ConnectionStrip />
         </>
       }
       hasBottomBar={isSelecting}

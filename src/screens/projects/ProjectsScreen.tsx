@@ -44,7 +44,6 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
     <Screen
       header={
         <>
-          <ConnectionStrip />
           <StackHeader
             title="Projects"
             onBack={navigation.goBack}
@@ -59,6 +58,7 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
               )
             }
           />
+          <ConnectionStrip />
         </>
       }
     >

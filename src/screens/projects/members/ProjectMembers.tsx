@@ -74,7 +74,6 @@ export function ProjectMembers({ project }: { project: Project }) {
     <Screen
       header={
         <>
-          <ConnectionStrip />
           <StackHeader
             title="Members"
             subtitle={project.name}
@@ -90,6 +89,7 @@ export function ProjectMembers({ project }: { project: Project }) {
               )
             }
           />
+          <ConnectionStrip />
         </>
       }
     >
