@@ -12,6 +12,7 @@ import type { AppDispatch } from '../../../src/store/createStore';
 import type { OutboxItem } from '../../../src/store/outboxEntry';
 import type { RootState } from '../../../src/store/rootReducer';
 import { selectIsLive } from '../../../src/store/selectors/device';
+import { selectIsRestoringCache } from '../../../src/store/selectors/inboxPreview';
 import { selectOutboxEntries } from '../../../src/store/selectors/outbox';
 import { signedIn } from '../../../src/store/slices/session';
 import { watchStarted, type WatchTopic } from '../../../src/store/slices/watches';
@@ -144,7 +145,9 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
     async restart() {
       await killApp();
       app = await launchApp();
-      await waitForState(state => state.session.status !== 'restoring');
+      await waitForState(
+        state => state.session.status !== 'restoring' && !selectIsRestoringCache(state),
+      );
     },
 
     async signIn(nextUser: Credentials) {
