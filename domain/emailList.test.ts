@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { parseEmailList } from './emailList';
 
 const BOTH_EMAILS = ['maya@acme.com', 'leo@acme.com'];

@@ -1,5 +1,4 @@
 import { orderBy } from 'es-toolkit';
-import createSagaMiddleware from 'redux-saga';
 import { createBrowserTray } from '../../dev/browser/browserTray';
 import { PAGE_SIZE } from '../../domain/page';
 import { selectBanner } from '../../src/store/selectors/alerts';

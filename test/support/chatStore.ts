@@ -1,4 +1,3 @@
-import createSagaMiddleware from 'redux-saga';
 import { livenessChanged } from '../../src/store/slices/connection';
 import { createItem, createMessage, createProject, createUser, NOW } from './factories';
 import { createTestStore } from './testStore';
