@@ -14,7 +14,7 @@ function deleteAccount(user: User, deleteOrganization = false) {
 
 async function seedSingleMemberTeam() {
   const team = await seedTeam();
-  const colleagues = [team.lead, team.member, team.otherMember, team.outsider];
+  const colleagues = [team.lead, team.member, team.otherMember, team.nonMember];
   await Promise.all(colleagues.map(user => collections.users.doc(user.id).delete()));
   return team;
 }

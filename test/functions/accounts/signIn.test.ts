@@ -94,12 +94,12 @@ describe('signing in', () => {
     await admin.callOperation('inviteMembers', { emails: [email], role: 'admin', projectIds: [] });
     const invitationMail = await waitForMail(email);
 
-    const strangerProfile = { ...createProfile('Stranger'), email };
-    await createSignedOutClient().callOperation('signUp', strangerProfile);
-    const stranger = await signInWithPassword(strangerProfile);
+    const otherPersonProfile = { ...createProfile('Stranger'), email };
+    await createSignedOutClient().callOperation('signUp', otherPersonProfile);
+    const otherPerson = await signInWithPassword(otherPersonProfile);
     async function expectNoAccess() {
-      await expect(countInvitations(stranger, email)).rejects.toMatchObject(PERMISSION_DENIED);
-      await expect(stranger.callOperation('issueToken', {})).rejects.toMatchObject({
+      await expect(countInvitations(otherPerson, email)).rejects.toMatchObject(PERMISSION_DENIED);
+      await expect(otherPerson.callOperation('issueToken', {})).rejects.toMatchObject({
         reason: 'unverified',
       });
     }
@@ -108,7 +108,7 @@ describe('signing in', () => {
     const code = await waitForCode(email, invitationMail.id);
     await createSignedOutClient().callOperation('verifyEmail', { ...owner, code });
     await expectNoAccess();
-    await expect(signIn(strangerProfile)).rejects.toMatchObject(WRONG_PASSWORD);
+    await expect(signIn(otherPersonProfile)).rejects.toMatchObject(WRONG_PASSWORD);
     expect(await countInvitations(await signIn(owner), email)).toBe(1);
   });
 

@@ -57,10 +57,10 @@ describe('signing up', () => {
   test('replaces an earlier unverified account and its name', async () => {
     const profile = createProfile('Real Owner');
     await signUp({ ...profile, displayName: 'Stranger' }, { now: NOW - MINUTE_MS });
-    const strangerAccount = await auth.getUserByEmail(profile.email);
+    const otherPersonAccount = await auth.getUserByEmail(profile.email);
 
     expect(await createVerifiedUser(profile)).toMatchObject({ displayName: 'Real Owner' });
-    await expect(auth.getUser(strangerAccount.uid)).rejects.toMatchObject({
+    await expect(auth.getUser(otherPersonAccount.uid)).rejects.toMatchObject({
       code: 'auth/user-not-found',
     });
   });
@@ -79,11 +79,11 @@ describe('signing up', () => {
 
   test('succeeds after another user gave their Auth account this address', async () => {
     const profile = createProfile();
-    const stranger = await createVerifiedUser();
-    await auth.updateUser(stranger.id, { email: profile.email });
+    const otherPerson = await createVerifiedUser();
+    await auth.updateUser(otherPerson.id, { email: profile.email });
 
     const owner = await createVerifiedUser(profile);
-    expect(owner.id).not.toBe(stranger.id);
+    expect(owner.id).not.toBe(otherPerson.id);
     expect((await auth.getUserByEmail(profile.email)).uid).toBe(owner.id);
   });
 });

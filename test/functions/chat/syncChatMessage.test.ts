@@ -65,9 +65,9 @@ test('a mention notifies with the author and the text', async () => {
   ]);
 });
 
-test('mentions of the author, an outsider, and a deactivated or unknown user notify nobody', async () => {
+test('mentions of the author, a non-member, and a deactivated or unknown user notify nobody', async () => {
   await collections.users.doc(team.member.id).update({ active: false });
-  await writeMessage({ mentions: [team.lead.id, team.outsider.id, team.member.id, 'unknown'] });
+  await writeMessage({ mentions: [team.lead.id, team.nonMember.id, team.member.id, 'unknown'] });
   expect(await findNotifications(item.id)).toEqual([]);
 });
 

@@ -77,7 +77,7 @@ test('a replayed request returns the first item', async () => {
 });
 
 test('an assignee outside the project is refused', async () => {
-  await expect(createItem({ assigneeId: team.outsider.id })).rejects.toMatchObject({
+  await expect(createItem({ assigneeId: team.nonMember.id })).rejects.toMatchObject({
     reason: 'invalidInput',
     field: 'assigneeId',
   });

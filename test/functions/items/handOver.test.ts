@@ -124,9 +124,9 @@ describe('rejectItem', () => {
   });
 
   test('does not notify a creator who has left the project', async () => {
-    item = await seedItem(team, { createdBy: team.outsider.id });
+    item = await seedItem(team, { createdBy: team.nonMember.id });
     await rejectItem(team.member, team.lead);
-    expect(await findNotificationsOf(team.outsider)).toEqual([]);
+    expect(await findNotificationsOf(team.nonMember)).toEqual([]);
   });
 });
 
@@ -141,7 +141,7 @@ describe.each([
   });
 
   test('cannot be outside the project', async () => {
-    await expect(handOver(team.member, team.outsider)).rejects.toThrow(/active member/);
+    await expect(handOver(team.member, team.nonMember)).rejects.toThrow(/active member/);
   });
 
   test('cannot be deactivated', async () => {

@@ -7,15 +7,15 @@ import { seedItem, seedTeam } from '../support/seedTeam';
 const LIMIT_FAILURE = { reason: 'limitReached', message: expect.stringMatching(/2 open items/) };
 
 let team;
-let heldItemId;
+let assignedItemId;
 
 function assignNewItem() {
   const input = { projectId: team.project.id, title: 'Audit', assigneeId: team.otherMember.id };
   return callItems(team.lead, 'createItem', input);
 }
 
-function moveHeldItem(stateId, version) {
-  return callItems(team.lead, 'updateItem', { itemId: heldItemId, version, edit: { stateId } });
+function moveAssignedItem(stateId, version) {
+  return callItems(team.lead, 'updateItem', { itemId: assignedItemId, version, edit: { stateId } });
 }
 
 beforeAll(() => {
@@ -25,7 +25,7 @@ beforeAll(() => {
 beforeEach(async () => {
   team = await seedTeam();
   await assignNewItem();
-  heldItemId = (await assignNewItem()).itemId;
+  assignedItemId = (await assignNewItem()).itemId;
 });
 
 test('createItem refuses an assignee who is at the limit', async () => {
@@ -52,12 +52,12 @@ test('removeProjectMember refuses a successor who is at the limit', async () => 
 });
 
 test('a closed item does not count', async () => {
-  await moveHeldItem('done', 1);
+  await moveAssignedItem('done', 1);
   expect((await assignNewItem()).key).toBe('OPS-3');
 });
 
 test('reopening an item beyond the limit is refused', async () => {
-  await moveHeldItem('done', 1);
+  await moveAssignedItem('done', 1);
   await assignNewItem();
-  await expect(moveHeldItem('open', 2)).rejects.toMatchObject(LIMIT_FAILURE);
+  await expect(moveAssignedItem('open', 2)).rejects.toMatchObject(LIMIT_FAILURE);
 });

@@ -34,9 +34,9 @@ test('the largest selection is reassigned with one notification per item', async
 });
 
 test('an item that the target already holds is skipped', async () => {
-  const heldItem = await seedItem(team, { assigneeId: team.otherMember.id });
-  expect(await reassignItems([item, heldItem])).toEqual({ reassignedCount: 1 });
-  expect(await readItem(heldItem.id)).toEqual(heldItem);
+  const assignedItem = await seedItem(team, { assigneeId: team.otherMember.id });
+  expect(await reassignItems([item, assignedItem])).toEqual({ reassignedCount: 1 });
+  expect(await readItem(assignedItem.id)).toEqual(assignedItem);
 });
 
 test('an item that is listed twice is reassigned once', async () => {

@@ -38,7 +38,7 @@ test('recipients become followers, and nothing else of the item changes', async 
 });
 
 test.each([
-  ['someone outside the project', 'outsider'],
+  ['someone outside the project', 'nonMember'],
   ['the sender', 'member'],
 ])('a share that includes %s is refused whole', async (_description, userName) => {
   await expect(shareItem([team.lead.id, team[userName].id])).rejects.toMatchObject({

@@ -67,7 +67,7 @@ test.each([
 test.each([
   ['member', { title: 'New title' }, 'forbidden'],
   ['otherMember', { priority: 'low' }, 'forbidden'],
-  ['outsider', { priority: 'low' }, 'noAccess'],
+  ['nonMember', { priority: 'low' }, 'noAccess'],
 ])('the %s editing %j gets %s', async (userName, edit, reason) => {
   await expect(updateItem(edit, team[userName])).rejects.toMatchObject({ reason });
 });

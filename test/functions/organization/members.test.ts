@@ -27,10 +27,10 @@ function deactivateUser(caller: User, user: User) {
 
 describe('changeRole', () => {
   test('promotion to admin grants every project, archived ones too', async () => {
-    const { admin, outsider, project } = await seedTeam({ project: { archived: true } });
-    await changeRole(admin, outsider, 'admin');
-    expect(await readUser(outsider)).toEqual({
-      ...outsider,
+    const { admin, nonMember, project } = await seedTeam({ project: { archived: true } });
+    await changeRole(admin, nonMember, 'admin');
+    expect(await readUser(nonMember)).toEqual({
+      ...nonMember,
       role: 'admin',
       projectIds: [project.id],
     });

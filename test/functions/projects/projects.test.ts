@@ -125,23 +125,23 @@ describe('setProjectArchived', () => {
 
 describe('addProjectMembers', () => {
   test('adds each user once and gives them access', async () => {
-    await callAsLead('addProjectMembers', { userIds: [team.member.id, team.outsider.id] });
-    expect((await readProject()).memberIds).toEqual([...team.project.memberIds, team.outsider.id]);
-    expect(await readDocument(collections.users, team.outsider.id)).toMatchObject({
+    await callAsLead('addProjectMembers', { userIds: [team.member.id, team.nonMember.id] });
+    expect((await readProject()).memberIds).toEqual([...team.project.memberIds, team.nonMember.id]);
+    expect(await readDocument(collections.users, team.nonMember.id)).toMatchObject({
       projectIds: [team.project.id],
     });
   });
 
   test('refuses a deactivated user', async () => {
-    await patchUser(team.outsider, { active: false });
-    await expect(callAsLead('addProjectMembers', { userIds: [team.outsider.id] })).rejects.toThrow(
+    await patchUser(team.nonMember, { active: false });
+    await expect(callAsLead('addProjectMembers', { userIds: [team.nonMember.id] })).rejects.toThrow(
       'Omar Haddad has been deactivated.',
     );
   });
 
   test('refuses a member past the limit', async () => {
     await patchProject({ memberIds: range(LIMITS.membersPerProject).map(createRandomId) });
-    await expect(callAsLead('addProjectMembers', { userIds: [team.outsider.id] })).rejects.toThrow(
+    await expect(callAsLead('addProjectMembers', { userIds: [team.nonMember.id] })).rejects.toThrow(
       'at most 500 members',
     );
   });

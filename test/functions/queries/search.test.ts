@@ -131,7 +131,7 @@ test('covers archived projects', async () => {
 });
 
 test.each([
-  ['outsider', []],
+  ['nonMember', []],
   ['member', ['OPS-1']],
   ['admin', ['OPS-2', 'OPS-1']],
 ])('covers only the projects that the %s reads', async (userName, expectedKeys) => {

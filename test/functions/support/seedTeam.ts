@@ -13,7 +13,7 @@ export interface Team {
   member: User;
   otherMember: User;
   /** In the organization, but not in the project. */
-  outsider: User;
+  nonMember: User;
 }
 
 export function createRandomId(): string {
@@ -39,7 +39,7 @@ export async function seedTeam(
     lead: createColleague({ displayName: 'Lena Fischer', role: 'lead' }),
     member: createColleague({ displayName: 'Maya Chen' }),
     otherMember: createColleague({ displayName: 'Ravi Patel' }),
-    outsider: createColleague({ displayName: 'Omar Haddad', projectIds: [] }),
+    nonMember: createColleague({ displayName: 'Omar Haddad', projectIds: [] }),
   };
   const project = createProject({
     id: projectId,

@@ -44,7 +44,7 @@ test('a removed lead loses membership, leadership and access before any sweep', 
   });
 });
 
-test.each(['nobody', 'member', 'outsider', 'admin'])(
+test.each(['nobody', 'member', 'nonMember', 'admin'])(
   'a member with open items cannot be succeeded by %s',
   async successorName => {
     await seedItem(team);
