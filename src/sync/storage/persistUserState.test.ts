@@ -45,7 +45,7 @@ describe('a launch with a long inbox', () => {
   async function relaunchWithLongInbox() {
     const app = await launchDisconnectedApp();
     await app.signInWithInbox(items);
-    const { store, states } = await relaunch(app);
+    const { store, states } = await relaunchApp(app);
     return [states.find(state => state.session.status === 'active'), store.getState()];
   }
 
