@@ -1,10 +1,11 @@
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { FormScrollView } from './FormScrollView';
 import { ModalFrame } from './ModalFrame';
 import { Notice } from './Notice';
 
@@ -50,11 +51,7 @@ export function ConfirmDialog({
       onHidden={onHidden}
     >
       <View style={styles.dialog}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.texts}>
             <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
               {title}
@@ -79,7 +76,7 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
           </ButtonRow>
-        </ScrollView>
+        </FormScrollView>
       </View>
     </ModalFrame>
   );

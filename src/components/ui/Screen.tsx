@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
   type ScrollViewProps,
   type StyleProp,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps {
@@ -50,13 +50,12 @@ export function Screen({
       <View style={[styles.column, safeAreaStyle]}>
         {header}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, contentStyle]}>{children}</View>
         )}

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { DiscardPrompt } from './DiscardPrompt';
+import { FormScrollView } from './FormScrollView';
 import { ModalFrame } from './ModalFrame';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -52,13 +53,12 @@ export function Sheet({
     >
       <SheetPanel {...panelProps} onClose={requestClose}>
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, contentStyle]}>{children}</View>
         )}

@@ -7,6 +7,7 @@ import { BaseInput, type BaseInputProps } from './BaseInput';
 import { CharacterCounter, isNearLimit } from './CharacterCounter';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
+import { useRevealedField } from './FormScrollView';
 import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
@@ -47,6 +48,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const rootProps = useRevealedField(isFocused);
 
   const characterCount = otherProps.value.trim().length;
   const hasCounter = limit !== undefined && isNearLimit(characterCount, limit);
@@ -68,7 +70,7 @@ export function TextField({
   };
 
   return (
-    <View style={[styles.field, style]}>
+    <View {...rootProps} style={[styles.field, style]}>
       {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
       <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {multiline ? (
