@@ -1,6 +1,9 @@
-import type { Ref } from 'react';
+import { createContext, useContext, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
+
+/** While false, `autoFocus` is deferred. */
+export const CanAutoFocusContext = createContext(true);
 
 export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -8,11 +11,15 @@ export interface BaseInputProps extends TextInputProps {
 }
 
 /** A `TextInput` in the theme's font and colours. Its parent draws the frame and the focus ring. */
-export function BaseInput({ style, ...inputProps }: BaseInputProps) {
+export function BaseInput({ autoFocus, style, ...inputProps }: BaseInputProps) {
   const styles = useStyles();
   const { colors, scheme, tones } = useAppTheme();
+  const shouldFocus = useContext(CanAutoFocusContext) && autoFocus === true;
   return (
     <TextInput
+      // `autoFocus` acts on mount only.
+      key={String(shouldFocus)}
+      autoFocus={shouldFocus}
       placeholderTextColor={colors.faint}
       cursorColor={tones.brand.text}
       keyboardAppearance={scheme}

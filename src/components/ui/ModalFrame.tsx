@@ -1,7 +1,8 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import {
   Dimensions,
   KeyboardAvoidingView,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -10,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useAppTheme, useReducedMotion } from '../../theme';
+import { CanAutoFocusContext } from './BaseInput';
 import { useReportOpenModal } from './OpenModals';
 import { useExitTransition } from './useExitTransition';
 
@@ -23,6 +25,9 @@ const ANIMATIONS = {
 
 /** Forwarded to React Native's `Modal`. */
 const EDGE_TO_EDGE_PROPS = { statusBarTranslucent: true, navigationBarTranslucent: true };
+
+/** Android opens no keyboard for an input that is focused before its modal's window is. */
+const CAN_FOCUS_WHILE_ENTERING = Platform.OS !== 'android';
 
 /** True inside a modal, where a second modal cannot be shown. */
 export const InsideModalContext = createContext(false);
@@ -54,6 +59,7 @@ export function ModalFrame({
   const durationsMs = useReducedMotion() ? INSTANT_DURATIONS_MS : theme.durationsMs;
   const { content, isMounted, finishExit } = useExitTransition(isVisible, children, onHidden);
   useReportOpenModal(isMounted);
+  const [canAutoFocus, setCanAutoFocus] = useState(CAN_FOCUS_WHILE_ENTERING);
   if (!isMounted) {
     return null;
   }
@@ -74,7 +80,11 @@ export function ModalFrame({
       // Before Android 15 the window's height excludes the system bars, which the modal covers.
       deviceHeight={Math.max(window.height, Dimensions.get('screen').height)}
       onBackButtonPress={onRequestClose}
-      onModalHide={finishExit}
+      onModalShow={() => setCanAutoFocus(true)}
+      onModalHide={() => {
+        setCanAutoFocus(CAN_FOCUS_WHILE_ENTERING);
+        finishExit();
+      }}
       style={styles.modal}
     >
       <GestureHandlerRootView>
@@ -89,7 +99,9 @@ export function ModalFrame({
             onAccessibilityEscape={onRequestClose}
             style={[styles.overlay, styles[position], { marginTop: insets.top }]}
           >
-            <InsideModalContext value>{content}</InsideModalContext>
+            <InsideModalContext value>
+              <CanAutoFocusContext value={canAutoFocus}>{content}</CanAutoFocusContext>
+            </InsideModalContext>
           </View>
         </KeyboardAvoidingView>
         {/* Absorbs a second tap during the exit animation. */}

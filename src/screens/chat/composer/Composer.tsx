@@ -12,6 +12,7 @@ import { getDraftKey } from '../../../store/slices/drafts';
 import { messageTyped } from '../../../store/slices/presence';
 import { queueWrite } from '../../../usecases/queueWrite';
 import { ReplyBanner } from './ComposerBanner';
+import { focusInput } from './focusInput';
 import { MessageEditor, selectUnfinishedEditId } from './MessageEditor';
 import { MessageForm } from './MessageForm';
 
@@ -47,7 +48,7 @@ export function Composer({ ref, item, onSent }: ComposerProps) {
     startReply(messageId) {
       setEditedId(null);
       changeReply(messageId);
-      inputRef.current?.focus();
+      focusInput(inputRef.current);
     },
     startEdit: setEditedId,
   }));

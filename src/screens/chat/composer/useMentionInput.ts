@@ -13,6 +13,7 @@ import type { DraftControls } from '../../../hooks/useDraft';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectProjectMembers } from '../../../store/selectors/directory';
 import { selectUserId } from '../../../store/selectors/session';
+import { focusInput } from './focusInput';
 
 /** Connects a text input to a draft, and suggests project members after an `@`. */
 export function useMentionInput(
@@ -34,7 +35,7 @@ export function useMentionInput(
   const applyEdit = (edit: TextEdit, mentionIds = draft.mentionIds) => {
     changeDraft({ ...draft, text: edit.text, mentionIds });
     setCursor({ index: edit.cursorIndex, isControlled: true });
-    inputRef.current?.focus();
+    focusInput(inputRef.current);
   };
 
   /** Forgets a picked user once the name is deleted, so a namesake can be picked instead. */
