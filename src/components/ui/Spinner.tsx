@@ -10,7 +10,14 @@ interface SpinnerProps {
 
 export function Spinner({ label, size = 'small', color = 'brand' }: SpinnerProps) {
   const spinnerColor = useContentColor(color);
+  // `ActivityIndicator` ignores `aria-label` on phones.
   return (
-    <ActivityIndicator aria-label={label} aria-hidden={!label} size={size} color={spinnerColor} />
+    <ActivityIndicator
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      aria-hidden={!label}
+      size={size}
+      color={spinnerColor}
+    />
   );
 }

@@ -27,7 +27,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
       </Touchable>
       <View>
         <Switch
-          aria-label={contentProps.title}
+          // `Switch` ignores `aria-label` on phones.
+          accessibilityLabel={contentProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
