@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 import { createThemedStyles, type TextVariant } from '../../theme';
 import { useContentColor, type ContentColor } from './useContentColor';
 
@@ -17,8 +17,17 @@ export function AppText({
 }: AppTextProps) {
   const styles = useStyles();
   const textColor = useContentColor(color);
+  const variantStyle: TextStyle = styles[variant];
+  // iOS can shrink fitted text to its minimum size when the text has a `lineHeight`.
+  const fittedStyle = textProps.adjustsFontSizeToFit && {
+    lineHeight: undefined,
+    minHeight: variantStyle.lineHeight,
+  };
   return (
-    <Text {...textProps} style={[styles[variant], { color: textColor, textAlign: align }, style]} />
+    <Text
+      {...textProps}
+      style={[variantStyle, fittedStyle, { color: textColor, textAlign: align }, style]}
+    />
   );
 }
 
