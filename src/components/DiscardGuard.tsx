@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { ConfirmDialog } from './ui';
 
 interface DiscardGuardProps {
@@ -16,6 +16,12 @@ export function DiscardGuard({ isDirty, isSavedRef }: DiscardGuardProps) {
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isSavedRef.current ? navigation.dispatch(action) : setBlockedAction(action),
   );
+
+  // iOS can freeze when a modal opens while it is cancelling a back swipe.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isDirty });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isDirty, navigation]);
 
   return (
     <ConfirmDialog
