@@ -5,6 +5,7 @@ import {
   parseAlertDestination,
   type Destination,
 } from '../../domain/alerts/destination';
+import { useHasOpenModal } from '../components/ui/OpenModals';
 import { useServices } from '../hooks/useServices';
 import { useAppDispatch } from '../hooks/useStore';
 import { visibleScreenChanged } from '../store/slices/alerts';
@@ -12,11 +13,12 @@ import { createDestinationAction } from './createDestinationAction';
 
 /**
  * Opens the destinations of pressed alerts and of links. The latest one waits for `canNavigate`,
- * which covers a cold start and signing in.
+ * which covers a cold start and signing in, and for any open modal to close.
  */
 export function useDestinations(canNavigate: boolean) {
   const dispatch = useAppDispatch();
   const { device, tray } = useServices();
+  const hasOpenModal = useHasOpenModal();
   const containerRef = useNavigationContainerRef();
   const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
 
@@ -41,11 +43,11 @@ export function useDestinations(canNavigate: boolean) {
   );
 
   useEffect(() => {
-    if (canNavigate && pendingDestination) {
+    if (canNavigate && !hasOpenModal && pendingDestination) {
       containerRef.dispatch(createDestinationAction(pendingDestination, getVisibleScreen()));
       setPendingDestination(null);
     }
-  }, [canNavigate, pendingDestination, containerRef, getVisibleScreen]);
+  }, [canNavigate, hasOpenModal, pendingDestination, containerRef, getVisibleScreen]);
 
   const reportVisibleScreen = () => dispatch(visibleScreenChanged(getVisibleScreen()));
   return { containerRef, openDestination, reportVisibleScreen };
