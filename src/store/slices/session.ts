@@ -11,6 +11,8 @@ interface SessionState {
   profile: User | null;
   /** Why the last session ended. Null after the user signed out. */
   endReason: SessionEndReason | null;
+  /** The server deletes the profile before it replies, so the profile listener can report first. */
+  isDeletingAccount: boolean;
 }
 
 const initialState: SessionState = {
@@ -18,6 +20,7 @@ const initialState: SessionState = {
   userId: null,
   profile: null,
   endReason: null,
+  isDeletingAccount: false,
 };
 
 export const sessionSlice = createSlice({
@@ -31,9 +34,16 @@ export const sessionSlice = createSlice({
     profileReceived(state, { payload }: PayloadAction<User>) {
       state.profile = payload;
     },
+    accountDeletionRequested(state) {
+      state.isDeletingAccount = true;
+    },
+    accountDeletionRefused(state) {
+      state.isDeletingAccount = false;
+    },
     sessionEnded(state, { payload }: PayloadAction<SessionEndReason | null>) {
       state.status = state.userId === null ? 'signedOut' : 'ending';
-      state.endReason = payload;
+      const isDeleted = payload === 'unauthenticated' && state.isDeletingAccount;
+      state.endReason = isDeleted ? 'accountDeleted' : payload;
     },
   },
   extraReducers: builder =>
@@ -48,4 +58,11 @@ export const sessionSlice = createSlice({
       })),
 });
 
-export const { signedIn, sessionRestored, profileReceived, sessionEnded } = sessionSlice.actions;
+export const {
+  signedIn,
+  sessionRestored,
+  profileReceived,
+  accountDeletionRequested,
+  accountDeletionRefused,
+  sessionEnded,
+} = sessionSlice.actions;
