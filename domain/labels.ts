@@ -21,3 +21,5 @@ export const STATE_CATEGORY_LABELS: Record<StateCategory, string> = {
   rejected: 'Rejected',
   done: 'Done',
 };
+
+export const INACTIVE_ASSIGNEE_LABEL = 'Unassigned (inactive)';

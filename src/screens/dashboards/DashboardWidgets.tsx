@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
 import type { Project } from '../../../domain/models';
 import type { Dashboard, ItemFilter } from '../../../domain/operations/queries';
 import { canManageProject } from '../../../domain/rights';
 import { StatTile } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
-import { INACTIVE_ASSIGNEE_LABEL } from '../itemList/itemFilters';
 import { formatValue } from './chartLayout';
 import { HoursCard } from './HoursCard';
 import { StatesCard } from './StatesCard';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { isAdmin } from '../../../domain/rights';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { NoProjects } from '../../components/NoProjects';
 import { Chooser, Screen, SegmentedControl, TitleHeader } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectProjects } from '../../store/selectors/directory';
-import { NoProjects } from '../projects/NoProjects';
 import { DashboardView } from './DashboardView';
 
 const SCOPE_OPTIONS = [

@@ -1,6 +1,8 @@
 import { useCallback, useEffect } from 'react';
 import { isRetryable } from '../../../domain/errors';
 import { parseItemKey } from '../../../domain/itemLinks';
+import { ItemFallbackFrame } from '../../components/itemFallback/ItemFallbackFrame';
+import { UncachedItem } from '../../components/itemFallback/UncachedItem';
 import { EmptyState, ErrorState } from '../../components/ui';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -12,8 +14,6 @@ import {
   selectItemKeyProjectId,
 } from '../../store/selectors/itemKeys';
 import { loadItemByKey } from '../../usecases/loadItemByKey';
-import { ItemFallbackFrame } from './ItemFallbackFrame';
-import { UncachedItem } from './UncachedItem';
 
 /** A second link reuses the route, so the key resets the request's state. */
 export function ItemLinkScreen(props: StackScreenProps<'ItemLink'>) {

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { DeleteItemDialog } from '../../components/DeleteItemDialog';
+import { DeniedItem } from '../../components/itemFallback/DeniedItem';
+import { UncachedItem } from '../../components/itemFallback/UncachedItem';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useAppSelector } from '../../hooks/useStore';
@@ -8,9 +10,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/selectors/directory';
 import { selectItem, selectItemDenial } from '../../store/selectors/items';
 import { CommentModals, type CommentRequest } from './comments/CommentModals';
-import { DeniedItem } from './DeniedItem';
 import { ItemDetail } from './ItemDetail';
-import { UncachedItem } from './UncachedItem';
 
 /** Navigating to another item reuses the route, so the key resets all per-item state. */
 export function ItemScreen(props: StackScreenProps<'Item'>) {

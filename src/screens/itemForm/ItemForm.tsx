@@ -7,8 +7,8 @@ import { ITEM_FIELD_NAMES, type ItemFields, type ItemFormValues } from '../../..
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitControls } from '../../components/SubmitControls';
 import { Notice, Screen, StackHeader, StickyFooter } from '../../components/ui';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import type { RequestOutcome } from '../../hooks/useRequest';
-import { useCloseAfterSave } from '../projects/useCloseAfterSave';
 import { ItemFormFields } from './ItemFormFields';
 
 interface ItemFormProps {

@@ -1,4 +1,6 @@
 import { canCreateProjects } from '../../../domain/rights';
+import { DeniedItem } from '../../components/itemFallback/DeniedItem';
+import { UncachedItem } from '../../components/itemFallback/UncachedItem';
 import { EmptyState, Screen, StackHeader } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
@@ -7,8 +9,6 @@ import { useWatch } from '../../hooks/useWatch';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectWritableProjects } from '../../store/selectors/inbox';
 import { selectItem, selectItemDenial } from '../../store/selectors/items';
-import { DeniedItem } from '../item/DeniedItem';
-import { UncachedItem } from '../item/UncachedItem';
 import { CreateItemForm } from './CreateItemForm';
 import { EditItemForm } from './EditItemForm';
 

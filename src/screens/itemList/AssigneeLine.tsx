@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
 import type { WorkItem } from '../../../domain/models';
 import { FORMER_MEMBER_NAME } from '../../../domain/people';
 import { AppText, Icon } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectProject, selectUsersById } from '../../store/selectors/directory';
 import { createThemedStyles } from '../../theme';
-import { INACTIVE_ASSIGNEE_LABEL } from './itemFilters';
 
 export function AssigneeLine({ item }: { item: WorkItem }) {
   const styles = useStyles();

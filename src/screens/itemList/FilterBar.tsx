@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
 import { findNamesakeIds } from '../../../domain/memberSearch';
 import type { ItemFilter } from '../../../domain/operations/queries';
 import { FORMER_MEMBER_NAME } from '../../../domain/people';
@@ -15,7 +16,6 @@ import {
   getAssigneeValue,
   getStateValue,
   getStatusValue,
-  INACTIVE_ASSIGNEE_LABEL,
   INACTIVE_VALUE,
   type StatusValue,
 } from './itemFilters';

@@ -2,8 +2,6 @@ import { omit } from 'es-toolkit';
 import { STATE_CATEGORIES } from '../../../domain/models';
 import type { ItemFilter } from '../../../domain/operations/queries';
 
-export const INACTIVE_ASSIGNEE_LABEL = 'Unassigned (inactive)';
-
 /** Chooser values that no id can equal, since an id never starts with an underscore. */
 export const ANY_VALUE = '_any';
 export const INACTIVE_VALUE = '_inactive';

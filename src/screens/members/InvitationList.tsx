@@ -6,6 +6,7 @@ import { ROLE_LABELS } from '../../../domain/labels';
 import { PAGE_SIZE } from '../../../domain/page';
 import { foldText } from '../../../domain/text';
 import { ROLE_PHRASES } from '../../components/roleAppearance';
+import { RowList } from '../../components/RowList';
 import { CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
 import { useDirectorySearch } from '../../hooks/useDirectorySearch';
 import { useNow } from '../../hooks/useNow';
@@ -14,7 +15,6 @@ import { selectIsOnline } from '../../store/selectors/device';
 import { createThemedStyles } from '../../theme';
 import { getInvitationActions } from './invitationActions';
 import { OperationMenu } from './OperationMenu';
-import { RowList } from './RowList';
 
 const PENDING = { icon: 'mail-outline', tone: 'amber' } as const;
 const EXPIRED = { icon: 'alert-circle-outline', tone: 'red' } as const;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ROLE_LABELS } from '../../../domain/labels';
 import type { MemberFilter } from '../../../domain/memberSearch';
 import { RoleBadge } from '../../components/RoleBadge';
+import { RowList } from '../../components/RowList';
 import {
   Avatar,
   Badge,
@@ -21,7 +22,6 @@ import { selectUserId } from '../../store/selectors/session';
 import { createThemedStyles } from '../../theme';
 import { getMemberActions } from './memberActions';
 import { OperationMenu } from './OperationMenu';
-import { RowList } from './RowList';
 import { usePeople } from './usePeople';
 
 const FILTERS: SelectOption<MemberFilter>[] = [

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { canCreateProjects } from '../../../domain/rights';
 import { collapseWhitespace, foldText } from '../../../domain/text';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { NoProjects } from '../../components/NoProjects';
 import {
   EmptyState,
   IconButton,
@@ -17,7 +18,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectProjects } from '../../store/selectors/directory';
 import { createThemedStyles } from '../../theme';
-import { NoProjects } from './NoProjects';
 import { ProjectCard } from './ProjectCard';
 
 const MIN_SEARCHABLE_COUNT = 8;

@@ -16,11 +16,11 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../../components/ui';
+import { useCloseAfterSave } from '../../../hooks/useCloseAfterSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWatch } from '../../../hooks/useWatch';
 import { selectUsers } from '../../../store/selectors/directory';
 import { selectUserId } from '../../../store/selectors/session';
-import { useCloseAfterSave } from '../useCloseAfterSave';
 import { useProjectForm } from './useProjectForm';
 
 /** Edits `project`, or creates a project if it is null. */

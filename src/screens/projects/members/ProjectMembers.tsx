@@ -6,6 +6,7 @@ import type { Project, User } from '../../../../domain/models';
 import { canManageProject } from '../../../../domain/rights';
 import { ConnectionStrip } from '../../../components/ConnectionStrip';
 import { RoleBadge } from '../../../components/RoleBadge';
+import { RowList } from '../../../components/RowList';
 import {
   Avatar,
   Badge,
@@ -23,7 +24,6 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { useWatch } from '../../../hooks/useWatch';
 import { selectProjectMembers } from '../../../store/selectors/directory';
 import { createThemedStyles } from '../../../theme';
-import { RowList } from '../../members/RowList';
 import { AddMembersSheet } from './AddMembersSheet';
 import { MemberMenu } from './MemberMenu';
 

@@ -9,8 +9,8 @@ import {
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { SubmitControls } from '../../../components/SubmitControls';
 import { AppText, Notice, Screen, StackHeader, StickyFooter } from '../../../components/ui';
+import { useCloseAfterSave } from '../../../hooks/useCloseAfterSave';
 import { useOperation } from '../../../hooks/useOperation';
-import { useCloseAfterSave } from '../useCloseAfterSave';
 import { StateList } from './StateList';
 import { useWorkflowDraft } from './useWorkflowDraft';
 import { WorkflowConflict } from './WorkflowConflict';

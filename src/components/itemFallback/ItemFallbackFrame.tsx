@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ConnectionStrip } from '../../components/ConnectionStrip';
-import { Screen, StackHeader } from '../../components/ui';
+import { ConnectionStrip } from '../ConnectionStrip';
+import { Screen, StackHeader } from '../ui';
 
 interface ItemFallbackFrameProps {
   itemKey?: string;

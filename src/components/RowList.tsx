@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { Divider } from '../../components/ui';
+import { Divider } from './ui';
 
 /** A changed search or filter must show the start of its result. */
 const NO_SCROLL_ANCHORING = { disabled: true };

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { canCreateProjects } from '../../../domain/rights';
-import { CardListSkeleton, EmptyState } from '../../components/ui';
-import { useProfile } from '../../hooks/useProfile';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectProjects } from '../../store/selectors/directory';
+import { canCreateProjects } from '../../domain/rights';
+import { useProfile } from '../hooks/useProfile';
+import { useAppSelector } from '../hooks/useStore';
+import { selectProjects } from '../store/selectors/directory';
+import { CardListSkeleton, EmptyState } from './ui';
 
 /** Shown when the user has no unarchived project. */
 export function NoProjects() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
-import { toastShown } from '../../store/slices/toast';
+import { toastShown } from '../store/slices/toast';
+import { useAppDispatch } from './useStore';
 
 /** Leaves a saved form with a toast. `isSavedRef` is for the form's `DiscardGuard`. */
 export function useCloseAfterSave() {

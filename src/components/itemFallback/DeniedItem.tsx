@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 import { DENIAL_FAILURES, type ItemDenial } from '../../../domain/itemDenial';
-import { AppText, Card, EmptyState } from '../../components/ui';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
@@ -11,6 +10,7 @@ import { selectIsForeground } from '../../store/selectors/device';
 import { selectItemDrafts } from '../../store/selectors/drafts';
 import { draftsRemoved } from '../../store/slices/drafts';
 import { toastShown } from '../../store/slices/toast';
+import { AppText, Card, EmptyState } from '../ui';
 import { ItemFallbackFrame } from './ItemFallbackFrame';
 
 function selectUnsentText(state: RootState, itemId: string): string {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { OfflineState, Skeleton, SkeletonGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
 import { createThemedStyles, useAppTheme } from '../../theme';
+import { OfflineState, Skeleton, SkeletonGroup } from '../ui';
 import { ItemFallbackFrame } from './ItemFallbackFrame';
 
 function ItemSkeleton() {
