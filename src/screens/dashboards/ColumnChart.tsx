@@ -1,9 +1,10 @@
 import { chunk } from 'es-toolkit';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { formatNumber } from '../../../domain/text';
 import { AppText, Touchable } from '../../components/ui';
 import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
-import { estimateNumberWidth, formatValue, getColumnCount, MAX_FONT_SCALE } from './chartLayout';
+import { estimateNumberWidth, getColumnCount, MAX_FONT_SCALE } from './chartLayout';
 
 const MAX_BAR_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 3;
@@ -34,7 +35,7 @@ export function ColumnChart({ columns, width, minLabelWidth }: ColumnChartProps)
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   const values = columns.map(column => column.value);
-  const textWidth = Math.max(minLabelWidth, ...values.map(formatValue).map(estimateNumberWidth));
+  const textWidth = Math.max(minLabelWidth, ...values.map(formatNumber).map(estimateNumberWidth));
   const columnCount = getColumnCount(columns.length, width, textWidth * fontScale);
   const columnWidth = width / columnCount;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
@@ -99,7 +100,7 @@ function ColumnOverlay({ column, width, barHeight }: ColumnOverlayProps) {
       <View style={[styles.plot, { paddingBottom: barHeight + 2 }]}>
         {(value > 0 || onPress) && (
           <AppText variant="metaStrong" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatValue(value)}
+            {formatNumber(value)}
           </AppText>
         )}
       </View>

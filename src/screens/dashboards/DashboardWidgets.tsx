@@ -4,9 +4,9 @@ import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
 import type { Project } from '../../../domain/models';
 import type { Dashboard, ItemFilter } from '../../../domain/operations/queries';
 import { canManageProject } from '../../../domain/rights';
+import { formatNumber } from '../../../domain/text';
 import { StatTile } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
-import { formatValue } from './chartLayout';
 import { HoursCard } from './HoursCard';
 import { StatesCard } from './StatesCard';
 import { TrendCard } from './TrendCard';
@@ -33,14 +33,14 @@ export function DashboardWidgets({ project, dashboard }: DashboardWidgetsProps) 
       <View style={styles.tiles}>
         <StatTile
           label="Overdue"
-          value={formatValue(dashboard.overdueCount)}
+          value={formatNumber(dashboard.overdueCount)}
           tone="red"
           icon="alert-circle-outline"
           onPress={() => openItems({ status: 'overdue' })}
         />
         <StatTile
           label="Open items"
-          value={formatValue(dashboard.openCount)}
+          value={formatNumber(dashboard.openCount)}
           tone="blue"
           icon="file-tray-outline"
           onPress={() => openItems({ status: 'open' })}
@@ -50,7 +50,7 @@ export function DashboardWidgets({ project, dashboard }: DashboardWidgetsProps) 
         <View style={styles.tiles}>
           <StatTile
             label={INACTIVE_ASSIGNEE_LABEL}
-            value={formatValue(dashboard.inactiveCount)}
+            value={formatNumber(dashboard.inactiveCount)}
             tone="amber"
             icon="person-remove-outline"
             onPress={() => openItems({ status: 'inactive' })}

@@ -1,10 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { formatDay } from '../../../domain/calendar';
 import type { Dashboard } from '../../../domain/operations/queries';
-import { formatCount } from '../../../domain/text';
+import { formatCount, formatNumber } from '../../../domain/text';
 import { AppText } from '../../components/ui';
 import { ChartCard } from './ChartCard';
-import { formatValue } from './chartLayout';
 import { ColumnChart, type Column } from './ColumnChart';
 
 const WEEKDAY_LABEL_WIDTH = 28;
@@ -23,7 +22,7 @@ export function HoursCard({ hoursByDay }: Pick<Dashboard, 'hoursByDay'>) {
       title="Hours logged this week"
       trailing={
         <AppText variant="smallMedium" color="secondary">
-          {formatValue(sumBy(hoursByDay, ({ hours }) => hours))} h
+          {formatNumber(sumBy(hoursByDay, ({ hours }) => hours))} h
         </AppText>
       }
       renderChart={width => (

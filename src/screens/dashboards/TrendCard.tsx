@@ -3,10 +3,11 @@ import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { formatDay } from '../../../domain/calendar';
 import type { Dashboard } from '../../../domain/operations/queries';
+import { formatNumber } from '../../../domain/text';
 import { AppText, Icon } from '../../components/ui';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { ChartCard } from './ChartCard';
-import { estimateNumberWidth, formatValue, getAxisStep, MAX_FONT_SCALE } from './chartLayout';
+import { estimateNumberWidth, getAxisStep, MAX_FONT_SCALE } from './chartLayout';
 
 const PLOT_HEIGHT = 70;
 const SECTION_COUNT = 2;
@@ -42,7 +43,7 @@ function TrendChart({ weeks, width }: TrendProps & { width: number }) {
   const { fontScale } = useWindowDimensions();
   const maxCount = Math.max(...weeks.flatMap(week => [week.createdCount, week.closedCount]));
   const step = getAxisStep(maxCount, SECTION_COUNT);
-  const axisLabels = range(SECTION_COUNT + 1).map(index => formatValue(index * step));
+  const axisLabels = range(SECTION_COUNT + 1).map(index => formatNumber(index * step));
   const axisWidth = Math.max(...axisLabels.map(estimateNumberWidth)) * fontScale + spacing.sm;
   const weekWidth = (width - axisWidth) / weeks.length;
 

@@ -3,10 +3,6 @@ export const MAX_FONT_SCALE = 1.3;
 const AXIS_STEP_FACTORS = [1, 2, 3, 4, 5, 6, 8];
 const DIGIT_WIDTH = 7;
 
-export function formatValue(value: number): string {
-  return value.toLocaleString('en');
-}
-
 /** The columns per row that spread `barCount` bars evenly over the fewest rows of `width`. */
 export function getColumnCount(barCount: number, width: number, minColumnWidth: number): number {
   const maxColumnCount = Math.max(1, Math.floor(width / minColumnWidth));

@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type RefObject } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useManualRefresh } from '../../components/useManualRefresh';
 import { useAppDispatch } from '../../hooks/useStore';
 import { visibleItemsChanged } from '../../store/slices/watches';
-import { useAppTheme } from '../../theme';
+import { refreshInbox } from '../../usecases/refreshInbox';
 import { useItemActions } from './itemActions';
 import { RefreshFooter } from './RefreshFooter';
-import { useRefresh } from './useRefresh';
 
 /** Anchoring would scroll along with a card that is pinned, and hide one that arrives on top. */
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -21,9 +21,8 @@ interface InboxListProps<Row> extends FlashListProps<Row> {
 /** The list of every segment, with pull to refresh and a Refresh button at its end. */
 export function InboxList<Row>({ listRef, getItemId, ...listProps }: InboxListProps<Row>) {
   const dispatch = useAppDispatch();
-  const { colors, tones } = useAppTheme();
   const { setSwipedRow } = useItemActions();
-  const { isRefreshing, startRefresh } = useRefresh();
+  const { refreshControl } = useManualRefresh(() => dispatch(refreshInbox()));
   const defaultRef = useRef<FlashListRef<Row>>(null);
   const ref = listRef ?? defaultRef;
   useScrollToTop(ref);
@@ -32,15 +31,7 @@ export function InboxList<Row>({ listRef, getItemId, ...listProps }: InboxListPr
     <FlashList
       ref={ref}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={startRefresh}
-          tintColor={colors.faint}
-          colors={[tones.brand.text]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl}
       ListFooterComponent={RefreshFooter}
       contentContainerStyle={styles.content}
       onScrollBeginDrag={() => setSwipedRow(null)}

@@ -1,16 +1,18 @@
 import { View } from 'react-native';
 import { formatRecentTime } from '../../../domain/timeText';
 import { AppText, Button } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
+import { useRequest } from '../../hooks/useRequest';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors/device';
 import { createThemedStyles } from '../../theme';
-import { useRefresh } from './useRefresh';
+import { refreshInbox } from '../../usecases/refreshInbox';
 
 export function RefreshFooter() {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const lastSyncedAt = useAppSelector(state => state.connection.lastSyncedAt);
-  const { isRefreshing, startRefresh } = useRefresh();
+  const { runRequest, isBusy } = useRequest();
 
   return (
     <View style={styles.footer}>
@@ -23,8 +25,8 @@ export function RefreshFooter() {
         label="Refresh"
         icon="refresh"
         variant="text"
-        isBusy={isRefreshing}
-        onPress={startRefresh}
+        isBusy={isBusy}
+        onPress={() => runRequest(() => dispatch(refreshInbox()))}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { PAGE_SIZE } from '../../../domain/page';
+import { formatNumber } from '../../../domain/text';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Button, Screen, SearchField, SegmentedControl, StackHeader } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -16,7 +17,7 @@ import { PeopleList } from './PeopleList';
 type Segment = 'people' | 'invitations';
 
 function appendCount(label: string, count: number): string {
-  return count === 0 ? label : `${label} · ${count.toLocaleString('en')}`;
+  return count === 0 ? label : `${label} · ${formatNumber(count)}`;
 }
 
 function MemberDirectory() {

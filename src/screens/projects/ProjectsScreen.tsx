@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
+import { filterProjects } from '../../../domain/projectSearch';
 import { canCreateProjects } from '../../../domain/rights';
-import { collapseWhitespace, foldText } from '../../../domain/text';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { NoProjects } from '../../components/NoProjects';
 import {
@@ -37,8 +37,7 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
   const [archivedProjects, activeProjects] = partition(allProjects, project => project.archived);
   const hasArchived = archivedProjects.length > 0;
   const projects = hasArchived && segment === 'archived' ? archivedProjects : activeProjects;
-  const query = foldText(collapseWhitespace(searchText));
-  const matches = projects.filter(({ key, name }) => foldText(`${key} ${name}`).includes(query));
+  const matches = filterProjects(projects, searchText);
 
   return (
     <Screen
@@ -83,7 +82,7 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
         <NoProjects />
       ) : (
         <FlashList
-          key={`${segment}:${query}`}
+          key={`${segment}:${searchText}`}
           data={matches}
           keyExtractor={project => project.id}
           renderItem={({ item }) => <ProjectCard project={item} />}

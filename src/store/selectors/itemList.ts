@@ -1,3 +1,4 @@
+import { findState } from '../../../domain/itemEdits';
 import type { WorkItem } from '../../../domain/models';
 import { canManageProject } from '../../../domain/rights';
 import type { RootState } from '../rootReducer';
@@ -22,7 +23,7 @@ export function selectIsAwaitingSweep({ directory }: RootState, item: WorkItem):
   if (!project) {
     return false;
   }
-  const category = project.states.find(state => state.id === item.stateId)?.category;
+  const category = findState(project, item.stateId)?.category;
   // A deleted account is not in the directory, and keeps its items.
   const hasRemovedAssignee =
     item.assigneeId in directory.users && !project.memberIds.includes(item.assigneeId);

@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { foldText } from '../../../../domain/text';
+import { filterProjects } from '../../../../domain/projectSearch';
 import { AppText, FieldLabel, ListGroup, SearchField, SelectableRow } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectProjects } from '../../../store/selectors/directory';
@@ -20,10 +20,7 @@ export function ProjectChecklist({ selectedIds, onChange }: ProjectChecklistProp
     return null;
   }
 
-  const query = foldText(searchText).trim();
-  const matches = projects
-    .filter(({ name, key }) => foldText(`${name} ${key}`).includes(query))
-    .slice(0, MAX_MATCH_COUNT);
+  const matches = filterProjects(projects, searchText).slice(0, MAX_MATCH_COUNT);
   const rows = projects.filter(
     project => matches.includes(project) || selectedIds.includes(project.id),
   );
