@@ -16,7 +16,7 @@ interface DeleteItemDialogProps {
 
 export function DeleteItemDialog({ item, onClose, onDeleted }: DeleteItemDialogProps) {
   const dispatch = useAppDispatch();
-  const { submit, isBusy, failure, clearFailure } = useOperation('deleteItem');
+  const { submitOperation, isBusy, failure, clearFailure } = useOperation('deleteItem');
 
   const closeDialog = () => {
     clearFailure();
@@ -24,7 +24,7 @@ export function DeleteItemDialog({ item, onClose, onDeleted }: DeleteItemDialogP
   };
 
   const deleteItem = async ({ id, key }: NonNullable<typeof item>) => {
-    const outcome = await submit({ itemId: id });
+    const outcome = await submitOperation({ itemId: id });
     if (outcome.isSuccess || outcome.failure?.reason === 'notFound') {
       closeDialog();
       onDeleted(id);

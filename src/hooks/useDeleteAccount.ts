@@ -11,12 +11,12 @@ import { useOperation } from './useOperation';
 
 export function useDeleteAccount() {
   const store = useStore<RootState>();
-  const { submit, ...requestState } = useOperation('deleteAccount');
+  const { submitOperation, ...requestState } = useOperation('deleteAccount');
 
   async function deleteAccount(deleteOrganization: boolean): Promise<Failure | null> {
     const userId = selectUserId(store.getState());
     store.dispatch(accountDeletionRequested());
-    const outcome = await submit({ deleteOrganization });
+    const outcome = await submitOperation({ deleteOrganization });
 
     if (outcome.isSuccess) {
       if (selectUserId(store.getState()) === userId) {

@@ -15,7 +15,7 @@ export function useOperation<Name extends OperationName>(name: Name) {
   const { runRequest, ...requestState } = useRequest();
   const attemptRef = useRef<{ input: OperationInput<Name>; clientId: string } | null>(null);
 
-  const submit = useCallback(
+  const submitOperation = useCallback(
     (input: OperationInput<Name>) =>
       runRequest(async () => {
         if (!attemptRef.current || !isEqual(attemptRef.current.input, input)) {
@@ -28,5 +28,5 @@ export function useOperation<Name extends OperationName>(name: Name) {
     [dispatch, name, runRequest],
   );
 
-  return { submit, ...requestState };
+  return { submitOperation, ...requestState };
 }

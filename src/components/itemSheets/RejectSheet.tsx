@@ -22,7 +22,7 @@ export function RejectSheet(props: ItemSheetProps) {
   const { item, project, onClose } = props;
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(state => selectHandOverRecipients(state, item));
-  const { submit, isBusy, failure } = useOperation('rejectItem');
+  const { submitOperation, isBusy, failure } = useOperation('rejectItem');
   const { getVersion } = useSeenVersion(item, failure);
 
   const { control, handleSubmit, formState } = useForm({
@@ -33,7 +33,7 @@ export function RejectSheet(props: ItemSheetProps) {
   const recipientName = useAppSelector(state => selectUserName(state, recipientField.value));
 
   const rejectItem = handleSubmit(async values => {
-    const outcome = await submit({ ...values, itemId: item.id, version: getVersion() });
+    const outcome = await submitOperation({ ...values, itemId: item.id, version: getVersion() });
     if (outcome.isSuccess) {
       dispatch(toastShown({ message: `${item.key} rejected and returned to ${recipientName}` }));
       onClose();

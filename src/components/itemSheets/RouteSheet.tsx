@@ -24,7 +24,7 @@ export function RouteSheet(props: ItemSheetProps) {
   const { item, project, onClose } = props;
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(state => selectHandOverRecipients(state, item));
-  const { submit, isBusy, failure } = useOperation('routeItem');
+  const { submitOperation, isBusy, failure } = useOperation('routeItem');
   const { getVersion } = useSeenVersion(item, failure);
 
   const { control, handleSubmit, formState } = useForm({
@@ -47,7 +47,7 @@ export function RouteSheet(props: ItemSheetProps) {
   });
 
   const routeItem = handleSubmit(async values => {
-    const outcome = await submit({ ...values, itemId: item.id, version: getVersion() });
+    const outcome = await submitOperation({ ...values, itemId: item.id, version: getVersion() });
     if (outcome.isSuccess) {
       dispatch(toastShown({ message: `${item.key} routed to ${recipientName}` }));
       onClose();

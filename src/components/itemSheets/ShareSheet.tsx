@@ -29,7 +29,7 @@ export function ShareSheet(props: ItemSheetProps) {
   const { item, onClose } = props;
   const dispatch = useAppDispatch();
   const recipients = useAppSelector(state => selectShareRecipients(state, item));
-  const { submit, isBusy, failure } = useOperation('shareItem');
+  const { submitOperation, isBusy, failure } = useOperation('shareItem');
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -39,7 +39,7 @@ export function ShareSheet(props: ItemSheetProps) {
   const recipientText = useAppSelector(state => selectRecipientText(state, recipientField.value));
 
   const shareItem = handleSubmit(async values => {
-    const outcome = await submit({ ...values, itemId: item.id });
+    const outcome = await submitOperation({ ...values, itemId: item.id });
     if (outcome.isSuccess) {
       dispatch(toastShown({ message: `${item.key} shared with ${recipientText}` }));
       onClose();

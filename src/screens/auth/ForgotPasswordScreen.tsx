@@ -10,14 +10,14 @@ import { CodeRequestFailure } from './CodeRequestFailure';
 import { EMAIL_INPUT_PROPS } from './inputProps';
 
 export function ForgotPasswordScreen({ navigation, route }: AuthScreenProps<'ForgotPassword'>) {
-  const { submit, isBusy, failure, clearFailure } = useOperation('requestPasswordReset');
+  const { submitOperation, isBusy, failure, clearFailure } = useOperation('requestPasswordReset');
   const form = useForm({
     resolver: zodResolver(accountInputs.requestPasswordReset),
     defaultValues: { email: route.params.email },
   });
 
   const submitForm = form.handleSubmit(async ({ email }) => {
-    if ((await submit({ email })).isSuccess) {
+    if ((await submitOperation({ email })).isSuccess) {
       navigation.navigate('ResetPassword', { email, codeSentAt: Date.now() });
     }
   });

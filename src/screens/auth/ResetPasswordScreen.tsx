@@ -17,14 +17,14 @@ import { useCodeSignIn } from './useCodeSignIn';
 export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'ResetPassword'>) {
   const { email, codeSentAt } = route.params;
   const dispatch = useAppDispatch();
-  const { submit, isBusy, codeError, requestFailure, clearFailure } =
+  const { submitCode, isBusy, codeError, requestFailure, clearFailure } =
     useCodeSignIn('resetPassword');
   const form = useForm({
     resolver: zodResolver(accountInputs.resetPassword),
     defaultValues: { email, code: '', password: '' },
   });
 
-  const submitForm = form.handleSubmit(input => submit(input));
+  const submitForm = form.handleSubmit(input => submitCode(input));
   const clearCode = () => {
     form.resetField('code');
     clearFailure();

@@ -17,7 +17,7 @@ interface SignUpScreenProps extends AuthScreenProps<'SignUp'> {
 }
 
 export function SignUpScreen({ navigation, route, onUnverifiedAccount }: SignUpScreenProps) {
-  const { submit, isBusy, failure, clearFailure } = useOperation('signUp');
+  const { submitOperation, isBusy, failure, clearFailure } = useOperation('signUp');
   const form = useForm({
     resolver: zodResolver(accountInputs.signUp),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
@@ -28,7 +28,7 @@ export function SignUpScreen({ navigation, route, onUnverifiedAccount }: SignUpS
     navigation.navigate('VerifyEmail', { codeSentAt });
   };
   const submitForm = form.handleSubmit(async account => {
-    if ((await submit(account)).isSuccess) {
+    if ((await submitOperation(account)).isSuccess) {
       openCodeScreen(account, Date.now());
     }
   });

@@ -22,14 +22,15 @@ interface VerifyEmailScreenProps extends AuthScreenProps<'VerifyEmail'> {
 
 export function VerifyEmailScreen({ navigation, route, account }: VerifyEmailScreenProps) {
   const dispatch = useAppDispatch();
-  const { submit, isBusy, codeError, requestFailure, clearFailure } = useCodeSignIn('verifyEmail');
+  const { submitCode, isBusy, codeError, requestFailure, clearFailure } =
+    useCodeSignIn('verifyEmail');
   const form = useForm({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: '' },
     reValidateMode: 'onSubmit',
   });
 
-  const submitForm = form.handleSubmit(({ code }) => submit({ ...account, code }));
+  const submitForm = form.handleSubmit(({ code }) => submitCode({ ...account, code }));
   const clearErrors = () => {
     form.clearErrors();
     clearFailure();

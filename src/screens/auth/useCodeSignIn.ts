@@ -13,7 +13,7 @@ export function useCodeSignIn<Name extends CodeOperationName>(name: Name) {
   const isCodeFailure = failure?.field === 'code';
 
   return {
-    submit: (input: OperationInput<Name>) =>
+    submitCode: (input: OperationInput<Name>) =>
       runRequest(() => dispatch(signInWithCode(name, input, clientId))),
     isBusy,
     codeError: isCodeFailure ? failure.message : undefined,

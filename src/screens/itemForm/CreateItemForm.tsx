@@ -23,7 +23,7 @@ function findMemberId(project: Project, userIds: string[]): string {
 export function CreateItemForm({ projects, initialProject }: CreateItemFormProps) {
   const userId = useAppSelector(selectUserId);
   const [project, setProject] = useState(initialProject);
-  const { submit, isBusy, failure, clearFailure } = useOperation('createItem');
+  const { submitOperation, isBusy, failure, clearFailure } = useOperation('createItem');
   const form = useForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: { ...EMPTY_ITEM_FORM, assigneeId: findMemberId(project, [userId]) },
@@ -38,7 +38,7 @@ export function CreateItemForm({ projects, initialProject }: CreateItemFormProps
   };
 
   const createItem = async (fields: ItemFields) => {
-    const outcome = await submit({ projectId: project.id, ...fields });
+    const outcome = await submitOperation({ projectId: project.id, ...fields });
     return outcome.isSuccess ? { ...outcome, result: `${outcome.result.key} created` } : outcome;
   };
 

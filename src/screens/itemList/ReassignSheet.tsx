@@ -27,7 +27,7 @@ export function ReassignSheet({
   ...sheetControls
 }: ReassignSheetProps) {
   const dispatch = useAppDispatch();
-  const { submit, isBusy, failure } = useOperation('reassignItems');
+  const { submitOperation, isBusy, failure } = useOperation('reassignItems');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const candidates = useAppSelector(state => selectProjectMembers(state, projectId)).filter(
     user => user.active && items.some(item => item.assigneeId !== user.id),
@@ -38,7 +38,7 @@ export function ReassignSheet({
     if (!assignee) {
       return;
     }
-    const outcome = await submit({
+    const outcome = await submitOperation({
       projectId,
       items: items.map(({ id, version }) => ({ itemId: id, version })),
       toUserId: assignee.id,

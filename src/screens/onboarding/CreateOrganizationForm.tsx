@@ -11,12 +11,12 @@ import { selectIsOnline } from '../../store/selectors/device';
 
 export function CreateOrganizationForm({ onEdit }: { onEdit(): void }) {
   const isOnline = useAppSelector(selectIsOnline);
-  const { submit, isBusy, failure } = useOperation('createOrganization');
+  const { submitOperation, isBusy, failure } = useOperation('createOrganization');
   const form = useForm({
     resolver: zodResolver(organizationInputs.createOrganization),
     defaultValues: { name: '' },
   });
-  const submitForm = form.handleSubmit(input => submit(input));
+  const submitForm = form.handleSubmit(input => submitOperation(input));
 
   return (
     <FormCard>

@@ -8,8 +8,8 @@ import { selectIsOnline } from '../../store/selectors/device';
 
 export function JoinCard({ invitation }: { invitation: Invitation }) {
   const isOnline = useAppSelector(selectIsOnline);
-  const { submit, isBusy, failure } = useOperation('acceptInvitation');
-  const acceptInvitation = () => submit({ invitationId: invitation.id });
+  const { submitOperation, isBusy, failure } = useOperation('acceptInvitation');
+  const acceptInvitation = () => submitOperation({ invitationId: invitation.id });
 
   return (
     <InvitationCard invitation={invitation}>

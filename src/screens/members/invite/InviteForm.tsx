@@ -18,7 +18,7 @@ import { RolePicker } from './RolePicker';
 
 export function InviteForm({ onSent }: { onSent(batch: InvitationBatch): void }) {
   const isOnline = useAppSelector(selectIsOnline);
-  const { submit, isBusy, failure } = useOperation('inviteMembers');
+  const { submitOperation, isBusy, failure } = useOperation('inviteMembers');
   const isSavedRef = useRef(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(inviteFormSchema),
@@ -28,7 +28,7 @@ export function InviteForm({ onSent }: { onSent(batch: InvitationBatch): void })
   const emailCount = useMemo(() => parseEmailList(emailText).emails.length, [emailText]);
 
   const submitForm = handleSubmit(async input => {
-    const outcome = await submit(input);
+    const outcome = await submitOperation(input);
     if (outcome.isSuccess) {
       isSavedRef.current = true;
       onSent({ input, results: outcome.result.results });

@@ -38,7 +38,7 @@ interface InviteResultsProps {
 
 export function InviteResults({ batch, onInviteMore }: InviteResultsProps) {
   const navigation = useNavigation();
-  const { submit, isBusy, failure } = useOperation('inviteMembers');
+  const { submitOperation, isBusy, failure } = useOperation('inviteMembers');
   const [results, setResults] = useState(batch.results);
   const [failedResults, otherResults] = partition(
     results,
@@ -47,7 +47,7 @@ export function InviteResults({ batch, onInviteMore }: InviteResultsProps) {
   const sentCount = results.filter(({ outcome }) => outcome === 'invited').length;
 
   const retryFailedMail = async () => {
-    const outcome = await submit({
+    const outcome = await submitOperation({
       ...batch.input,
       emails: failedResults.map(({ email }) => email),
     });

@@ -35,12 +35,12 @@ export function useProjectForm(project: Project | null, onSaved: (message: strin
 
   const submitForm = form.handleSubmit(async ({ name, key, memberIds }) => {
     const outcome = project
-      ? await update.submit({
+      ? await update.submitOperation({
           projectId: project.id,
           name,
           key: project.hasItems ? project.key : key,
         })
-      : await creation.submit({ name, key, memberIds });
+      : await creation.submitOperation({ name, key, memberIds });
     if (outcome.isSuccess) {
       onSaved(`${name} ${project ? 'saved' : 'created'}`);
     } else if (outcome.failure?.field === 'key') {

@@ -15,7 +15,7 @@ export function AddMembersSheet({
   ...sheetControls
 }: SheetControls & { project: Project }) {
   const dispatch = useAppDispatch();
-  const { submit, isBusy, failure } = useOperation('addProjectMembers');
+  const { submitOperation, isBusy, failure } = useOperation('addProjectMembers');
   const hasAllMembers = useAppSelector(state => state.directory.hasAllMembers);
   const [userIds, setUserIds] = useState<string[]>([]);
   const candidates = useAppSelector(selectUsers).filter(
@@ -24,7 +24,7 @@ export function AddMembersSheet({
   const countText = formatCount(userIds.length, 'member');
 
   const addMembers = async () => {
-    const { isSuccess } = await submit({ projectId: project.id, userIds });
+    const { isSuccess } = await submitOperation({ projectId: project.id, userIds });
     if (isSuccess) {
       dispatch(toastShown({ message: `${countText} added` }));
       sheetControls.onClose();

@@ -21,7 +21,7 @@ interface RemoveMemberSheetProps extends SheetControls {
 export function RemoveMemberSheet({ project, member, ...sheetControls }: RemoveMemberSheetProps) {
   const dispatch = useAppDispatch();
   const { projectId } = project;
-  const { submit, isBusy, failure } = useOperation('removeProjectMember');
+  const { submitOperation, isBusy, failure } = useOperation('removeProjectMember');
   const [openItemFilter] = useState<ItemFilter>({
     projectId,
     assigneeId: member.id,
@@ -37,7 +37,7 @@ export function RemoveMemberSheet({ project, member, ...sheetControls }: RemoveM
   const isCounting = isLoading && !openItems;
 
   const removeMember = async () => {
-    const outcome = await submit({ projectId, userId: member.id, successorId });
+    const outcome = await submitOperation({ projectId, userId: member.id, successorId });
     if (outcome.isSuccess) {
       dispatch(toastShown({ message: `${member.displayName} removed from ${project.name}` }));
       sheetControls.onClose();

@@ -65,7 +65,7 @@ export function StateSheet({
     isDeleteChosenRef.current = true;
     onClose();
   };
-  const finishHiding = () => {
+  const handleHidden = () => {
     onHidden();
     if (isDeleteChosenRef.current) {
       onDelete(state);
@@ -78,7 +78,7 @@ export function StateSheet({
       title={isNew ? 'New state' : 'Edit state'}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      onHidden={finishHiding}
+      onHidden={handleHidden}
       footer={
         <ButtonRow>
           {!isNew && (

@@ -18,7 +18,7 @@ import { WorkflowConflict } from './WorkflowConflict';
 export function WorkflowEditor({ project }: { project: Project }) {
   const navigation = useNavigation();
   const { draft, setDraft, latestStates, isDirty, hasConflict } = useWorkflowDraft(project);
-  const { submit, isBusy, failure, clearFailure } = useOperation('saveWorkflow');
+  const { submitOperation, isBusy, failure, clearFailure } = useOperation('saveWorkflow');
   const { isSavedRef, closeAfterSave } = useCloseAfterSave();
   const workflowError = findWorkflowError(draft.states);
 
@@ -27,7 +27,7 @@ export function WorkflowEditor({ project }: { project: Project }) {
     setDraft(nextDraft);
   };
   const saveWorkflow = async () => {
-    const { isSuccess } = await submit({ projectId: project.id, ...draft });
+    const { isSuccess } = await submitOperation({ projectId: project.id, ...draft });
     if (isSuccess) {
       closeAfterSave('Workflow saved');
     }
