@@ -7,10 +7,14 @@ import { STATE_CATEGORIES, type Project, type StateCategory, type WorkflowState 
 import { foldText } from './text';
 
 /** Open, In Progress, Rejected and Done. Each state's id is its category. */
-export const DEFAULT_STATES: WorkflowState[] = STATE_CATEGORIES.map((category, order) => ({
+export const DEFAULT_STATE_DRAFTS: StateDraft[] = STATE_CATEGORIES.map(category => ({
   id: category,
   name: STATE_CATEGORY_LABELS[category],
   category,
+}));
+
+export const DEFAULT_STATES: WorkflowState[] = DEFAULT_STATE_DRAFTS.map((state, order) => ({
+  ...state,
   order,
 }));
 

@@ -54,6 +54,7 @@ test("a workflow edit is combined with a colleague's change", async ({ team, ope
 
   await admin.callOperation('saveWorkflow', {
     projectId: project.id,
+    baseStates: getStateDrafts(project),
     states: [...getStateDrafts(project), { id: 'review', name: 'Review', category: 'inProgress' }],
     replacements: {},
   });

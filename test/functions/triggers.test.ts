@@ -47,7 +47,8 @@ describe.each(JOB_ORDERS)('with each job run twice, %s', order => {
 
   async function removeAssigneeAndState() {
     const projectId = team.project.id;
-    const states = getStateDrafts(team.project).filter(state => state.id !== 'inProgress');
+    const baseStates = getStateDrafts(team.project);
+    const states = baseStates.filter(state => state.id !== 'inProgress');
     await call(team.lead, 'removeProjectMember', {
       projectId,
       userId: team.member.id,
@@ -55,6 +56,7 @@ describe.each(JOB_ORDERS)('with each job run twice, %s', order => {
     });
     await call(team.lead, 'saveWorkflow', {
       projectId,
+      baseStates,
       states,
       replacements: { inProgress: 'open' },
     });

@@ -1,9 +1,10 @@
+import { collections } from '../../../functions/src/core/collections';
+import { findDocuments, readDocument } from '../support/documents';
 import '../support/withoutTriggers';
 import { getStateDrafts } from '../../../domain/workflow';
 import { mailJobs } from '../../../functions/src/notifications/mailJobs';
 import { projectHandlers } from '../../../functions/src/projects/handlers';
 import { createOperationCaller } from '../support/callOperation';
-import { findDocuments } from '../support/documents';
 import { callItems, findNotifications, readItem, toVersionedInput } from '../support/items';
 import { seedItem, seedTeam } from '../support/seedTeam';
 import { runPendingSweeps } from './sweepControls';
@@ -15,9 +16,16 @@ const IN_SHIPPED = { stateId: 'shipped', stateCategory: 'done' };
 let team;
 let item;
 
-function saveWorkflow(user, extraStates, replacements = {}) {
+async function saveWorkflow(user, extraStates, replacements = {}) {
+  const baseStates = getStateDrafts(await readDocument(collections.projects, team.project.id));
+
   const states = [...getStateDrafts(team.project), ...extraStates];
-  return call(user, 'saveWorkflow', { projectId: team.project.id, states, replacements });
+  return call(user, 'saveWorkflow', {
+    projectId: team.project.id,
+    baseStates,
+    states,
+    replacements,
+  });
 }
 
 beforeEach(async () => {

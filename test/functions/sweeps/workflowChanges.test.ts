@@ -1,6 +1,6 @@
+import { DEFAULT_STATE_DRAFTS, getStateDrafts } from '../../../domain/workflow';
 import '../support/withoutTriggers';
-import { countBy, omit, range } from 'es-toolkit';
-import { DEFAULT_STATES } from '../../../domain/workflow';
+import { countBy, range } from 'es-toolkit';
 import { collections } from '../../../functions/src/core/collections';
 import { firestore } from '../../../functions/src/core/firebase';
 import { projectHandlers } from '../../../functions/src/projects/handlers';
@@ -19,9 +19,10 @@ let team;
 let item;
 
 /** Saves the default states followed by `extraStates`. */
-function saveWorkflow(extraStates, { replacements = {}, now = NOW } = {}) {
-  const states = [...DEFAULT_STATES.map(state => omit(state, ['order'])), ...extraStates];
-  const input = { projectId: team.project.id, states, replacements };
+async function saveWorkflow(extraStates, { replacements = {}, now = NOW } = {}) {
+  const baseStates = getStateDrafts(await readDocument(collections.projects, team.project.id));
+  const states = [...DEFAULT_STATE_DRAFTS, ...extraStates];
+  const input = { projectId: team.project.id, baseStates, states, replacements };
   return call(team.lead, 'saveWorkflow', input, { now });
 }
 
@@ -51,7 +52,7 @@ test('refuses an invalid workflow', async () => {
 });
 
 test('refuses an edit that started from outdated states', async () => {
-  const baseStates = DEFAULT_STATES.map(state => omit(state, ['order']));
+  const baseStates = DEFAULT_STATE_DRAFTS;
   const input = {
     projectId: team.project.id,
     baseStates,
