@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* A phone breaks a word that is wider than its container. A browser widens the container. */
+body [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
 /* As in React Native. A chart's canvas overflows its frame to draw the points on the axis. */
 svg {
   flex-shrink: 0;

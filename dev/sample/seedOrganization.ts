@@ -9,13 +9,13 @@ import type { SampleProject } from './types';
 import { SAMPLE_USERS, type SampleUserName } from './users';
 import { YEAR_END_CLOSE } from './yearEndClose';
 
-async function createAccounts(ports: Ports): Promise<SampleAccounts> {
-  const admin = await signUp(ports, SAMPLE_USERS.maya);
+async function createAccounts(ports: Ports, users: typeof SAMPLE_USERS): Promise<SampleAccounts> {
+  const admin = await signUp(ports, users.maya);
   await admin.callOperation('createOrganization', { name: 'Northfield Packaging' });
 
   async function addUser(name: SampleUserName) {
-    const account = await signUp(ports, SAMPLE_USERS[name]);
-    await joinOrganization(admin, account, SAMPLE_USERS[name].role);
+    const account = await signUp(ports, users[name]);
+    await joinOrganization(admin, account, users[name].role);
     return account;
   }
 
@@ -53,8 +53,12 @@ async function seedProject(accounts: SampleAccounts, project: SampleProject, sig
 }
 
 /** Creates the sample organization in an empty backend, with only the privileges of its users. */
-export async function seedOrganization(ports: Ports, signal: AbortSignal): Promise<void> {
-  const accounts = await createAccounts(ports);
+export async function seedOrganization(
+  ports: Ports,
+  signal: AbortSignal,
+  users = SAMPLE_USERS,
+): Promise<void> {
+  const accounts = await createAccounts(ports, users);
   try {
     for (const project of [YEAR_END_CLOSE, CUSTOMER_PORTAL, PLANT_OPERATIONS]) {
       await seedProject(accounts, project, signal);

@@ -37,16 +37,8 @@ export function AlertBanner({ onOpen }: { onOpen(destination: Destination): void
     <Toast
       {...NOTIFICATION_APPEARANCES[kind]}
       title={headline}
-      message={
-        item ? (
-          <>
-            <ItemLabel itemKey={item.key} title={item.title} />
-            {detail && `\n${detail}`}
-          </>
-        ) : (
-          detail
-        )
-      }
+      message={item ? <ItemLabel itemKey={item.key} title={item.title} /> : detail}
+      detail={item ? detail : undefined}
       action={{ label: 'Open', onPress: openBanner }}
       onDismiss={dismissBanner}
     />

@@ -11,7 +11,7 @@ const APPEARANCES: Record<ConnectionStatus['kind'], { icon: IconName; tone: Tone
 };
 
 /** Shown while the device is offline or has unsent work. It opens the Outbox. */
-export function ConnectionStrip() {
+export function ConnectionStrip({ hasGapBelow }: { hasGapBelow?: boolean }) {
   const navigation = useNavigation();
   const status = useAppSelector(selectConnectionStatus);
   if (!status) {
@@ -21,6 +21,7 @@ export function ConnectionStrip() {
     <Strip
       {...APPEARANCES[status.kind]}
       message={status.message}
+      hasGapBelow={hasGapBelow}
       onPress={() => navigation.navigate('Outbox')}
     />
   );

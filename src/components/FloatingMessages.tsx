@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
+import { createThemedStyles, DarkThemeScope } from '../theme';
 import { ToastHost } from './ToastHost';
 
 /** Clears the tab bar, an item's action bar and the chat composer. */
@@ -14,8 +14,10 @@ export function FloatingMessages({ children }: PropsWithChildren) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.stack, { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
-        {children}
-        <ToastHost />
+        <DarkThemeScope>
+          {children}
+          <ToastHost />
+        </DarkThemeScope>
       </View>
     </KeyboardAvoidingView>
   );

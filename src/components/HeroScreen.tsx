@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { AppLogo } from './AppLogo';
-import { AppText, IconButton, IconCircle, Screen, type IconName } from './ui';
+import { AppText, IconButton, IconCircle, Screen, useIsNarrowLayout, type IconName } from './ui';
 
 interface HeroScreenProps {
-  /** Without it the app's logo is shown. */
+  /** Without it the app's logo is shown. A narrow layout gives its space to the form. */
   icon?: IconName;
   title: string;
   subtitle: ReactNode;
@@ -16,6 +16,7 @@ interface HeroScreenProps {
 /** The centred layout of the screens that come before Home. */
 export function HeroScreen({ icon, title, subtitle, onBack, children }: HeroScreenProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const header = onBack && (
     <View style={styles.header}>
       <IconButton variant="plain" icon="chevron-back" label="Back" onPress={onBack} />
@@ -25,7 +26,8 @@ export function HeroScreen({ icon, title, subtitle, onBack, children }: HeroScre
   return (
     <Screen isScrollable header={header} contentStyle={[styles.content, !onBack && styles.centred]}>
       <View style={styles.hero}>
-        {icon ? <IconCircle icon={icon} size={64} /> : <AppLogo />}
+        {!icon && <AppLogo />}
+        {icon && !isNarrow && <IconCircle icon={icon} size={64} />}
         <AppText role="heading" variant="screenTitle" align="center" style={styles.title}>
           {title}
         </AppText>

@@ -13,7 +13,7 @@ import { IconLabel } from './IconLabel';
 import { ITEM_TYPE_ICONS, STATE_TONES } from './itemAppearance';
 import { PriorityLabel } from './PriorityLabel';
 import { StateBadge } from './StateBadge';
-import { AppText, Card, Icon } from './ui';
+import { AppText, Card, Icon, useIsNarrowLayout } from './ui';
 import { UnreadChatBadge } from './UnreadChatBadge';
 
 interface ItemCardProps extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -22,6 +22,8 @@ interface ItemCardProps extends Pick<ViewProps, 'accessibilityActions' | 'onAcce
   onLongPress?(item: WorkItem): void;
   /** Text runs that replace `item.title`, such as a title with highlighted matches. */
   title?: ReactNode;
+  /** Text runs that replace `item.key`. */
+  itemKey?: ReactNode;
   /** Shown at the foot of the card. The card is one button, so this must hold no control. */
   footer?: ReactNode;
   /** Makes the card a checkbox. Leave it undefined outside of a selection. */
@@ -35,6 +37,7 @@ export const ItemCard = memo(function ItemCardView({
   onPress,
   onLongPress,
   title = item.title,
+  itemKey = item.key,
   footer,
   isSelected,
   hasPinButton,
@@ -45,6 +48,7 @@ export const ItemCard = memo(function ItemCardView({
   const projectName = useAppSelector(state => selectProject(state, item.projectId)?.name);
   const isPinned = useAppSelector(state => selectIsPinned(state, item.id));
   const isNew = useAppSelector(state => selectIsNew(state, item));
+  const isNarrow = useIsNarrowLayout();
   const isSelectable = isSelected !== undefined;
 
   return (
@@ -62,7 +66,7 @@ export const ItemCard = memo(function ItemCardView({
           <Icon name={ITEM_TYPE_ICONS[item.type]} size={15} color="faint" />
         </View>
         <AppText variant="identifier" color="brand">
-          {item.key}
+          {itemKey}
         </AppText>
         <AppText variant="meta" color="faint" numberOfLines={1} style={styles.project}>
           {projectName}
@@ -75,6 +79,7 @@ export const ItemCard = memo(function ItemCardView({
             </AppText>
           </View>
         )}
+        {isNarrow && <UnreadChatBadge itemId={item.id} style={styles.headingBadge} />}
         {isPinned && !hasPinButton && (
           <View role="img" aria-label="Pinned">
             <Icon name="bookmark" size={15} color="brand" />
@@ -99,7 +104,7 @@ export const ItemCard = memo(function ItemCardView({
           label={formatDueText(item, today)}
           color={isOverdue(item, today) ? 'red' : 'faint'}
         />
-        <UnreadChatBadge itemId={item.id} style={styles.unreadChat} />
+        {!isNarrow && <UnreadChatBadge itemId={item.id} style={styles.unreadChat} />}
       </View>
       {footer}
     </Card>
@@ -115,6 +120,7 @@ const useStyles = createThemedStyles(({ spacing, tones }) => ({
   newMark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // Taller than the heading's line, and must not make the card grow when a selection starts.
   checkbox: { marginVertical: -2 },
+  headingBadge: { marginVertical: -3 },
   facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Failure } from '../../domain/errors';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsOnline } from '../store/selectors/device';
-import { EmptyState, ErrorState } from './ui';
+import { OfflineState, ErrorState } from './ui';
 
 interface QueryPlaceholderProps {
   failure: Failure | null;
@@ -20,14 +20,7 @@ export function QueryPlaceholder({
 }: QueryPlaceholderProps) {
   const isOnline = useAppSelector(selectIsOnline);
   if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="amber"
-        title="You are offline"
-        message={offlineMessage}
-      />
-    );
+    return <OfflineState message={offlineMessage} />;
   }
   return failure ? <ErrorState message={failure.message} onRetry={onRetry} /> : skeleton;
 }

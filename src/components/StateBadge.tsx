@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { STATE_CATEGORY_LABELS } from '../../domain/labels';
 import type { WorkItem } from '../../domain/models';
 import { useAppSelector } from '../hooks/useStore';
@@ -18,6 +19,9 @@ export function StateBadge({ item }: StateBadgeProps) {
     <Badge
       label={stateName ?? STATE_CATEGORY_LABELS[item.stateCategory]}
       tone={STATE_TONES[item.stateCategory]}
+      style={styles.badge}
     />
   );
 }
+
+const styles = StyleSheet.create({ badge: { flexShrink: 1 } });

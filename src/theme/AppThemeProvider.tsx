@@ -33,6 +33,11 @@ export function AppThemeProvider({ scheme, children }: AppThemeProviderProps) {
   );
 }
 
+/** Renders `children` in the dark theme, so that they stand out from a light page. */
+export function DarkThemeScope({ children }: { children: ReactNode }) {
+  return <AppThemeContext value={themes.dark}>{children}</AppThemeContext>;
+}
+
 export function useAppTheme(): AppTheme {
   return useContext(AppThemeContext);
 }

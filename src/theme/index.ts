@@ -1,4 +1,4 @@
-export { AppThemeProvider, useAppTheme } from './AppThemeProvider';
+export { AppThemeProvider, DarkThemeScope, useAppTheme } from './AppThemeProvider';
 export { createThemedStyles } from './createThemedStyles';
 export { getNavigationTheme } from './libraryThemes';
 export { useReducedMotion } from './ReducedMotionProvider';

@@ -76,6 +76,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing, 
   },
   field: {
     minHeight: sizes.control,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.recessed,
   },

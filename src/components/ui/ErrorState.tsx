@@ -8,7 +8,7 @@ interface ErrorStateProps {
   onRetry?(): void;
 }
 
-export function ErrorState({ title = 'Something went wrong', message, onRetry }: ErrorStateProps) {
+export function ErrorState({ title = 'This did not load', message, onRetry }: ErrorStateProps) {
   useAnnouncement(message);
   return (
     <EmptyState

@@ -1,5 +1,11 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
-import { ScrollView, type LayoutChangeEvent, type ScrollViewProps, type View } from 'react-native';
+import {
+  ScrollView,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from '../../theme';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
@@ -8,16 +14,28 @@ const FIELD_MARGIN = 12;
 /** Null while the keyboard is hidden. The function changes with the height of the viewport. */
 const RevealFieldContext = createContext<((field: View) => void) | null>(null);
 
+interface FormScrollViewProps extends ScrollViewProps {
+  /** Applied while the content is taller than the viewport. */
+  overflowStyle?: ViewStyle;
+}
+
 /**
  * A scroll view that keeps its focused field above the keyboard. iOS does not do so for a multiline
  * input, and neither platform does for the error under an input.
  */
-export function FormScrollView({ children, ...scrollViewProps }: ScrollViewProps) {
+export function FormScrollView({
+  style,
+  overflowStyle,
+  children,
+  ...scrollViewProps
+}: FormScrollViewProps) {
   const isMotionReduced = useReducedMotion();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportHeight) > 0;
 
   const revealField = useCallback(
     (field: View) => {
@@ -46,6 +64,8 @@ export function FormScrollView({ children, ...scrollViewProps }: ScrollViewProps
         offsetRef.current = nativeEvent.contentOffset.y;
       }}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[style, isOverflowing && overflowStyle]}
     >
       <RevealFieldContext value={isKeyboardVisible ? revealField : null}>
         {children}

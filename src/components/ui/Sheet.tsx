@@ -55,6 +55,7 @@ export function Sheet({
         {isScrollable ? (
           <FormScrollView
             alwaysBounceVertical={false}
+            overflowStyle={styles.overflowing}
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
@@ -68,7 +69,8 @@ export function Sheet({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  overflowing: { borderBottomWidth: 1, borderBottomColor: colors.line },
   content: { flexGrow: 1, flexShrink: 1 },
   scrollContent: {
     gap: spacing.md,

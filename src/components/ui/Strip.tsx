@@ -3,23 +3,27 @@ import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface StripProps {
   message: string;
   icon: IconName;
   tone?: Tone;
+  /** For content below that has no top padding of its own. */
+  hasGapBelow?: boolean;
   onPress?(): void;
 }
 
 /** An edge-to-edge status line under a header. */
-export function Strip({ message, icon, tone = 'amber', onPress }: StripProps) {
+export function Strip({ message, icon, tone = 'amber', hasGapBelow, onPress }: StripProps) {
   const styles = useStyles();
   const { tones } = useAppTheme();
+  const isNarrow = useIsNarrowLayout();
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
       <AppText
-        variant="captionMedium"
+        variant={isNarrow ? 'metaMedium' : 'captionMedium'}
         color={tone}
         maxFontSizeMultiplier={1.5}
         style={styles.message}
@@ -30,7 +34,11 @@ export function Strip({ message, icon, tone = 'amber', onPress }: StripProps) {
   );
 
   return (
-    <View role="status" aria-live="polite" style={{ backgroundColor: tones[tone].tint }}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[{ backgroundColor: tones[tone].tint }, hasGapBelow && styles.gapBelow]}
+    >
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.strip}>
           {content}
@@ -47,9 +55,10 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  gapBelow: { marginBottom: spacing.sm },
   message: { flex: 1 },
 }));

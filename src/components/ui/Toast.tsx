@@ -9,11 +9,14 @@ import { IconButton } from './IconButton';
 import { IconCircle } from './IconCircle';
 import type { LabelledAction } from './types';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ToastProps {
   title?: string;
   /** Text, or text with nested spans. */
   message: ReactNode;
+  /** One more line. With it, `message` also takes one line. */
+  detail?: string;
   icon?: IconName;
   tone?: Tone;
   action?: LabelledAction;
@@ -22,14 +25,25 @@ interface ToastProps {
 }
 
 /** A floating message. The caller positions it and decides how long it stays. */
-export function Toast({ title, message, icon, tone, action, onDismiss, style }: ToastProps) {
+export function Toast({
+  title,
+  message,
+  detail,
+  icon,
+  tone,
+  action,
+  onDismiss,
+  style,
+}: ToastProps) {
   const styles = useStyles();
-  useAnnouncement([title, message].filter(part => typeof part === 'string').join('. '));
+  const isNarrow = useIsNarrowLayout();
+  const titledLineCount = detail ? 1 : 2;
+  useAnnouncement([title, message, detail].filter(part => typeof part === 'string').join('. '));
 
   return (
     <Card variant="raised" style={[styles.toast, style]}>
       <View accessible role="status" style={styles.content}>
-        {icon && <IconCircle icon={icon} tone={tone} size={title ? 40 : 32} />}
+        {icon && !isNarrow && <IconCircle icon={icon} tone={tone} size={title ? 40 : 32} />}
         <View style={styles.texts}>
           {!!title && (
             <AppText variant="smallStrong" numberOfLines={2}>
@@ -39,10 +53,15 @@ export function Toast({ title, message, icon, tone, action, onDismiss, style }: 
           <AppText
             variant={title ? 'small' : 'smallMedium'}
             color={title ? 'secondary' : 'text'}
-            numberOfLines={title ? 2 : undefined}
+            numberOfLines={title ? titledLineCount : undefined}
           >
             {message}
           </AppText>
+          {!!detail && (
+            <AppText variant="caption" color="faint" numberOfLines={1}>
+              {detail}
+            </AppText>
+          )}
         </View>
       </View>
       <View style={styles.actions}>

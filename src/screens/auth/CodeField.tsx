@@ -39,6 +39,7 @@ export function CodeField<Values extends FieldValues>({
       value={field.value}
       error={fieldState.error?.message ?? error}
       hint={`It works for ${CODE_LIMITS.lifetimeMinutes} minutes.`}
+      placeholder="––––––"
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

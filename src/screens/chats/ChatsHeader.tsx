@@ -1,6 +1,7 @@
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Chip, ChipRow, IconButton, SearchField, TitleHeader } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectAreConversationsLoaded } from '../../store/selectors/conversations';
 import { selectUnreadConversationCount } from '../../store/selectors/unreadChat';
 import { createThemedStyles } from '../../theme';
 import { CHAT_FILTERS, type ChatFilter } from './filterConversations';
@@ -21,12 +22,14 @@ export function ChatsHeader({
 }: ChatsHeaderProps) {
   const styles = useStyles();
   const unreadCount = useAppSelector(selectUnreadConversationCount);
+  const isLoaded = useAppSelector(selectAreConversationsLoaded);
+  const emptySubtitle = isLoaded ? 'Nothing unread' : 'Not synced yet';
   const isSearching = searchText !== null;
   return (
     <>
       <TitleHeader
         title="Chats"
-        subtitle={unreadCount > 0 ? `${unreadCount} with unread messages` : 'Nothing unread'}
+        subtitle={unreadCount > 0 ? `${unreadCount} with unread messages` : emptySubtitle}
         actions={
           <IconButton
             icon={isSearching ? 'close' : 'search-outline'}
@@ -35,7 +38,7 @@ export function ChatsHeader({
           />
         }
       />
-      <ConnectionStrip />
+      <ConnectionStrip hasGapBelow />
       {isSearching && (
         <SearchField
           autoFocus

@@ -6,6 +6,7 @@ import {
   type LabelledAction,
 } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectAreConversationsLoaded } from '../../store/selectors/conversations';
 import { selectIsOnline } from '../../store/selectors/device';
 import { CHAT_FILTERS, type ChatFilter } from './filterConversations';
 
@@ -25,11 +26,7 @@ export function NoConversations({
 }: NoConversationsProps) {
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
-  // A user without projects has no conversation query that could report.
-  const isLoaded = useAppSelector(
-    ({ items, session }) =>
-      items.conversationIds !== null || session.profile?.projectIds.length === 0,
-  );
+  const isLoaded = useAppSelector(selectAreConversationsLoaded);
 
   if (!isLoaded) {
     return isOnline ? (

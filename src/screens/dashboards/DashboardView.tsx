@@ -4,17 +4,16 @@ import type { Project } from '../../../domain/models';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { FailureNotice } from '../../components/FailureNotice';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { Screen, Skeleton, SkeletonGroup, TitleHeader } from '../../components/ui';
+import { Screen, TitleHeader } from '../../components/ui';
 import { useManualRefresh } from '../../components/useManualRefresh';
 import { useDashboard } from '../../hooks/useDashboard';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline, selectToday } from '../../store/selectors/device';
-import { createThemedStyles, useAppTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
+import { DashboardSkeleton } from './DashboardSkeleton';
 import { DashboardWidgets } from './DashboardWidgets';
 import { formatAge } from './formatAge';
-
-const SKELETON_HEIGHTS = [84, 150, 150, 150];
 
 interface DashboardViewProps {
   /** Null for the organization. */
@@ -25,7 +24,6 @@ interface DashboardViewProps {
 
 export function DashboardView({ project, projectChooser, scopeSwitch }: DashboardViewProps) {
   const styles = useStyles();
-  const { radii } = useAppTheme();
   const now = useNow();
   const today = useAppSelector(selectToday);
   const isOnline = useAppSelector(selectIsOnline);
@@ -45,7 +43,7 @@ export function DashboardView({ project, projectChooser, scopeSwitch }: Dashboar
       header={
         <>
           <TitleHeader title="Dashboards" subtitle={subtitle} actions={projectChooser} />
-          <ConnectionStrip />
+          <ConnectionStrip hasGapBelow />
           {scopeSwitch && <View style={styles.scopeSwitch}>{scopeSwitch}</View>}
         </>
       }
@@ -61,13 +59,7 @@ export function DashboardView({ project, projectChooser, scopeSwitch }: Dashboar
           failure={failure}
           offlineMessage="These figures load when you are back online."
           onRetry={refreshDashboard}
-          skeleton={
-            <SkeletonGroup label="Loading dashboard" style={styles.skeleton}>
-              {SKELETON_HEIGHTS.map((height, index) => (
-                <Skeleton key={index} height={height} radius={radii.card} />
-              ))}
-            </SkeletonGroup>
-          }
+          skeleton={<DashboardSkeleton />}
         />
       )}
     </Screen>
@@ -77,5 +69,4 @@ export function DashboardView({ project, projectChooser, scopeSwitch }: Dashboar
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: 10, paddingTop: 2, paddingBottom: spacing.sm },
   scopeSwitch: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  skeleton: { gap: 10 },
 }));

@@ -4,6 +4,7 @@ import { AppText, Button } from '../../components/ui';
 import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/selectors/device';
+import { selectIsInboxLoaded } from '../../store/selectors/inbox';
 import { createThemedStyles } from '../../theme';
 import { refreshInbox } from '../../usecases/refreshInbox';
 
@@ -11,12 +12,13 @@ export function RefreshFooter() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
+  const isLoaded = useAppSelector(selectIsInboxLoaded);
   const lastSyncedAt = useAppSelector(state => state.connection.lastSyncedAt);
   const { runRequest, isBusy } = useRequest();
 
   return (
     <View style={styles.footer}>
-      {lastSyncedAt !== null && (
+      {isLoaded && lastSyncedAt !== null && (
         <AppText variant="caption" color="faint">
           Updated {formatRecentTime(lastSyncedAt, today)}
         </AppText>

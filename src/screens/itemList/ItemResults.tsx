@@ -50,6 +50,7 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
       <View style={styles.padded}>
         <SectionHeader
           title={formatCount(totalCount, 'item')}
+          style={styles.header}
           trailing={selectAction && <Button variant="text" isCompact {...selectAction} />}
         />
         {isOnline && <FailureNotice failure={failure} onRetry={refreshList} />}
@@ -86,7 +87,8 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  header: { minHeight: sizes.touchTarget, paddingTop: 0, paddingBottom: 0 },
   padded: { paddingHorizontal: spacing.lg },
   row: { paddingBottom: spacing.sm },
 }));

@@ -2,7 +2,10 @@ import { formatCount } from '../../../domain/text';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Chip, ChipRow, IconButton, TitleHeader } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { selectUnreadNotificationCount } from '../../store/selectors/notifications';
+import {
+  selectHasSyncedNotifications,
+  selectUnreadNotificationCount,
+} from '../../store/selectors/notifications';
 import { markAllNotificationsRead } from '../../usecases/setNotificationsRead';
 import { FILTER_LABELS, NOTIFICATION_FILTERS, type NotificationFilter } from './notificationRows';
 
@@ -14,11 +17,13 @@ interface NotificationsHeaderProps {
 export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHeaderProps) {
   const dispatch = useAppDispatch();
   const unreadCount = useAppSelector(selectUnreadNotificationCount);
+  const hasSynced = useAppSelector(selectHasSyncedNotifications);
+  const emptySubtitle = hasSynced ? 'Nothing unread' : 'Not synced yet';
   return (
     <>
       <TitleHeader
         title="Notifications"
-        subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread', 'unread') : 'Nothing unread'}
+        subtitle={unreadCount > 0 ? formatCount(unreadCount, 'unread', 'unread') : emptySubtitle}
         actions={
           <IconButton
             icon="checkmark-done-outline"
@@ -28,7 +33,7 @@ export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHea
           />
         }
       />
-      <ConnectionStrip />
+      <ConnectionStrip hasGapBelow />
       <ChipRow label="Show">
         {NOTIFICATION_FILTERS.map(option => (
           <Chip

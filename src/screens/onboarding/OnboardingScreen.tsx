@@ -29,7 +29,7 @@ export function OnboardingScreen() {
   const isInvited = Boolean(invitations?.length);
   const nextStep = isInvited
     ? 'Join your team to see the work assigned to you.'
-    : 'It will hold your team’s projects, and you will be its admin.';
+    : 'An organization holds your team’s projects. You will be its admin.';
 
   return (
     <HeroScreen

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Project } from '../../../domain/models';
 import { formatCount } from '../../../domain/text';
 import { RoleBadge } from '../../components/RoleBadge';
-import { AppText, Card, Icon, IconCircle } from '../../components/ui';
+import { AppText, Avatar, Card, Icon, IconCircle } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectUserId } from '../../store/selectors/session';
 import { createThemedStyles } from '../../theme';
@@ -16,10 +16,11 @@ export function ProjectCard({ project }: { project: Project }) {
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('Project', { projectId: id })}>
-      <IconCircle
-        icon={archived ? 'archive-outline' : 'folder-outline'}
-        tone={archived ? 'neutral' : 'brand'}
-      />
+      {archived ? (
+        <IconCircle icon="archive-outline" tone="neutral" />
+      ) : (
+        <Avatar id={key} name={name} />
+      )}
       <View style={styles.texts}>
         <AppText variant="cardTitle" numberOfLines={2}>
           {name}

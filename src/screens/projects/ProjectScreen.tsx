@@ -80,8 +80,7 @@ function ProjectItems({ project }: { project: Project }) {
         notice={
           project.archived && (
             <Notice
-              kind="warning"
-              icon="archive-outline"
+              icon="archive"
               message={new AppError('archived').message}
               action={isManager ? restoreAction : undefined}
               style={styles.notice}

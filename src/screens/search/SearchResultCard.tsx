@@ -40,6 +40,7 @@ export const SearchResultCard = memo(function SearchResultCardView({
         item={item}
         onPress={openItem}
         hasPinButton
+        itemKey={query && <HighlightedText text={item.key} query={query} />}
         title={query && <HighlightedText text={item.title} query={query} />}
         footer={
           !!snippet && (

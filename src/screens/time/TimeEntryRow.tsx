@@ -87,9 +87,9 @@ export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryR
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 52, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
   uncounted: { color: colors.faint, textDecorationLine: 'line-through' },
   // Reserved in every row, so that the hours line up.
-  editMark: { width: 16 },
+  editMark: { width: 16, paddingTop: 2 },
 }));

@@ -88,3 +88,7 @@ export const selectConversations = createSelector(
 /** True when the conversation queries filled their limit, so that older chats may exist. */
 export const selectHasMoreConversations = ({ items }: RootState) =>
   (items.conversationIds?.length ?? 0) >= items.conversationPageSize;
+
+/** A user without projects has no conversation query that could report. */
+export const selectAreConversationsLoaded = ({ items, session }: RootState) =>
+  items.conversationIds !== null || session.profile?.projectIds.length === 0;

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { formatDay, type CalendarDay } from '../../../../domain/calendar';
 import { formatHours } from '../../../../domain/hours';
 import { formatCount } from '../../../../domain/text';
@@ -37,25 +38,27 @@ export function DayOption({ day, loggedHours, isSelected, isDisabled, onPress }:
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.day, isSelected && styles.selected]}
+      style={styles.target}
     >
-      <AppText {...textProps} variant="meta">
-        {formatDay(day, 'ddd')}
-      </AppText>
-      <AppText {...textProps} variant="cardTitle">
-        {formatDay(day, 'D')}
-      </AppText>
-      <AppText {...textProps} variant="tiny">
-        {loggedHours > 0 ? formatDayTotal(loggedHours) : '–'}
-      </AppText>
+      <View style={[styles.day, isSelected && styles.selected]}>
+        <AppText {...textProps} variant="meta">
+          {formatDay(day, 'ddd')}
+        </AppText>
+        <AppText {...textProps} variant="cardTitle">
+          {formatDay(day, 'D')}
+        </AppText>
+        <AppText {...textProps} variant="tiny">
+          {loggedHours > 0 ? formatDayTotal(loggedHours) : '–'}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, tones }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing, tones }) => ({
+  // The gap between days is part of their touch targets.
+  target: { flex: 1, paddingHorizontal: spacing.xs / 2 },
   day: {
-    flex: 1,
-    minWidth: 0,
     alignItems: 'center',
     paddingVertical: 6,
     borderWidth: 1,

@@ -88,5 +88,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     marginRight: -spacing.sm,
     marginBottom: -spacing.md,
   },
-  days: { flexDirection: 'row', gap: spacing.xs },
+  // At 320 px seven touch targets are wider than the row, and extend into the sheet's padding.
+  days: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -spacing.xs / 2 },
 }));

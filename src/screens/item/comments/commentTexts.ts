@@ -12,12 +12,12 @@ export const COMMENT_TEXTS: Record<CommentKind, CommentTexts> = {
     listName: 'comments',
     inputLabel: 'New comment',
     placeholder: 'Add a comment…',
-    emptyMessage: 'No comments yet. Ask a question or note a decision.',
+    emptyMessage: 'No comments yet.\nAsk a question or note a decision.',
   },
   status: {
     listName: 'status comments',
     inputLabel: 'New status comment',
     placeholder: 'Report progress…',
-    emptyMessage: 'No progress reported yet. Tell the team where this stands.',
+    emptyMessage: 'No progress reported yet.\nTell the team where this stands.',
   },
 };
