@@ -1,4 +1,5 @@
 import { addDays, getLocalDay } from '../../domain/calendar';
+import { DEFAULT_STATE_DRAFTS } from '../../domain/workflow';
 import { signUp } from '../client/accounts';
 import { joinOrganization } from '../client/joinOrganization';
 import type { Ports } from '../ports';
@@ -34,7 +35,12 @@ async function seedProject(accounts: SampleAccounts, project: SampleProject, sig
   const memberIds = project.members.map(member => accounts[member].id);
   const { projectId } = await lead.callOperation('createProject', { name, key, memberIds });
   if (states) {
-    await lead.callOperation('saveWorkflow', { projectId, states, replacements: {} });
+    await lead.callOperation('saveWorkflow', {
+      projectId,
+      baseStates: DEFAULT_STATE_DRAFTS,
+      states,
+      replacements: {},
+    });
   }
 
   const today = getLocalDay(Date.now());
