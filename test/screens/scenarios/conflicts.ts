@@ -1,0 +1,52 @@
+import { expect } from '@playwright/test';
+import { getStateDrafts } from '../../../domain/workflow';
+import { getButton } from '../../e2e/support/accountScreens';
+import { getCard } from '../../e2e/support/inbox';
+import { chooseItemOption } from '../../e2e/support/item';
+import { getBanner, getBannerOpenButton } from '../../e2e/support/notifications';
+import { chooseProjectOption, openProject } from '../../e2e/support/projects';
+import { fillField, pressButton } from '../support/actions';
+import { disableLongTimers } from '../support/faults';
+import type { Scenario } from '../support/fixtures';
+
+/** Another user changes what is on screen. */
+export const visitConflicts: Scenario = async ({ team, openDevice, recordScene }) => {
+  const { admin, project } = team;
+  const lead = await team.addUser('Lena Berg', 'lead');
+  const { page, allowFailedRequests } = await openDevice(lead);
+  allowFailedRequests();
+  await disableLongTimers(page);
+  const { id: itemId, version } = await team.createItem({ assigneeId: lead.id });
+  await expect(getCard(page, 'OPS-1')).toBeVisible();
+  await recordScene('Alert banner', getBanner(page, 'OPS-1'));
+  await getBannerOpenButton(page).click();
+
+  await chooseItemOption(page, 'Edit');
+  await fillField(page, 'Title', 'Renew the wildcard certificate');
+  const edit = { title: 'Renew both TLS certificates', priority: 'high' } as const;
+  await admin.callOperation('updateItem', { itemId, version, edit });
+  await pressButton(page, 'Save changes');
+  await recordScene('Edit conflict', page.getByRole('group', { name: 'Their changes' }));
+  await pressButton(page, 'Apply my changes');
+
+  await fillField(page, 'New comment', 'The old certificate is in the vault.');
+  await pressButton(page, 'Dismiss');
+  await admin.callOperation('deleteItem', { itemId });
+  await recordScene('Deleted item with a draft', getButton(page, 'Discard text'));
+  await pressButton(page, 'Discard text');
+
+  await openProject(page);
+  await chooseProjectOption(page, 'Workflow');
+  await pressButton(page, 'Move Done up');
+  const baseStates = getStateDrafts(project);
+  await admin.callOperation('saveWorkflow', {
+    projectId: project.id,
+    baseStates,
+    states: [...baseStates, { id: 'inReview', name: 'In Review', category: 'inProgress' }],
+    replacements: {},
+  });
+  await recordScene('Workflow conflict', getButton(page, 'Combine'));
+
+  await admin.callOperation('setUserActive', { userId: lead.id, active: false });
+  await recordScene('Deactivated', page.getByText(/^You were signed out/));
+};

@@ -1,0 +1,34 @@
+import type { Scenario } from '../support/fixtures';
+import { visitChat } from './chat';
+import { visitConflicts } from './conflicts';
+import { visitFirstSync, visitLaunch } from './firstSync';
+import { visitInbox } from './inbox';
+import { visitItem } from './item';
+import { visitItemForm } from './itemForm';
+import { visitLongText } from './longText';
+import { visitMore } from './more';
+import { visitNewOrganization } from './newOrganization';
+import { visitNotifications } from './notifications';
+import { visitOffline } from './offline';
+import { visitProjects } from './projects';
+import { visitServerFaults } from './serverFaults';
+import { visitSignIn } from './signIn';
+
+/** Every screen, sheet and dialog. The screenshots and the accessibility test both run these. */
+export const SCENARIOS: Record<string, Scenario> = {
+  'Inbox and search': visitInbox,
+  Notifications: visitNotifications,
+  Item: visitItem,
+  'Dashboards and projects': visitProjects,
+  Chat: visitChat,
+  'Item form': visitItemForm,
+  More: visitMore,
+  'Sign in': visitSignIn,
+  'New organization': visitNewOrganization,
+  Launch: visitLaunch,
+  'First sync': visitFirstSync,
+  'Server faults': visitServerFaults,
+  'Offline and Outbox': visitOffline,
+  Conflicts: visitConflicts,
+  'Long text': visitLongText,
+};

@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
+
+const LONG_TIMER_MS = 5000;
+
+type CallableName = 'items' | 'queries';
+
+/** Keeps toasts, banners and pending requests from timing out, until the next launch. */
+export async function disableLongTimers(page: Page) {
+  await page.evaluate(thresholdMs => {
+    const startTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (handler: TimerHandler, delayMs = 0, ...parameters: unknown[]) =>
+        startTimer(delayMs < thresholdMs ? handler : () => {}, delayMs, ...parameters),
+    });
+  }, LONG_TIMER_MS);
+}
+
+/** Leaves Firestore requests whose body matches `bodyPattern` unanswered. */
+export async function stallListeners(page: Page, bodyPattern: RegExp) {
+  await page.route('**/Listen/channel*', async route => {
+    if (!bodyPattern.test(route.request().postData() ?? '')) {
+      await route.fallback();
+    }
+  });
+}
+
+export async function stallCalls(page: Page, callableName: CallableName) {
+  await page.route(`**/${callableName}`, noop);
+}
+
+export async function failCalls(page: Page, callableName: CallableName) {
+  await page.route(`**/${callableName}`, route =>
+    route.fulfill({ status: 500, json: { error: { status: 'INTERNAL', message: 'INTERNAL' } } }),
+  );
+}
