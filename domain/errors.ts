@@ -31,7 +31,7 @@ export const failureSchema = z.object({
 });
 export type Failure = z.infer<typeof failureSchema>;
 
-const DEFAULT_MESSAGES: Record<ErrorReason, string> = {
+export const ERROR_MESSAGES: Record<ErrorReason, string> = {
   invalidInput: 'Check what you entered and try again.',
   limitReached: 'Too many tries. Wait a few minutes and try again.',
   conflict: 'Changed by someone else',
@@ -54,7 +54,7 @@ export class AppError extends Error implements Failure {
   readonly reason: ErrorReason;
   readonly field: string | null;
 
-  constructor(reason: ErrorReason, message = DEFAULT_MESSAGES[reason], field?: string | null) {
+  constructor(reason: ErrorReason, message = ERROR_MESSAGES[reason], field?: string | null) {
     super(message);
     this.name = 'AppError';
     this.reason = reason;
@@ -81,7 +81,7 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { error: () => DEFAULT_MESSAGES.invalidInput });
+  const result = schema.safeParse(input, { error: () => ERROR_MESSAGES.invalidInput });
   if (result.success) {
     return result.data;
   }

@@ -1,6 +1,6 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { AppError } from '../../domain/errors';
+import { ERROR_MESSAGES } from '../../domain/errors';
 import { useAppDispatch } from '../hooks/useStore';
 import { toastShown } from '../store/slices/toast';
 
@@ -17,7 +17,7 @@ export function AccessGate({ hasAccess, children }: AccessGateProps) {
 
   useEffect(() => {
     if (!hasAccess && isFocused) {
-      dispatch(toastShown({ message: new AppError('noAccess').message }));
+      dispatch(toastShown({ message: ERROR_MESSAGES.noAccess }));
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' }));
     }
   }, [dispatch, hasAccess, isFocused, navigation]);

@@ -2,4 +2,4 @@ export { AppThemeProvider, DarkThemeScope, useAppTheme } from './AppThemeProvide
 export { createThemedStyles } from './createThemedStyles';
 export { getNavigationTheme } from './libraryThemes';
 export { useReducedMotion } from './ReducedMotionProvider';
-export type { AppTheme, ColorScheme, TextVariant, Tone, ToneColors } from './tokens';
+export type { TextVariant, Tone } from './tokens';

@@ -1,4 +1,4 @@
-import { AppError } from '../../domain/errors';
+import { ERROR_MESSAGES } from '../../domain/errors';
 import { LIMITS, PIN_LIMIT_MESSAGE } from '../../domain/limits';
 import type { WorkItem } from '../../domain/models';
 import type { AppThunk } from '../store/createStore';
@@ -13,7 +13,7 @@ import { queueWrite } from './queueWrite';
 
 function getPinRefusal(state: RootState, item: WorkItem): string | null {
   if (selectProject(state, item.projectId)?.archived) {
-    return new AppError('archived').message;
+    return ERROR_MESSAGES.archived;
   }
   return selectPinnedItemIds(state).length >= LIMITS.pinsPerUser ? PIN_LIMIT_MESSAGE : null;
 }

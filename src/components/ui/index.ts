@@ -2,7 +2,6 @@
 import { Divider } from 'react-native-paper';
 
 export { Divider };
-export { useReducedMotion } from '../../theme';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AppText } from './AppText';
 export { AutoGrowInput } from './AutoGrowInput';
@@ -37,7 +36,7 @@ export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectableRow } from './SelectableRow';
-export { Sheet, type SheetProps } from './Sheet';
+export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { SkeletonGroup } from './SkeletonGroup';
 export { Spinner } from './Spinner';
@@ -46,7 +45,7 @@ export { StatTile } from './StatTile';
 export { StickyFooter } from './StickyFooter';
 export { Strip } from './Strip';
 export { SwitchRow } from './SwitchRow';
-export { Tabs, type TabOption } from './Tabs';
+export { Tabs } from './Tabs';
 export { TextField, type TextFieldProps } from './TextField';
 export { TextSpan } from './TextSpan';
 export { TitleHeader } from './TitleHeader';

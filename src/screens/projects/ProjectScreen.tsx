@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { AppError } from '../../../domain/errors';
+import { ERROR_MESSAGES } from '../../../domain/errors';
 import type { Project } from '../../../domain/models';
 import { canManageProject } from '../../../domain/rights';
 import { formatCount } from '../../../domain/text';
@@ -81,7 +81,7 @@ function ProjectItems({ project }: { project: Project }) {
           project.archived && (
             <Notice
               icon="archive"
-              message={new AppError('archived').message}
+              message={ERROR_MESSAGES.archived}
               action={isManager ? restoreAction : undefined}
               style={styles.notice}
             />

@@ -1,4 +1,4 @@
-import { AppError } from '../../../domain/errors';
+import { ERROR_MESSAGES } from '../../../domain/errors';
 import { canManageProject, canUpdateItem } from '../../../domain/rights';
 import type { RootState } from '../rootReducer';
 import { selectIsOnline } from './device';
@@ -12,10 +12,6 @@ export type ItemAction = 'route' | 'reject' | 'share' | 'logTime' | 'edit' | 'co
 const UPDATE_ACTIONS: ItemAction[] = ['route', 'reject', 'edit'];
 const ONLINE_ACTIONS: ItemAction[] = ['route', 'reject', 'share', 'delete'];
 
-const ARCHIVED_MESSAGE = new AppError('archived').message;
-const DELETED_MESSAGE = new AppError('notFound').message;
-const NO_ACCESS_MESSAGE = new AppError('noAccess').message;
-
 /** Why the user cannot take `action` on the item now, or null if they can. */
 export function selectItemActionBlocker(
   state: RootState,
@@ -27,10 +23,12 @@ export function selectItemActionBlocker(
   const project = selectProject(state, item?.projectId);
 
   if (!user || !item || !project) {
-    return selectItemDenial(state, itemId) === 'deleted' ? DELETED_MESSAGE : NO_ACCESS_MESSAGE;
+    return selectItemDenial(state, itemId) === 'deleted'
+      ? ERROR_MESSAGES.notFound
+      : ERROR_MESSAGES.noAccess;
   }
   if (project.archived) {
-    return ARCHIVED_MESSAGE;
+    return ERROR_MESSAGES.archived;
   }
   if (UPDATE_ACTIONS.includes(action) && !canUpdateItem(user, project, item)) {
     return `Only the assignee or a project lead can ${action} this item.`;

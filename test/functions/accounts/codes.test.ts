@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { range } from 'es-toolkit';
 import { getCodeRecordReference } from '../../../functions/src/accounts/codes/codeRecords';
 import { findUserByEmail } from '../../../functions/src/accounts/findUserByEmail';

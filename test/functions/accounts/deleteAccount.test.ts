@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import type { User } from '../../../domain/models';
 import { findAuthAccount } from '../../../functions/src/accounts/authAccounts';
 import { collections } from '../../../functions/src/core/collections';

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { toFailure } from '../../../domain/errors';
 import { collections } from '../../../functions/src/core/collections';
 import { createProfile } from '../../support/team';

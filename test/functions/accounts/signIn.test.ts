@@ -1,4 +1,3 @@
-import { afterAll, describe, expect, test } from '@jest/globals';
 import { signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import {
   collection,

@@ -1,4 +1,3 @@
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { findUserByEmail } from '../../../functions/src/accounts/findUserByEmail';
 import { collections } from '../../../functions/src/core/collections';
 import { auth } from '../../../functions/src/core/firebase';

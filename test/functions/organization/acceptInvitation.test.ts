@@ -1,4 +1,3 @@
-import { beforeEach, describe, expect, test } from '@jest/globals';
 import { LIMITS } from '../../../domain/limits';
 import type { User } from '../../../domain/models';
 import { collections } from '../../../functions/src/core/collections';

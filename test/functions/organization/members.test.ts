@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import type { Role, User } from '../../../domain/models';
 import { collections } from '../../../functions/src/core/collections';
 import { createPin } from '../../support/factories';

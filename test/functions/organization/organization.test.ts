@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { collections } from '../../../functions/src/core/collections';
 import { NOW } from '../../support/factories';
 import { readDocument } from '../support/documents';

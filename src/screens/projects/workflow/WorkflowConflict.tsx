@@ -1,4 +1,4 @@
-import { AppError } from '../../../../domain/errors';
+import { ERROR_MESSAGES } from '../../../../domain/errors';
 import { Button, ButtonRow, Notice } from '../../../components/ui';
 
 interface WorkflowConflictProps {
@@ -11,7 +11,7 @@ export function WorkflowConflict({ onDiscard, onMerge }: WorkflowConflictProps) 
     <>
       <Notice
         kind="warning"
-        title={new AppError('conflict').message}
+        title={ERROR_MESSAGES.conflict}
         message="Combine their changes with yours, then check the result before you save."
       />
       <ButtonRow>
