@@ -32,7 +32,7 @@ export const projectInputs = {
    */
   saveWorkflow: projectInput.extend({
     states: workflowField,
-    baseStates: workflowField.optional(),
+    baseStates: workflowField,
     replacements: z.record(idField, idField),
   }),
 };

@@ -68,7 +68,7 @@ export const saveWorkflow = withTransaction<'saveWorkflow'>(async (input, contex
   const { projectId } = input;
   const { caller, transaction, now } = context;
   const project = await getManagedProject(transaction, caller, projectId);
-  if (input.baseStates && !isEqual(input.baseStates, getStateDrafts(project))) {
+  if (!isEqual(input.baseStates, getStateDrafts(project))) {
     throw new AppError('conflict');
   }
   await scheduleReplacements(project, input, context);
