@@ -45,7 +45,7 @@ export const workItemSchema = z.object({
   dueDate: z.string().nullable(),
   estimateHours: z.number().nullable(),
   loggedHours: z.number(),
-  /** Past and present assignees, message authors, mentioned users and share recipients. */
+  /** Both parties of every assignment and share, message authors and mentioned users. */
   followerIds: z.array(z.string()),
   chat: chatSummarySchema.nullable(),
   createdBy: z.string(),

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { WorkItem } from '../../../domain/models';
 import { getFirstOpenState } from '../../../domain/workflow';
 import { collections } from '../core/collections';
@@ -37,7 +38,7 @@ export const createItem = withTransaction<'createItem'>(async (input, context) =
     assignedAt: now,
     rejection: null,
     loggedHours: 0,
-    followerIds: [input.assigneeId],
+    followerIds: uniq([input.assigneeId, caller.id]),
     chat: null,
     createdBy: caller.id,
     createdAt: now,

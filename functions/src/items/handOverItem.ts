@@ -71,7 +71,7 @@ export function handOverItem(
     assignedBy: actor.id,
     assignedAt: now,
     rejection: kind === 'reject' ? { byUserId: actor.id, reason } : movedItem.rejection,
-    followerIds: union(item.followerIds, [toUserId]),
+    followerIds: union(item.followerIds, [toUserId, actor.id]),
     updatedAt: now,
     version: item.version + 1,
   };

@@ -29,7 +29,7 @@ export const shareItem = withTransaction<'shareItem'>(async (input, context) => 
     at: now,
   });
   transaction.update(collections.workItems.doc(itemId), {
-    followerIds: union(item.followerIds, toUserIds),
+    followerIds: union(item.followerIds, [...toUserIds, caller.id]),
   });
   const preview = collapseWhitespace(message);
   writeNotifications(

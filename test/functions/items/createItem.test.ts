@@ -19,7 +19,14 @@ test('the first item is OPS-1, in the first open state', async () => {
   const { itemId, key } = await createItem(fields);
 
   expect(key).toBe('OPS-1');
-  expect(await readItem(itemId)).toEqual(createTeamItem(team, { id: itemId, ...fields }));
+  expect(await readItem(itemId)).toEqual(
+    createTeamItem(team, { id: itemId, ...fields, followerIds: expect.any(Array) }),
+  );
+});
+
+test('the assignee and the creator follow the chat', async () => {
+  const { itemId } = await createItem();
+  expect((await readItem(itemId)).followerIds).toEqual([team.member.id, team.lead.id]);
 });
 
 test('the first item sets hasItems on the project', async () => {

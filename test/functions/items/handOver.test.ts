@@ -43,6 +43,11 @@ describe('routeItem', () => {
     });
   });
 
+  test("makes a lead who routes someone else's item a follower", async () => {
+    await routeItem(team.lead, team.otherMember);
+    expect((await readItem(item.id)).followerIds).toContain(team.lead.id);
+  });
+
   test('puts the note in the event and in the notification', async () => {
     await routeItem(team.member, team.lead, { note: 'Spare is\nin bay 2' });
 

@@ -37,6 +37,11 @@ test('recipients become followers, and nothing else of the item changes', async 
   expect(await readItem(item.id)).toEqual({ ...item, followerIds: [team.member.id, team.lead.id] });
 });
 
+test('a sender who is not the assignee becomes a follower', async () => {
+  await callItems(team.otherMember, 'shareItem', { itemId: item.id, toUserIds: [team.lead.id] });
+  expect((await readItem(item.id)).followerIds).toContain(team.otherMember.id);
+});
+
 test.each([
   ['someone outside the project', 'nonMember'],
   ['the sender', 'member'],
