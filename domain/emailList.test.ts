@@ -18,6 +18,8 @@ describe('parseEmailList', () => {
     ['mailto links', 'MAILTO:maya@acme.com <mailto:leo@acme.com?subject=Hello>'],
     ['quotes and brackets', `["maya@acme.com", ('leo@acme.com')]`],
     ['a bulleted list with a full stop', '- maya@acme.com\n• leo@acme.com.'],
+    ['a numbered list', '1. maya@acme.com\n2) leo@acme.com'],
+    ['spreadsheet rows', 'Maya Okafor\tmaya@acme.com\tOps\r\nCosta, Leo J.\tleo@acme.com\t\r\n'],
     ['invisible characters', '\u202Amaya@acme.com\u202C, leo@acme.com\u200B'],
     ['repeats in any case', 'Maya@Acme.com, leo@acme.com, MAYA@ACME.COM'],
   ])('reads %s', (_, text) => {
@@ -46,6 +48,11 @@ describe('parseEmailList', () => {
 
   test('reports an invalid address without its name', () => {
     expect(parseEmailList('Sam Taylor <sam@acme>').invalidFragments).toEqual(['sam@acme']);
+  });
+
+  test('reports a spreadsheet row without an address', () => {
+    const { invalidFragments } = parseEmailList('Maya\tmaya@acme.com\nSam\tsam.acme.com');
+    expect(invalidFragments).toContain('sam.acme.com');
   });
 
   test('finds nothing in separators alone', () => {

@@ -4,7 +4,7 @@ import { emailField } from './fields';
 export interface EmailList {
   /** Valid addresses: in lower case, without repeats, in the order of the text. */
   emails: string[];
-  /** The parts of the text that are neither an address nor the name before an `<address>`. */
+  /** The parts of the text that are neither an address nor a name or cell that accompanies one. */
   invalidFragments: string[];
 }
 
@@ -17,6 +17,13 @@ const ENTRY_SEPARATORS = /[,;、<>\t\r\n]/;
 const LEADING_PUNCTUATION = /^(["'“‘([•]+|[-*]$)/;
 const TRAILING_PUNCTUATION = /["'”’)\].]{1,5}$/;
 const MAILTO_LINK = /^mailto:([^?]*).*/i;
+const LIST_NUMBER = /^ *\d{1,3}[.)] /gm;
+
+/** Spreadsheet cells are separated by tabs. A row without an address is kept, to be reported. */
+function removeOtherColumns(row: string): string {
+  const addressCells = row.split('\t').filter(cell => cell.includes('@'));
+  return addressCells.length > 0 ? addressCells.join('\t') : row;
+}
 
 function removeDisplayNames(text: string): string {
   return text.replace(QUOTED_NAME, '<').replace(UNQUOTED_NAME, '$1<');
@@ -36,7 +43,12 @@ function unwrapFragment(fragment: string): string {
 
 /** Parses addresses that were typed, or pasted from a mail client, a spreadsheet or a document. */
 export function parseEmailList(text: string): EmailList {
-  const fragments = removeDisplayNames(text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, ''))
+  const rows = text
+    .normalize('NFKC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LIST_NUMBER, '')
+    .split('\n');
+  const fragments = removeDisplayNames(rows.map(removeOtherColumns).join('\n'))
     .split(ENTRY_SEPARATORS)
     .flatMap(splitEntry)
     .map(unwrapFragment)
