@@ -39,6 +39,15 @@ svg {
   flex-shrink: 0;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. Under the stack's `display: none`, a list would
+ * measure its rows as 0 px, mount all of them and lose its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #root.framed {
   display: grid;
   grid-template-columns: 1fr auto 1fr;

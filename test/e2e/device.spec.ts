@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { getCard } from './support/inbox';
+import { openItem } from './support/item';
 
 test('a device that launched offline reaches the backend after reconnecting', async ({
   team,
@@ -13,6 +15,16 @@ test('a device that launched offline reaches the backend after reconnecting', as
 
   const getRole = () => device.page.evaluate(() => window.intray.getSession().profile?.role);
   await expect.poll(getRole).toBe('lead');
+});
+
+test('a covered screen keeps its layout, as on a phone', async ({ team, openDevice }) => {
+  await team.createItem();
+  const { page } = await openDevice(team.member);
+  const card = (await getCard(page, 'OPS-1').elementHandle())!;
+
+  await openItem(page, 'OPS-1');
+
+  expect(await card.evaluate(element => element.clientHeight)).toBeGreaterThan(0);
 });
 
 test('a device records console errors', async ({ openDevice }) => {
