@@ -97,6 +97,21 @@ test('a removed member loses access and a successor takes their items', async ({
   await expect(getCard(page, 'OPS-1')).toContainText('Maya Okafor');
 });
 
+test('a lead who is demoted while creating a project is sent Home', async ({
+  team,
+  openDevice,
+}) => {
+  const lead = await team.addUser('Lena Fischer', 'lead', []);
+  const { page } = await openDevice(lead);
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Website');
+
+  await team.admin.callOperation('changeRole', { userId: lead.id, role: 'member' });
+
+  await expect(page.getByText('You no longer have access')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+});
+
 test('a colleague is added to a project and made its lead', async ({ team, openDevice }) => {
   const colleague = await team.addUser('Lena Fischer', 'lead', []);
   const { page } = await openDevice(await team.addUser('Ravi Patel', 'lead'));

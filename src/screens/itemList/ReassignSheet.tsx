@@ -49,7 +49,12 @@ export function ReassignSheet({
       sheetControls.onClose();
       onReassigned();
     } else if (outcome.failure?.reason === 'conflict' || outcome.failure?.reason === 'notFound') {
-      dispatch(toastShown({ message: outcome.failure.message }));
+      const { reason, message } = outcome.failure;
+      dispatch(
+        toastShown({
+          message: reason === 'conflict' ? `${message}. Nothing was reassigned.` : message,
+        }),
+      );
       sheetControls.onClose();
       onOutdated();
     }
