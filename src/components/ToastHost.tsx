@@ -1,3 +1,4 @@
+import type { Destination } from '../../domain/alerts/destination';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { toastDismissed } from '../store/slices/toast';
 import { Toast } from './ui';
@@ -6,7 +7,7 @@ import { useAutoDismiss } from './useAutoDismiss';
 const DURATION_MS = 5000;
 const DURATION_WITH_BUTTON_MS = 8000;
 
-export function ToastHost() {
+export function ToastHost({ onOpen }: { onOpen(destination: Destination): void }) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
   useAutoDismiss(toast, toast?.button ? DURATION_WITH_BUTTON_MS : DURATION_MS, toastDismissed);
@@ -20,7 +21,11 @@ export function ToastHost() {
     label: button.label,
     onPress: () => {
       dismissToast();
-      dispatch(button.action);
+      if ('action' in button) {
+        dispatch(button.action);
+      } else {
+        onOpen(button.destination);
+      }
     },
   };
   return <Toast message={message} action={action} onDismiss={dismissToast} />;

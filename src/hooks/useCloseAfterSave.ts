@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { toastShown } from '../store/slices/toast';
+import { toastShown, type ToastContent } from '../store/slices/toast';
 import { useAppDispatch } from './useStore';
 
 /** Leaves a saved form with a toast. `isSavedRef` is for the form's `DiscardGuard`. */
@@ -9,9 +9,9 @@ export function useCloseAfterSave() {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
-  const closeAfterSave = (message: string) => {
+  const closeAfterSave = (toast: ToastContent) => {
     isSavedRef.current = true;
-    dispatch(toastShown({ message }));
+    dispatch(toastShown(toast));
     // The user may have left while the request was running.
     if (navigation.isFocused()) {
       navigation.goBack();

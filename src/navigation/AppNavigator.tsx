@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { AlertBanner } from '../components/AlertBanner';
 import { FloatingMessages } from '../components/FloatingMessages';
+import { ToastHost } from '../components/ToastHost';
 import { useAppSelector } from '../hooks/useStore';
 import { AuthStack } from '../screens/auth/AuthStack';
 import { LaunchScreen } from '../screens/launch/LaunchScreen';
@@ -39,6 +40,7 @@ export function AppNavigator() {
       <RootComponent />
       <FloatingMessages>
         <AlertBanner onOpen={openDestination} />
+        <ToastHost onOpen={openDestination} />
       </FloatingMessages>
     </NavigationContainer>
   );

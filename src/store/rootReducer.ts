@@ -10,6 +10,7 @@ import { draftsSlice } from './slices/drafts';
 import { inboxPrefsSlice } from './slices/inboxPrefs';
 import { inboxPreviewSlice } from './slices/inboxPreview';
 import { itemDetailsSlice } from './slices/itemDetails';
+import { itemFormSlice } from './slices/itemForm';
 import { itemsSlice } from './slices/items';
 import { notificationsSlice } from './slices/notifications';
 import { outboxSlice } from './slices/outbox';
@@ -36,6 +37,7 @@ const combinedReducer = combineSlices(
   inboxPrefsSlice,
   inboxPreviewSlice,
   itemDetailsSlice,
+  itemFormSlice,
   itemsSlice,
   notificationsSlice,
   outboxSlice,

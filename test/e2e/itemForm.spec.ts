@@ -23,6 +23,26 @@ test('acceptance 2: the first item of a new project is OPS-1, in state Open', as
   await expect(getCard(page, 'OPS-1').getByText('Open', { exact: true })).toBeVisible();
 });
 
+test('a second item defaults to the project of the first, and opens from its toast', async ({
+  team,
+  openDevice,
+}) => {
+  await team.createProject('Website', 'WEB');
+  const { page } = await openDevice(team.admin);
+  await page.getByRole('button', { name: 'New item' }).click();
+  await page.getByRole('combobox', { name: 'Project' }).selectOption({ label: 'Website (WEB)' });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Fix the footer');
+  await page.getByRole('button', { name: 'Create item' }).click();
+
+  await page.getByRole('button', { name: 'New item' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Fix the header');
+  await page.getByRole('button', { name: 'Create item' }).click();
+  await expect(page.getByText('WEB-2 created')).toBeVisible();
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Fix the header' })).toBeVisible();
+});
+
 test("an edit that conflicts keeps the typed text and the colleague's other changes", async ({
   team,
   openDevice,

@@ -3,10 +3,13 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { EMPTY_ITEM_FORM, itemFormSchema, type ItemFields } from '../../../domain/itemForm';
 import type { Project } from '../../../domain/models';
+import type { OperationResult } from '../../../domain/operations';
 import { Chooser } from '../../components/ui';
 import { useOperation } from '../../hooks/useOperation';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectUserId } from '../../store/selectors/session';
+import { itemCreated } from '../../store/slices/itemForm';
+import type { ToastContent } from '../../store/slices/toast';
 import { ItemForm } from './ItemForm';
 
 interface CreateItemFormProps {
@@ -20,7 +23,15 @@ function findMemberId(project: Project, userIds: string[]): string {
   return userIds.find(userId => project.memberIds.includes(userId)) ?? '';
 }
 
+function createConfirmationToast({ itemId, key }: OperationResult<'createItem'>): ToastContent {
+  return {
+    message: `${key} created`,
+    button: { label: 'View', destination: { screen: 'Item', itemId } },
+  };
+}
+
 export function CreateItemForm({ projects, initialProject }: CreateItemFormProps) {
+  const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
   const [project, setProject] = useState(initialProject);
   const { submitOperation, isBusy, failure, clearFailure } = useOperation('createItem');
@@ -39,7 +50,11 @@ export function CreateItemForm({ projects, initialProject }: CreateItemFormProps
 
   const createItem = async (fields: ItemFields) => {
     const outcome = await submitOperation({ projectId: project.id, ...fields });
-    return outcome.isSuccess ? { ...outcome, result: `${outcome.result.key} created` } : outcome;
+    if (!outcome.isSuccess) {
+      return outcome;
+    }
+    dispatch(itemCreated({ projectId: project.id }));
+    return { ...outcome, result: createConfirmationToast(outcome.result) };
   };
 
   return (

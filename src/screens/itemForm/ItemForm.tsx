@@ -9,6 +9,7 @@ import { SubmitControls } from '../../components/SubmitControls';
 import { Notice, Screen, StackHeader, StickyFooter } from '../../components/ui';
 import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import type { RequestOutcome } from '../../hooks/useRequest';
+import type { ToastContent } from '../../store/slices/toast';
 import { ItemFormFields } from './ItemFormFields';
 
 interface ItemFormProps {
@@ -21,8 +22,8 @@ interface ItemFormProps {
   blocker?: string;
   isBusy: boolean;
   failure: Failure | null;
-  /** The result of a successful save is the text of its toast. */
-  onSave(fields: ItemFields): Promise<RequestOutcome<string>>;
+  /** The result of a successful save is its toast. */
+  onSave(fields: ItemFields): Promise<RequestOutcome<ToastContent>>;
   /** Shown above the fields. */
   children: ReactNode;
 }

@@ -33,9 +33,10 @@ function EditItemScreen({ itemId }: { itemId: string }) {
 function CreateItemScreen({ navigation, route }: StackScreenProps<'ItemForm'>) {
   const profile = useProfile();
   const projects = useAppSelector(selectWritableProjects);
+  const lastProjectId = useAppSelector(state => state.itemForm.lastProjectId);
   // Retained, so that the form keeps its text if the last project is archived meanwhile.
   const { retainedValue: initialProject } = useRetainedValue(
-    projects.find(({ id }) => id === route.params.projectId) ??
+    projects.find(({ id }) => id === (route.params.projectId ?? lastProjectId)) ??
       projects.find(({ memberIds }) => memberIds.includes(profile.id)) ??
       projects[0] ??
       null,

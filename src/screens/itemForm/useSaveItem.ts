@@ -28,7 +28,7 @@ export function useSaveItem(item: WorkItem) {
         const input = { projectId: item.projectId, items: [versionedItem], toUserId };
         await dispatch(runOperation('reassignItems', input));
       }
-      return `${item.key} saved`;
+      return { message: `${item.key} saved` };
     });
 
   return { saveItem, isBusy, failure };

@@ -30,7 +30,7 @@ export function ProjectForm({ project }: { project: Project | null }) {
   const ownId = useAppSelector(selectUserId);
   const colleagues = useAppSelector(selectUsers).filter(user => user.active && user.id !== ownId);
   const { isSavedRef, closeAfterSave } = useCloseAfterSave();
-  const { control, ...form } = useProjectForm(project, closeAfterSave);
+  const { control, ...form } = useProjectForm(project, message => closeAfterSave({ message }));
   const { field: membersField } = useController({ control, name: 'memberIds' });
   const validKey = projectKeyField.safeParse(useFormValue({ control, name: 'key' })).data;
 

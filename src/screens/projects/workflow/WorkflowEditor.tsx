@@ -29,7 +29,7 @@ export function WorkflowEditor({ project }: { project: Project }) {
   const saveWorkflow = async () => {
     const { isSuccess } = await submitOperation({ projectId: project.id, ...draft });
     if (isSuccess) {
-      closeAfterSave('Workflow saved');
+      closeAfterSave({ message: 'Workflow saved' });
     }
   };
 
