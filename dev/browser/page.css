@@ -34,8 +34,8 @@ body [dir='auto'] {
   overflow-wrap: anywhere;
 }
 
-/* As in React Native. A chart's canvas overflows its frame to draw the points on the axis. */
-svg {
+/* On a phone, text and SVG shrink only when a style says so. */
+:where([dir='auto'], svg) {
   flex-shrink: 0;
 }
 

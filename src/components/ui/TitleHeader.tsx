@@ -41,7 +41,7 @@ export function TitleHeader({ title, subtitle, actions }: TitleHeaderProps) {
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  narrowHeader: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  narrowHeader: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   titles: { flex: 1 },

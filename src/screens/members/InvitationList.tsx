@@ -7,7 +7,13 @@ import { PAGE_SIZE } from '../../../domain/page';
 import { foldText } from '../../../domain/text';
 import { ROLE_PHRASES } from '../../components/roleAppearance';
 import { RowList } from '../../components/RowList';
-import { CardListSkeleton, EmptyState, IconCircle, ListRow } from '../../components/ui';
+import {
+  CardListSkeleton,
+  EmptyState,
+  OfflineState,
+  IconCircle,
+  ListRow,
+} from '../../components/ui';
 import { useDirectorySearch } from '../../hooks/useDirectorySearch';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
@@ -38,12 +44,7 @@ export function InvitationList({ searchText, onChangePageSize }: InvitationListP
     return isOnline ? (
       <CardListSkeleton hasAvatar label="Loading invitations" />
     ) : (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="amber"
-        title="Invitations need a connection"
-        message="They appear as soon as you are back online."
-      />
+      <OfflineState message="Invitations load when you are back online." />
     );
   }
   const query = foldText(searchText).trim();

@@ -39,7 +39,6 @@ function MemberDirectory() {
 
   const header = (
     <>
-      <ConnectionStrip />
       <StackHeader
         title="Members"
         subtitle={organizationName}
@@ -53,6 +52,7 @@ function MemberDirectory() {
         }
         onBack={navigation.goBack}
       />
+      <ConnectionStrip />
     </>
   );
   return (

@@ -55,6 +55,7 @@ export function ProjectForm({ project }: { project: Project | null }) {
         control={control}
         name="name"
         label="Name"
+        placeholder="For example Operations"
         limit={LIMITS.projectNameLength}
         autoFocus={!project}
         autoCapitalize="words"
@@ -66,6 +67,7 @@ export function ProjectForm({ project }: { project: Project | null }) {
           control={control}
           name="key"
           label="Key"
+          placeholder="For example OPS"
           hint={`${validKey ? `Items are numbered ${validKey}-1, ${validKey}-2 and so on.` : '2 to 6 letters.'} The key is fixed once the project has items.`}
           autoCapitalize="characters"
           autoCorrect={false}
