@@ -14,6 +14,7 @@ import {
   EmptyState,
   IconButton,
   ListRow,
+  OfflineState,
   Screen,
   SearchField,
   StackHeader,
@@ -22,6 +23,7 @@ import { useProfile } from '../../../hooks/useProfile';
 import { useSheet } from '../../../hooks/useSheet';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWatch } from '../../../hooks/useWatch';
+import { selectIsOnline } from '../../../store/selectors/device';
 import { selectProjectMembers } from '../../../store/selectors/directory';
 import { createThemedStyles } from '../../../theme';
 import { AddMembersSheet } from './AddMembersSheet';
@@ -35,6 +37,7 @@ export function ProjectMembers({ project }: { project: Project }) {
   useWatch({ name: 'projectUsers', projectId: project.id });
   useWatch(canManage ? { name: 'members' } : null);
   const members = useAppSelector(state => selectProjectMembers(state, project.id));
+  const isOnline = useAppSelector(selectIsOnline);
   const [searchText, setSearchText] = useState('');
   const [menuMember, setMenuMember] = useState<User | null>(null);
   const addSheet = useSheet<Project>();
@@ -59,9 +62,14 @@ export function ProjectMembers({ project }: { project: Project }) {
     />
   );
 
+  const unloadedPlaceholder = isOnline ? (
+    <CardListSkeleton hasAvatar label="Loading members" />
+  ) : (
+    <OfflineState message="The members load when you are back online." />
+  );
   const placeholder =
     members.length === 0 && project.memberIds.length > 0 ? (
-      <CardListSkeleton hasAvatar label="Loading members" />
+      unloadedPlaceholder
     ) : (
       <EmptyState
         icon="people-outline"
