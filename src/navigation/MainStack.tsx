@@ -21,25 +21,26 @@ import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** Metro inlines imports, so `getComponent` keeps a screen's modules out of the launch. */
 export function MainStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderGuardedScreen}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Item" component={ItemScreen} />
-      <Stack.Screen name="ItemLink" component={ItemLinkScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Outbox" component={OutboxScreen} />
-      <Stack.Screen name="MyWeek" component={MyWeekScreen} />
-      <Stack.Screen name="Projects" component={ProjectsScreen} />
-      <Stack.Screen name="Project" component={ProjectScreen} />
-      <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-      <Stack.Screen name="ProjectMembers" component={ProjectMembersScreen} />
-      <Stack.Screen name="Workflow" component={WorkflowScreen} />
-      <Stack.Screen name="ItemList" component={ItemListScreen} />
-      <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Item" getComponent={() => ItemScreen} />
+      <Stack.Screen name="ItemLink" getComponent={() => ItemLinkScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Outbox" getComponent={() => OutboxScreen} />
+      <Stack.Screen name="MyWeek" getComponent={() => MyWeekScreen} />
+      <Stack.Screen name="Projects" getComponent={() => ProjectsScreen} />
+      <Stack.Screen name="Project" getComponent={() => ProjectScreen} />
+      <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
+      <Stack.Screen name="ProjectMembers" getComponent={() => ProjectMembersScreen} />
+      <Stack.Screen name="Workflow" getComponent={() => WorkflowScreen} />
+      <Stack.Screen name="ItemList" getComponent={() => ItemListScreen} />
+      <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+      <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+      <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Stack.Navigator>
   );
 }

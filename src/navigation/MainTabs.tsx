@@ -20,10 +20,10 @@ export function MainTabs() {
       screenLayout={renderGuardedScreen}
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} />
-      <Tab.Screen name="Notifications" component={NotificationsScreen} />
-      <Tab.Screen name="Dashboards" component={DashboardsScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Chats" getComponent={() => ChatsScreen} />
+      <Tab.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+      <Tab.Screen name="Dashboards" getComponent={() => DashboardsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
   );
 }
