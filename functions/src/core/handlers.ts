@@ -1,4 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  DocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import moment from 'moment';
 import { z } from 'zod';
 import { AppError } from '../../../domain/errors';
@@ -55,6 +60,16 @@ export const receipts = createCollection(
   }),
 );
 
+/** One round trip. A second `get` would wait for the first, whose reply begins the transaction. */
+function getBoth<First, Second>(
+  transaction: Transaction,
+  ...references: [DocumentReference<First>, DocumentReference<Second>]
+) {
+  return transaction.getAll<unknown, DocumentData>(...references) as Promise<
+    [DocumentSnapshot<First>, DocumentSnapshot<Second>]
+  >;
+}
+
 /** Runs `handler` for an active, fully signed-in user. */
 export function withCaller<Name extends OperationName>(
   handler: Handler<Name, CallerContext>,
@@ -78,10 +93,12 @@ export function withTransaction<Name extends OperationName>(
     const receiptReference = receipts.doc(`${signIn.uid}_${context.clientId}`);
 
     return firestore.runTransaction(async transaction => {
-      const [userSnapshot, receiptSnapshot] = await Promise.all([
-        transaction.get(collections.users.doc(signIn.uid)),
-        transaction.get(receiptReference),
-      ]);
+      const userReference = collections.users.doc(signIn.uid);
+      const [userSnapshot, receiptSnapshot] = await getBoth(
+        transaction,
+        userReference,
+        receiptReference,
+      );
       const caller = requireActiveUser(signIn, userSnapshot.data());
 
       const receipt = receiptSnapshot.data();

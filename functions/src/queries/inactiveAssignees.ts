@@ -1,6 +1,7 @@
 import { filterAsync } from 'es-toolkit';
 import { collections } from '../core/collections';
 import { formerMembers } from '../sweeps/formerMembers';
+import type { Scope } from './scope';
 
 async function hasOpenItems(userId: string): Promise<boolean> {
   const items = await collections.workItems
@@ -12,10 +13,14 @@ async function hasOpenItems(userId: string): Promise<boolean> {
   return !items.empty;
 }
 
-/** The deactivated and deleted users of `orgId` who still hold open items. */
-export async function getInactiveAssigneeIds(orgId: string): Promise<string[]> {
+/** The deactivated and deleted users of `scope` who still hold open items. */
+export async function getInactiveAssigneeIds({ orgId, project }: Scope): Promise<string[]> {
+  const inactiveUsers = collections.users.where('orgId', '==', orgId).where('active', '==', false);
+  const inactiveMembers = project
+    ? inactiveUsers.where('projectIds', 'array-contains', project.id)
+    : inactiveUsers;
   const userSnapshots = await Promise.all([
-    collections.users.where('orgId', '==', orgId).where('active', '==', false).select().get(),
+    inactiveMembers.select().get(),
     formerMembers.where('orgId', '==', orgId).select().get(),
   ]);
   const userIds = userSnapshots.flatMap(users => users.docs.map(user => user.id));

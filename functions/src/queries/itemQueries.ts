@@ -45,7 +45,7 @@ export async function buildItemQueries(
   if (conditions.status !== 'inactive') {
     return buildForAssignee(conditions.assigneeId);
   }
-  const inactiveIds = await getInactiveAssigneeIds(scope.orgId);
+  const inactiveIds = await getInactiveAssigneeIds(scope);
   return inactiveIds
     .filter(id => conditions.assigneeId === undefined || id === conditions.assigneeId)
     .flatMap(buildForAssignee);
