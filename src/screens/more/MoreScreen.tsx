@@ -5,6 +5,7 @@ import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Badge, IconCircle, ListGroup, ListRow, Screen, TitleHeader } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectHasWaitingPreferences } from '../../store/selectors/connectionStatus';
 import { selectRefusedEntries, selectUnsentCount } from '../../store/selectors/outbox';
 import { ProfileCard } from './ProfileCard';
 import { ReceivedInvitations } from './ReceivedInvitations';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const navigation = useNavigation();
   const profile = useProfile();
   const unsentCount = useAppSelector(selectUnsentCount);
+  const hasWaitingPreferences = useAppSelector(selectHasWaitingPreferences);
   const hasRefusal = useAppSelector(state => selectRefusedEntries(state).length > 0);
 
   const header = (
@@ -51,7 +53,7 @@ export function MoreScreen() {
         <ListRow
           leading={<IconCircle icon="cloud-upload-outline" tone="amber" />}
           title="Outbox"
-          subtitle={unsentCount === 0 ? 'Everything is sent' : undefined}
+          subtitle={unsentCount === 0 && !hasWaitingPreferences ? 'Everything is sent' : undefined}
           trailing={
             unsentCount > 0 && (
               <Badge label={`${unsentCount} unsent`} tone={hasRefusal ? 'red' : 'amber'} />

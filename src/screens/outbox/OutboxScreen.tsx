@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { getWriteTitle } from '../../../domain/queuedWriteText';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { ConfirmDialog, EmptyState, Screen, SectionHeader, StackHeader } from '../../components/ui';
+import { ConfirmDialog, Screen, SectionHeader, StackHeader } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../store/outboxEntry';
@@ -11,6 +11,7 @@ import { selectRefusedEntries, selectWaitingEntries } from '../../store/selector
 import { writeDiscarded } from '../../store/slices/outbox';
 import { createThemedStyles } from '../../theme';
 import { EditTextSheet } from './EditTextSheet';
+import { EmptyOutbox } from './EmptyOutbox';
 import { OutboxCard } from './OutboxCard';
 
 type OutboxRow = OutboxEntry | { title: string; count: number };
@@ -56,11 +57,7 @@ export function OutboxScreen({ navigation }: StackScreenProps<'Outbox'>) {
       }
     >
       {rows.length === 0 ? (
-        <EmptyState
-          icon="checkmark-done"
-          title="Everything is sent"
-          message="Messages, comments, time and changes wait here while you are offline, and send by themselves."
-        />
+        <EmptyOutbox />
       ) : (
         <FlashList
           data={rows}

@@ -2,6 +2,7 @@ import { AppError, toFailure } from '../../../domain/errors';
 import { createItem } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
 import { createOutboxEntry } from '../outboxEntry';
+import { coalescedWritesQueued } from '../slices/coalescedWrites';
 import { networkChanged } from '../slices/device';
 import { writePostponed, writeQueued, writeRefused } from '../slices/outbox';
 import { selectConnectionStatus } from './connectionStatus';
@@ -32,4 +33,11 @@ test.each([
   );
   store.dispatch(action);
   expect(selectConnectionStatus(store.getState())).toEqual(expected);
+});
+
+test('a preference that is changed offline is shown as waiting', () => {
+  const store = createInboxStore([], { lastSyncedAt: null });
+  store.dispatch(networkChanged(false));
+  store.dispatch(coalescedWritesQueued([{ kind: 'displayName', value: 'Leo' }]));
+  expect(selectConnectionStatus(store.getState()).message).toBe('Offline · Changes waiting');
 });

@@ -10,6 +10,11 @@ export interface ConnectionStatus {
   message: string;
 }
 
+/** Whether read state or preferences wait for a connection. They have no outbox entries. */
+export const selectHasWaitingPreferences = (state: RootState) =>
+  !selectIsOnline(state) &&
+  Object.values(state.coalescedWrites).some(write => write.kind !== 'pushToken');
+
 /** Null while all is well. Online, a write on its first attempt is not worth a mention. */
 export const selectConnectionStatus = createSelector(
   [
@@ -18,14 +23,23 @@ export const selectConnectionStatus = createSelector(
     selectToday,
     selectWaitingEntries,
     selectRefusedEntries,
+    selectHasWaitingPreferences,
   ],
-  (isOnline, lastSyncedAt, today, waitingEntries, refusedEntries): ConnectionStatus | null => {
+  (
+    isOnline,
+    lastSyncedAt,
+    today,
+    waitingEntries,
+    refusedEntries,
+    hasWaitingPreferences,
+  ): ConnectionStatus | null => {
     const hasBacklog = waitingEntries.some(entry => !isOnline || entry.failedAttemptCount > 0);
     const hasRefusal = refusedEntries.length > 0;
     const message = compact([
       !isOnline && 'Offline',
       !isOnline && lastSyncedAt !== null && `Last synced ${formatRecentTime(lastSyncedAt, today)}`,
       hasBacklog && `${waitingEntries.length} waiting to send`,
+      !hasBacklog && hasWaitingPreferences && 'Changes waiting',
       hasRefusal && `${refusedEntries.length} could not be sent`,
     ]).join(' · ');
 
