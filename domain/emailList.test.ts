@@ -20,6 +20,8 @@ describe('parseEmailList', () => {
     ['a bulleted list with a full stop', '- maya@acme.com\n• leo@acme.com.'],
     ['a numbered list', '1. maya@acme.com\n2) leo@acme.com'],
     ['spreadsheet rows', 'Maya Okafor\tmaya@acme.com\tOps\r\nCosta, Leo J.\tleo@acme.com\t\r\n'],
+    ['a header row', 'Name\tE-mail\tTeam\r\nMaya\tmaya@acme.com\tOps\r\nLeo\tleo@acme.com'],
+    ['a column with its title', 'Email address\nmaya@acme.com\nleo@acme.com'],
     ['invisible characters', '\u202Amaya@acme.com\u202C, leo@acme.com\u200B'],
     ['repeats in any case', 'Maya@Acme.com, leo@acme.com, MAYA@ACME.COM'],
   ])('reads %s', (_, text) => {

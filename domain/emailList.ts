@@ -17,6 +17,8 @@ const ENTRY_SEPARATORS = /[,;、<>\t\r\n]/;
 const LEADING_PUNCTUATION = /^(["'“‘([•]+|[-*]$)/;
 const TRAILING_PUNCTUATION = /["'”’)\].]{1,5}$/;
 const MAILTO_LINK = /^mailto:([^?]*).*/i;
+/** A first row without an address, in which a cell is the title of the address column. */
+const HEADER_ROW = /^(?:[^@\n]*\t)?e-?mails?(?: address(?:es)?)?(?:\t[^@\n]*)?\r?\n/i;
 const LIST_NUMBER = /^ *\d{1,3}[.)] /gm;
 
 /** Spreadsheet cells are separated by tabs. A row without an address is kept, to be reported. */
@@ -46,6 +48,7 @@ export function parseEmailList(text: string): EmailList {
   const rows = text
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(HEADER_ROW, '')
     .replace(LIST_NUMBER, '')
     .split('\n');
   const fragments = removeDisplayNames(rows.map(removeOtherColumns).join('\n'))

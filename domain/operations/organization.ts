@@ -38,8 +38,9 @@ export const organizationInputs = {
 };
 
 /**
- * `alreadyInvited` leaves the pending invitation unchanged. After `mailFailed` the invitation exists
- * and can be resent. A member of another organization is `invited` like anyone else.
+ * `alreadyInvited` adds `projectIds` to the pending invitation and keeps its role. After `mailFailed`
+ * the invitation exists and can be resent. A member of another organization is `invited` like
+ * anyone else.
  */
 export type InvitationOutcome = 'invited' | 'alreadyInvited' | 'alreadyMember' | 'mailFailed';
 

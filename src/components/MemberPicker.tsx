@@ -1,4 +1,4 @@
-import { partition, xor } from 'es-toolkit';
+import { difference, isSubset, partition, union, xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { filterMembers, findNamesakeIds } from '../../domain/memberSearch';
@@ -65,10 +65,22 @@ export function MemberPicker({
   );
   const hiddenCount = matches.length - visibleUsers.length;
   const isSearchable = isPartial || users.length > INITIAL_ROW_COUNT || searchText !== '';
+  const matchIds = matches.map(user => user.id);
+  const bulkAction = isSubset(selectedIds, matchIds)
+    ? { label: 'Deselect all', onPress: () => onChange(difference(selectedIds, matchIds)) }
+    : {
+        label: `Select all ${matchIds.length}`,
+        onPress: () => onChange(union(selectedIds, matchIds)),
+      };
 
   return (
     <View style={[styles.picker, isSearchable && styles.searchable]}>
-      <FieldLabel label={label} />
+      <View style={styles.heading}>
+        <FieldLabel label={label} />
+        {isMultiple && isSearchable && matches.length > 1 && (
+          <Button variant="text" isCompact {...bulkAction} />
+        )}
+      </View>
       {isSearchable && (
         <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
       )}
@@ -114,6 +126,7 @@ export function MemberPicker({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   picker: { gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   // The unfiltered height, so that a sheet does not shrink under the search field while typing.
   searchable: { minHeight: 392 },
   empty: { paddingVertical: spacing.lg },

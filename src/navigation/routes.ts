@@ -29,7 +29,8 @@ export type StackRoutes = {
   ProjectMembers: { projectId: string };
   Workflow: { projectId: string };
   Members: undefined;
-  Invite: undefined;
+  /** `projectIds` are preselected. */
+  Invite: { projectIds: string[] } | undefined;
   Settings: undefined;
 };
 

@@ -43,6 +43,19 @@ test('an admin invites a pasted list, and a waiting invitee joins', async ({
   await expect(inviteePage.getByRole('button', { name: /OPS-1\b/ }).first()).toBeVisible();
 });
 
+test("inviting from a new admin's first steps preselects the only project", async ({
+  openDevice,
+}) => {
+  const admin = await createAccount();
+  await admin.callOperation('createOrganization', { name: 'Acme Ops' });
+  await admin.callOperation('createProject', { name: 'Operations', key: 'OPS', memberIds: [] });
+  const { page } = await openDevice(admin);
+
+  await page.getByRole('button', { name: /^Invite people/ }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Operations' })).toBeChecked();
+});
+
 test('an admin resends and revokes an invitation', async ({ team, openDevice }) => {
   const { email } = createProfile();
   await team.admin.callOperation('inviteMembers', {

@@ -36,7 +36,7 @@ export function NoAssignedItems() {
   }
   return (
     <EmptyState {...HEADING} {...actions} message="A few steps get your team working.">
-      <SetupSteps hasProject={hasProject} />
+      <SetupSteps projectIds={managedProjects.map(project => project.id)} />
     </EmptyState>
   );
 }

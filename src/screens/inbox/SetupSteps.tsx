@@ -36,11 +36,13 @@ function SetupStep({ icon, hint, isDone, onPress, ...rowProps }: SetupStepProps)
 }
 
 /** The first steps of a lead or an admin, shown until one of their projects has an item. */
-export function SetupSteps({ hasProject }: { hasProject: boolean }) {
+export function SetupSteps({ projectIds }: { projectIds: string[] }) {
   const navigation = useNavigation();
   const canInvite = isAdmin(useProfile());
   const hasInvited = useAppSelector(selectHasInvited);
   useWatch(canInvite ? { name: 'sentInvitations' } : null);
+  const hasProject = projectIds.length > 0;
+  const inviteParams = projectIds.length === 1 ? { projectIds } : undefined;
 
   return (
     <View style={styles.steps}>
@@ -58,7 +60,7 @@ export function SetupSteps({ hasProject }: { hasProject: boolean }) {
             title="Invite people"
             hint="One address or a whole list"
             isDone={hasInvited}
-            onPress={() => navigation.navigate('Invite')}
+            onPress={() => navigation.navigate('Invite', inviteParams)}
           />
         )}
         <SetupStep

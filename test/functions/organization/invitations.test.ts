@@ -63,6 +63,18 @@ describe('inviteMembers', () => {
     expect(emails.map(email => mailService.listMail(email).length)).toEqual([1, 1, 0]);
   });
 
+  test('adds the projects to a pending invitation and keeps its role', async () => {
+    const { team, email, input } = await seedInvitation();
+    const projectIds = [team.project.id];
+
+    await callOperation(team.admin, 'inviteMembers', { emails: [email], role: 'lead', projectIds });
+
+    expect(await readDocument(collections.invitations, input.invitationId)).toMatchObject({
+      role: 'member',
+      projectIds,
+    });
+  });
+
   test('does not reveal the members or invitees of another organization', async () => {
     const { team: otherTeam, email } = await seedInvitation();
     const outcomes = await inviteMembers(await seedTeam(), [otherTeam.member.email, email]);

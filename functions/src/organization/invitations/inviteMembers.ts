@@ -1,4 +1,4 @@
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, union, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../../domain/errors';
 import { isInvitationExpired } from '../../../../domain/invitations';
@@ -78,6 +78,13 @@ async function storeInvitations(
   reserveMail(transaction, log, recipients, context);
   for (const invitation of invitations) {
     transaction.set(collections.invitations.doc(invitation.id), invitation);
+  }
+  for (const { id, email, projectIds } of existingInvitations) {
+    if (getOutcome(email) === 'alreadyInvited') {
+      transaction.update(collections.invitations.doc(id), {
+        projectIds: union(projectIds, input.projectIds),
+      });
+    }
   }
   return { results, invitations };
 }

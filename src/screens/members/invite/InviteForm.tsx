@@ -16,13 +16,18 @@ import type { InvitationBatch } from './InviteResults';
 import { ProjectChecklist } from './ProjectChecklist';
 import { RolePicker } from './RolePicker';
 
-export function InviteForm({ onSent }: { onSent(batch: InvitationBatch): void }) {
+interface InviteFormProps {
+  initialProjectIds: string[];
+  onSent(batch: InvitationBatch): void;
+}
+
+export function InviteForm({ initialProjectIds, onSent }: InviteFormProps) {
   const isOnline = useAppSelector(selectIsOnline);
   const { submitOperation, isBusy, failure } = useOperation('inviteMembers');
   const isSavedRef = useRef(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(inviteFormSchema),
-    defaultValues: { emails: '', role: 'member', projectIds: [] },
+    defaultValues: { emails: '', role: 'member' as const, projectIds: initialProjectIds },
   });
   const emailText = useWatch({ control, name: 'emails' });
   const emailCount = useMemo(() => parseEmailList(emailText).emails.length, [emailText]);

@@ -45,6 +45,9 @@ export function InviteResults({ batch, onInviteMore }: InviteResultsProps) {
     ({ outcome }) => outcome === 'mailFailed',
   );
   const sentCount = results.filter(({ outcome }) => outcome === 'invited').length;
+  const hasExtendedInvitations =
+    batch.input.projectIds.length > 0 &&
+    results.some(({ outcome }) => outcome === 'alreadyInvited');
 
   const retryFailedMail = async () => {
     const outcome = await submitOperation({
@@ -82,6 +85,9 @@ export function InviteResults({ batch, onInviteMore }: InviteResultsProps) {
           title={`${formatCount(sentCount, 'invitation')} sent`}
           message={`To join, they sign up with that address within ${INVITATION_LIMITS.lifetimeDays} days.`}
         />
+      )}
+      {hasExtendedInvitations && (
+        <Notice message="Those already invited keep their role, and will also join the chosen projects." />
       )}
       <ListGroup>
         {[...failedResults, ...otherResults].map(({ email, outcome }) => {
