@@ -30,7 +30,8 @@ export function createPreview(text: string): string {
 
 /** `formatNumber(1200)` is "1,200". */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en');
+  // Each `toLocaleString` call builds a formatter, and most counts need no separator.
+  return value < 1000 ? String(value) : value.toLocaleString('en');
 }
 
 /** `formatCount(2, 'item')` is "2 items". */
