@@ -34,6 +34,10 @@ body [dir='auto'] {
   overflow-wrap: anywhere;
 }
 
+:where([dir='auto']) {
+  max-width: 100%;
+}
+
 /* On a phone, text and SVG shrink only when a style says so. */
 :where([dir='auto'], svg) {
   flex-shrink: 0;

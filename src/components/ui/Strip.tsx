@@ -21,7 +21,7 @@ export function Strip({ message, icon, tone = 'amber', hasGapBelow, onPress }: S
   const isNarrow = useIsNarrowLayout();
   const content = (
     <>
-      <Icon name={icon} size={18} color={tone} />
+      {!isNarrow && <Icon name={icon} size={18} color={tone} />}
       <AppText
         variant={isNarrow ? 'metaMedium' : 'captionMedium'}
         color={tone}
