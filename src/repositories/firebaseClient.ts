@@ -1,6 +1,11 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseSettings {
@@ -27,6 +32,8 @@ export function createFirebaseClient(
     auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, {
       experimentalForceLongPolling: settings.forceLongPolling,
+      // The store is the cache. By default the SDK also keeps up to 40 MB of closed queries.
+      localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
     }),
     functions: getFunctions(app, settings.functionsRegion),
   };
