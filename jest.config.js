@@ -58,7 +58,10 @@ module.exports = {
     definePhoneProject('android'),
     defineNodeProject('native', ['test/native']),
     defineNodeProject('rules', ['test/rules']),
-    defineNodeProject('functions', ['test/functions']),
+    {
+      ...defineNodeProject('functions', ['test/functions']),
+      setupFiles: ['<rootDir>/test/functions/support/isolateProject.ts'],
+    },
     defineNodeProject('sync', ['test/sync', 'test/faults']),
   ],
 };

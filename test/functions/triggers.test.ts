@@ -1,4 +1,3 @@
-import './support/withoutTriggers';
 import { mapValues, pickBy } from 'es-toolkit';
 import { getStateDrafts } from '../../domain/workflow';
 import * as deployedFunctions from '../../functions/src';

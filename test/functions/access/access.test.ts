@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { mapValues, pickBy } from 'es-toolkit';
 import { getOperationArea, operationInputs } from '../../../domain/operations';
 import { callItems, searchItemIds } from '../support/items';

@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { range } from 'es-toolkit';
 import { LIMITS } from '../../../domain/limits';
 import { OPERATION_TABLE } from './operationTable';

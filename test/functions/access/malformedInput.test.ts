@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import fc from 'fast-check';
 import { testBackend } from '../../support/backend';
 import {

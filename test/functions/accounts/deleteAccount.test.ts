@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import type { User } from '../../../domain/models';
 import { findAuthAccount } from '../../../functions/src/accounts/authAccounts';
 import { collections } from '../../../functions/src/core/collections';

@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { range } from 'es-toolkit';
 import { CODE_MAIL_QUOTAS } from '../../../domain/operations/accounts';
 import { NOW } from '../../support/factories';

@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import {
   collection,

@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { range } from 'es-toolkit';
 import { syncChatMessage } from '../../../functions/src/chat/syncChatMessage';
 import { collections, getMessageCollection } from '../../../functions/src/core/collections';

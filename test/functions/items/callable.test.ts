@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { readItem, sendMessage } from '../../../dev/client/documents';
 import { closeClients, createTeam } from '../../support/team';
 import { waitUntil } from '../../support/waitUntil';

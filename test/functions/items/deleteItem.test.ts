@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { collections } from '../../../functions/src/core/collections';
 import { searchTerms } from '../../../functions/src/search/searchTerms';
 import { waitUntil } from '../../support/waitUntil';

@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { getMessageCollection } from '../../../functions/src/core/collections';
 import { mailJobs } from '../../../functions/src/notifications/mailJobs';
 import { testBackend } from '../../support/backend';

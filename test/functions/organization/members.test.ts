@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import type { Role, User } from '../../../domain/models';
 import { collections } from '../../../functions/src/core/collections';
 import { createPin } from '../../support/factories';

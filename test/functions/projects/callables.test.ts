@@ -1,3 +1,4 @@
+import '../support/withTriggers';
 import { closeClients, createTeam } from '../../support/team';
 import { waitForMail } from '../../support/mail';
 

@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { orderBy, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { addDays } from '../../../domain/calendar';

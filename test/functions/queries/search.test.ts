@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { deburr, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { DocumentReference, Query } from 'firebase-admin/firestore';

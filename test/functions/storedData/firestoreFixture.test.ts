@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { redeemCode } from '../../../functions/src/accounts/codes/redeemCode';
 import { codeRecords } from '../../../functions/src/accounts/codes/codeRecords';
 import { codeMailCounters } from '../../../functions/src/accounts/codes/mailQuotas';

@@ -12,7 +12,7 @@ export function readFixture(parseTimestamp: (text: string) => unknown): Record<s
   );
 }
 
-/** Bypasses the models' converters. Use it only in a test file that imports `withoutTriggers`. */
+/** Bypasses the models' converters. Not for a test file that imports `withTriggers`. */
 export async function storeFixture(): Promise<void> {
   const batch = firestore.batch();
   for (const [path, fields] of Object.entries(readFixture(text => new Date(text)))) {

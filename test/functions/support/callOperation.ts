@@ -18,6 +18,12 @@ export interface CallOptions {
   signIn?: Partial<SignIn>;
 }
 
+/** The emulator also reports an aborted transaction as closed, to a read that was under way. */
+function isLockContention(error: unknown): boolean {
+  const { code, message } = error as Error & { code?: unknown };
+  return code === GrpcStatus.ABORTED || message.includes('Transaction is invalid or closed');
+}
+
 /**
  * Returns a function that runs an operation of `handlers` in this process, as `user` or signed
  * out. Like the outbox, it repeats a request whose transaction was aborted by lock contention.
@@ -40,7 +46,7 @@ export function createOperationCaller(handlers: Parameters<typeof dispatchOperat
         now,
       })) as OperationResult<Name>;
     } catch (error) {
-      if ((error as { code?: unknown }).code !== GrpcStatus.ABORTED) {
+      if (!isLockContention(error)) {
         throw error;
       }
       return callOperation(user, operation, input, { ...options, clientId });

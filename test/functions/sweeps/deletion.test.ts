@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { range } from 'es-toolkit';
 import { WriteBatch } from 'firebase-admin/firestore';
 import {

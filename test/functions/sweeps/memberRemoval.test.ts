@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { countBy, range } from 'es-toolkit';
 import { getUserItemId } from '../../../domain/models';
 import { collections } from '../../../functions/src/core/collections';

@@ -1,6 +1,5 @@
 import { collections } from '../../../functions/src/core/collections';
 import { findDocuments, readDocument } from '../support/documents';
-import '../support/withoutTriggers';
 import { getStateDrafts } from '../../../domain/workflow';
 import { mailJobs } from '../../../functions/src/notifications/mailJobs';
 import { projectHandlers } from '../../../functions/src/projects/handlers';

@@ -1,4 +1,3 @@
-import '../support/withoutTriggers';
 import { collections, getSettingsReference } from '../../../functions/src/core/collections';
 import { projectHandlers } from '../../../functions/src/projects/handlers';
 import { createSettings, createShare } from '../../support/factories';

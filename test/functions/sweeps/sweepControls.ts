@@ -7,7 +7,7 @@ export const JOB_ORDERS = ['oldest first', 'newest first'] as const;
 
 type JobOrder = (typeof JOB_ORDERS)[number];
 
-/** Runs every pending job twice. Use it only in a test file that imports `withoutTriggers`. */
+/** Runs every pending job twice. Not for a test file that imports `withTriggers`. */
 export async function runPendingJobs(
   collection: Query<unknown>,
   runJob: (jobId: string) => Promise<void>,

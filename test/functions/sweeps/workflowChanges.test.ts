@@ -1,5 +1,4 @@
 import { DEFAULT_STATE_DRAFTS, getStateDrafts } from '../../../domain/workflow';
-import '../support/withoutTriggers';
 import { countBy, range } from 'es-toolkit';
 import { collections } from '../../../functions/src/core/collections';
 import { firestore } from '../../../functions/src/core/firebase';
