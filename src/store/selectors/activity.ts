@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { countBy, mapValues } from 'es-toolkit';
 import { describeActivity, mergeActivityPages } from '../../../domain/activity';
 import type { StateCategory } from '../../../domain/models';
@@ -51,4 +51,6 @@ export const selectActivity = createSelector(
     }));
     return { records, hasMore };
   },
+  // The default cache would keep an entry for every `itemId` that was ever opened.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 20 } },
 );

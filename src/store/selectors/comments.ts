@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { CommentKind, ItemComment } from '../../../domain/models';
 import { getDocumentId } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
@@ -61,4 +61,6 @@ export const selectCommentRows = createSelector(
     }
     return rows;
   },
+  // The default cache would keep an entry for every `itemId` that was ever opened.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 20 } },
 );

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentWeek } from '../../store/selectors/device';
@@ -19,13 +20,26 @@ function selectOwnTimeQueries(state: RootState) {
   return selectProjectIdChunks(state).map(projectIds => ({ projectIds, firstDay }));
 }
 
+/** A listener keeps every document that it has matched, so it restarts after this many new marks. */
+export const MARKS_PER_LISTENER = 50;
+
+const selectMarkBatchIndexes = createSelector(
+  [(state: RootState) => state.readMarks.byItemId],
+  marks => [Math.floor(Object.keys(marks).length / MARKS_PER_LISTENER)],
+);
+
+function* listenToNewMarks(userId: string) {
+  const { readMarks } = yield* getRepositories();
+  const cursor = yield* select((state: RootState) => state.readMarks.cursor ?? 0);
+  yield* forkListener(readMarks.watchOwnMarks(userId, rewindCursor(cursor)), ownMarksReceived);
+}
+
 /** The user's settings, read marks, notifications and time entries. */
 export function* listenToPersonalData(userId: string) {
-  const { history, notifications, readMarks, settings } = yield* getRepositories();
-  const markCursor = yield* select((state: RootState) => state.readMarks.cursor ?? 0);
+  const { history, notifications, settings } = yield* getRepositories();
 
   yield* forkListener(settings.watchSettings(userId), settingsReceived);
-  yield* forkListener(readMarks.watchOwnMarks(userId, rewindCursor(markCursor)), ownMarksReceived);
+  yield* forkForEach(selectMarkBatchIndexes, () => listenToNewMarks(userId));
   yield* forkListener(notifications.watchUnread(userId), unreadNotificationsReceived);
   yield* forkForEach(
     state => [state.notifications.pageSize],
