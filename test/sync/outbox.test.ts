@@ -1,4 +1,5 @@
 import { getLocalDay } from '../../domain/calendar';
+import { AppError } from '../../domain/errors';
 import { collections } from '../../functions/src/core/collections';
 import { selectItem } from '../../src/store/selectors/items';
 import { selectOutboxEntries } from '../../src/store/selectors/outbox';
@@ -32,6 +33,7 @@ describe('delivery', () => {
     client.setNetwork(true);
     await client.waitForOutbox();
 
+    expect(selectOutboxEntries(client.getState())).toEqual([]);
     expect(await readMessageBodies(item)).toEqual(['First', 'Second']);
   });
 
@@ -133,6 +135,19 @@ describe('delivery', () => {
 });
 
 describe('refusals', () => {
+  it('retries a message that was denied for a cause that has passed', async () => {
+    const { item, client } = await startAssigneeClient({
+      instrumentRepositories({ chat }) {
+        jest.spyOn(chat, 'createMessage').mockRejectedValueOnce(new AppError('noAccess'));
+      },
+    });
+    client.queueWrite(item, createMessageWrite('First'));
+    client.queueWrite(item, createMessageWrite('Second'));
+    await client.waitForOutbox();
+
+    expect(await readMessageBodies(item)).toEqual(['First', 'Second']);
+  });
+
   it('parks a refused entry with its text and reason, and sends later entries', async () => {
     const { item, client } = await startAssigneeClient();
     const write = createTimeWrite('2020-01-06');

@@ -11,7 +11,7 @@ import { forkForEach, getRepositories, waitUntil } from '../effects';
 import type { StateSaver } from '../storage/createStateSaver';
 import { saveWork } from '../storage/persistUserState';
 import { completeDeliveredWrites } from './completeDeliveredWrites';
-import { parkRefusedWrite } from './parkRefusedWrite';
+import { handleRefusedWrite } from './handleRefusedWrite';
 import { sendDocumentWrite } from './sendDocumentWrite';
 import { sendOperationWrite } from './sendOperationWrite';
 
@@ -73,7 +73,7 @@ export function* drainOutbox(userId: string, saveTables: StateSaver) {
       if (isRetryable(failure)) {
         yield* put(writePostponed({ entryId: entry.id, failure }));
       } else {
-        yield* parkRefusedWrite(entry, failure);
+        yield* handleRefusedWrite(entry, failure);
       }
     }
   }

@@ -3,10 +3,12 @@ import { AppError, toFailure, type Failure } from '../../../domain/errors';
 import { getTargetId, isDocumentWrite } from '../../../domain/queuedWrites';
 import { createOutboxEntry, type OutboxEntry } from '../../store/outboxEntry';
 import { itemReceived } from '../../store/slices/items';
-import { writeQueued, writeRefused } from '../../store/slices/outbox';
+import { writePostponed, writeQueued, writeRefused } from '../../store/slices/outbox';
 import { toastShown } from '../../store/slices/toast';
 import { getRepositories, waitUntil } from '../effects';
 import { requestWithRetry } from '../requestWithRetry';
+
+const UNEXPLAINED_RETRY_COUNT = 3;
 
 /** The security rules give no cause for a denial, so this reads the item and project to find it. */
 function* explainDenial({ itemId, projectId, write }: OutboxEntry) {
@@ -25,7 +27,7 @@ function* explainDenial({ itemId, projectId, write }: OutboxEntry) {
     return new AppError('invalidInput', 'Someone you mentioned is no longer in this project.');
   }
   return getTargetId(write) === null
-    ? new AppError('forbidden')
+    ? new AppError('server')
     : new AppError('notFound', 'What you were changing has been deleted.');
 }
 
@@ -49,10 +51,16 @@ function* reportRefusal({ id, itemId, itemKey, write }: OutboxEntry, failure: Fa
   yield* put(toastShown({ message: failure.message, button }));
 }
 
-/** Parks `entry` with the cause of its refusal, and tells the user. */
-export function* parkRefusedWrite(entry: OutboxEntry, refusal: Failure) {
-  const isRulesDenial = isDocumentWrite(entry.write) && refusal.reason === 'noAccess';
-  const failure = isRulesDenial ? toFailure(yield* explainDenial(entry)) : refusal;
+/**
+ * Parks `entry` with the cause of its refusal, and tells the user. A document write that was
+ * refused for no cause that still holds is postponed first, because the cause may have passed.
+ */
+export function* handleRefusedWrite(entry: OutboxEntry, refusal: Failure) {
+  const failure = isDocumentWrite(entry.write) ? toFailure(yield* explainDenial(entry)) : refusal;
+  if (failure.reason === 'server' && entry.failedAttemptCount < UNEXPLAINED_RETRY_COUNT) {
+    yield* put(writePostponed({ entryId: entry.id, failure }));
+    return;
+  }
   yield* put(writeRefused({ entryId: entry.id, failure }));
   yield* fork(reportRefusal, entry, failure);
 }
