@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore, type Firestore } from 'firebase/firestore/lite';
 import { FunctionsError, httpsCallable } from 'firebase/functions';
 import { AppError, failureSchema } from '../../domain/errors';
 import {
@@ -16,6 +17,8 @@ import { LOOPBACK_HOST, type Ports } from '../ports';
 /** A Node client with the app's privileges: the security rules and caller checks apply to it. */
 export interface BackendClient {
   firebase: FirebaseClient;
+  /** For single reads and writes. Under load, the emulator's gRPC streams can send corrupt frames. */
+  restFirestore: Firestore;
   /** Rejects with an `AppError` when the server refuses. */
   callOperation<Name extends OperationName>(
     operation: Name,
@@ -38,6 +41,8 @@ export function createBackendClient(ports: Ports): BackendClient {
     persistence: inMemoryPersistence,
     appName: randomUUID(),
   });
+  const restFirestore = getFirestore(firebase.auth.app);
+  connectFirestoreEmulator(restFirestore, LOOPBACK_HOST, ports.firestore);
 
   async function callOperation<Name extends OperationName>(
     operation: Name,
@@ -53,5 +58,5 @@ export function createBackendClient(ports: Ports): BackendClient {
     }
   }
 
-  return { firebase, callOperation, close: () => deleteApp(firebase.auth.app) };
+  return { firebase, restFirestore, callOperation, close: () => deleteApp(firebase.auth.app) };
 }

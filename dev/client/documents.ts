@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 import {
   projectSchema,
   workItemSchema,
@@ -13,7 +13,7 @@ import type { Account } from './accounts';
 type ItemReference = Pick<WorkItem, 'id' | 'projectId'>;
 
 async function readDocument(reader: Account, path: string) {
-  const snapshot = await getDocFromServer(doc(reader.firebase.firestore, path));
+  const snapshot = await getDoc(doc(reader.restFirestore, path));
   return decodeTimestamps({ ...snapshot.data(), id: snapshot.id });
 }
 
@@ -33,7 +33,7 @@ export async function sendMessage(
   { mentions = [], replyToId }: { mentions?: string[]; replyToId?: string } = {},
 ): Promise<string> {
   const clientId = randomUUID();
-  await setDoc(doc(author.firebase.firestore, 'workItems', item.id, 'chatMessages', clientId), {
+  await setDoc(doc(author.restFirestore, 'workItems', item.id, 'chatMessages', clientId), {
     clientId,
     itemId: item.id,
     projectId: item.projectId,
@@ -57,7 +57,7 @@ export async function addComment(
   kind: CommentKind = 'comment',
 ): Promise<string> {
   const commentId = randomUUID();
-  await setDoc(doc(author.firebase.firestore, 'comments', commentId), {
+  await setDoc(doc(author.restFirestore, 'comments', commentId), {
     itemId: item.id,
     projectId: item.projectId,
     authorId: author.id,

@@ -1,4 +1,4 @@
-import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import { AppError } from '../../domain/errors';
 import { CommandError } from '../cli/runCommand';
 import type { Account } from '../client/accounts';
@@ -12,8 +12,8 @@ interface ProjectImport {
   items: CsvItem[];
 }
 
-async function listActiveUserIds({ id, firebase: { firestore } }: Account): Promise<string[]> {
-  const users = collection(firestore, 'users');
+async function listActiveUserIds({ id, restFirestore }: Account): Promise<string[]> {
+  const users = collection(restFirestore, 'users');
   const orgId = (await getDoc(doc(users, id))).get('orgId');
   const snapshot = await getDocs(query(users, where('orgId', '==', orgId)));
   return snapshot.docs.filter(user => user.get('active')).map(user => user.id);

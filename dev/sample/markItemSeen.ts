@@ -9,13 +9,13 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { getUserItemId, type WorkItem } from '../../domain/models';
 import type { Account } from '../client/accounts';
 
 /** Makes the writes that the app makes when a user opens an item and its chat. */
 export async function markItemSeen(account: Account, item: WorkItem): Promise<void> {
-  const { firestore } = account.firebase;
+  const firestore = account.restFirestore;
   const messages = collection(firestore, 'workItems', item.id, 'chatMessages');
   const [newestMessage] = (await getDocs(query(messages, orderBy('sentAt', 'desc'), limit(1))))
     .docs;

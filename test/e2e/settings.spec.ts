@@ -1,4 +1,4 @@
-import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
+import { collection, getDocs, query, where } from 'firebase/firestore/lite';
 import type { Account } from '../../dev/client/accounts';
 import { createAccount } from '../support/team';
 import {
@@ -12,9 +12,9 @@ import {
 import { listStoredTables } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
-async function countPins({ id, firebase }: Account): Promise<number> {
-  const pins = query(collection(firebase.firestore, 'pins'), where('userId', '==', id));
-  return (await getDocsFromServer(pins)).size;
+async function countPins({ id, restFirestore }: Account): Promise<number> {
+  const pins = query(collection(restFirestore, 'pins'), where('userId', '==', id));
+  return (await getDocs(pins)).size;
 }
 
 test('name, theme and week start survive a restart', async ({ team, openDevice }) => {

@@ -21,7 +21,7 @@ export interface RecordedWrite {
 
 /** A client that performs steps, and records what it queued and what it saw refused. */
 export async function createSimulatedUser(user: User, items: WorkItem[]) {
-  const client = await createSyncClient(await createCredentials(user));
+  const client = await createSyncClient(await createCredentials(user), { reportsCuts: true });
   const writes: RecordedWrite[] = [];
   const refusedEntries = new Map<string, OutboxEntry>();
   const undeletedMessages: RecordedWrite[] = [];

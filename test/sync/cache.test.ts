@@ -34,7 +34,7 @@ describe('the cached inbox', () => {
   it('loses an item that was reassigned while the app was closed', async () => {
     const { team, item, client } = await startAssigneeClient();
     await client.waitForStoredText(item.title);
-    await client.stopApp();
+    await client.killApp();
     await collections.workItems.doc(item.id).update({ assigneeId: team.lead.id, version: 2 });
 
     await client.restart();

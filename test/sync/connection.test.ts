@@ -36,7 +36,7 @@ async function countListeners(projectCount, itemCount) {
   const { activeListeners } = counts;
 
   // The emulator scans whole collections, so leftover items would slow every later suite.
-  await client.stopApp();
+  await client.killApp();
   const batch = collections.workItems.firestore.batch();
   items.forEach(item => batch.delete(collections.workItems.doc(item.id)));
   await batch.commit();

@@ -1,13 +1,6 @@
 import '../support/withTriggers';
 import { signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, query, where } from 'firebase/firestore/lite';
 import type { Profile } from '../../../dev/client/accounts';
 import type { BackendClient } from '../../../dev/client/backendClient';
 import { listMail, setMailOutage, waitForCode, waitForMail } from '../../support/mail';
@@ -44,13 +37,13 @@ async function createAdmin() {
   return { admin, orgId };
 }
 
-async function readOrganizationName({ firebase }: BackendClient, orgId: string) {
-  return (await getDocFromServer(doc(firebase.firestore, 'organizations', orgId))).get('name');
+async function readOrganizationName({ restFirestore }: BackendClient, orgId: string) {
+  return (await getDoc(doc(restFirestore, 'organizations', orgId))).get('name');
 }
 
-async function countInvitations({ firebase }: BackendClient, email: string) {
-  const invitations = collection(firebase.firestore, 'invitations');
-  return (await getDocsFromServer(query(invitations, where('email', '==', email)))).size;
+async function countInvitations({ restFirestore }: BackendClient, email: string) {
+  const invitations = collection(restFirestore, 'invitations');
+  return (await getDocs(query(invitations, where('email', '==', email)))).size;
 }
 
 afterAll(closeClients);

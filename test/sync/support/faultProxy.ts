@@ -20,7 +20,7 @@ interface LinkState {
 
 const { host, ports } = testBackend;
 
-function createFirestoreProxy(link: LinkState) {
+function createFirestoreProxy(link: LinkState, releaseUpstream: (socket: net.Socket) => void) {
   function forwardData(source: net.Socket, target: net.Socket, passingModes: LinkMode[]) {
     source.on('data', data => {
       if (!passingModes.includes(link.mode)) {
@@ -33,8 +33,7 @@ function createFirestoreProxy(link: LinkState) {
         source.resume();
       }, link.latencyMs);
     });
-    source.on('error', () => target.destroy());
-    source.on('close', () => target.destroy());
+    source.on('error', () => source.destroy());
   }
 
   return net.createServer({ noDelay: true }, client => {
@@ -45,6 +44,8 @@ function createFirestoreProxy(link: LinkState) {
     const server = net.connect({ host, port: ports.firestore, noDelay: true });
     forwardData(client, server, ['pass', 'dropResponses']);
     forwardData(server, client, ['pass']);
+    client.on('close', () => releaseUpstream(server));
+    server.on('close', () => client.destroy());
   });
 }
 
@@ -75,8 +76,13 @@ function createFunctionsProxy(link: LinkState) {
   });
 }
 
-/** Starts loopback proxies between one client and the Firestore and Functions emulators. */
-export async function startFaultProxy() {
+/**
+ * Starts loopback proxies between one client and the Firestore and Functions emulators.
+ *
+ * Unless `reportsCuts` is set, Firestore learns of a cut only when the proxy closes. The emulator
+ * fails a commit that reaches a listener while its stream is being cancelled.
+ */
+export async function startFaultProxy({ reportsCuts = false } = {}) {
   const link: LinkState = {
     mode: 'pass',
     latencyMs: 0,
@@ -84,7 +90,11 @@ export async function startFaultProxy() {
     callableRequestCount: 0,
   };
   const sockets = new Set<net.Socket>();
-  const servers = [createFirestoreProxy(link), createFunctionsProxy(link)];
+  const heldUpstreams: net.Socket[] = [];
+  let isClosed = false;
+  const releaseUpstream = (socket: net.Socket) =>
+    reportsCuts || isClosed ? socket.destroy() : heldUpstreams.push(socket);
+  const servers = [createFirestoreProxy(link, releaseUpstream), createFunctionsProxy(link)];
   const [firestore, functions] = await Promise.all(
     servers.map(async server => {
       server.on('connection', socket => {
@@ -116,6 +126,8 @@ export async function startFaultProxy() {
     },
     getCallableRequestCount: () => link.callableRequestCount,
     close() {
+      isClosed = true;
+      heldUpstreams.forEach(socket => socket.destroy());
       servers.forEach(server => server.close());
       dropConnections();
     },
