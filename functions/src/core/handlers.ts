@@ -1,9 +1,4 @@
-import type {
-  DocumentData,
-  DocumentReference,
-  DocumentSnapshot,
-  Transaction,
-} from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import moment from 'moment';
 import { z } from 'zod';
 import { AppError } from '../../../domain/errors';
@@ -18,6 +13,7 @@ import type {
 import { requireActiveUser, requireCustomSignIn, type SignIn } from './caller';
 import { collections, createCollection } from './collections';
 import { firestore } from './firebase';
+import { getDocument, prefetchDocuments } from './transactionReads';
 
 export interface RequestContext {
   operation: string;
@@ -60,14 +56,9 @@ export const receipts = createCollection(
   }),
 );
 
-/** One round trip. A second `get` would wait for the first, whose reply begins the transaction. */
-function getBoth<First, Second>(
-  transaction: Transaction,
-  ...references: [DocumentReference<First>, DocumentReference<Second>]
-) {
-  return transaction.getAll<unknown, DocumentData>(...references) as Promise<
-    [DocumentSnapshot<First>, DocumentSnapshot<Second>]
-  >;
+/** Most operations begin by reading the item that their input names. */
+function listItemReferences(input: object) {
+  return 'itemId' in input ? [collections.workItems.doc(String(input.itemId))] : [];
 }
 
 /** Runs `handler` for an active, fully signed-in user. */
@@ -94,14 +85,14 @@ export function withTransaction<Name extends OperationName>(
 
     return firestore.runTransaction(async transaction => {
       const userReference = collections.users.doc(signIn.uid);
-      const [userSnapshot, receiptSnapshot] = await getBoth(
-        transaction,
+      await prefetchDocuments(transaction, [
         userReference,
         receiptReference,
-      );
-      const caller = requireActiveUser(signIn, userSnapshot.data());
+        ...listItemReferences(input),
+      ]);
+      const caller = requireActiveUser(signIn, await getDocument(transaction, userReference));
 
-      const receipt = receiptSnapshot.data();
+      const receipt = await getDocument(transaction, receiptReference);
       if (receipt) {
         if (receipt.operation !== context.operation) {
           throw new AppError('invalidInput', 'This request was already used.', 'clientId');

@@ -3,6 +3,7 @@ import { AppError } from '../../../domain/errors';
 import type { Project, User, WorkItem } from '../../../domain/models';
 import { canUpdateItem } from '../../../domain/rights';
 import { collections } from '../core/collections';
+import { getDocument } from '../core/transactionReads';
 import { getReadableProject, requireUnarchived } from '../projects/access';
 
 interface ItemInProject {
@@ -16,7 +17,7 @@ export async function getUnarchivedItem(
   caller: User,
   itemId: string,
 ): Promise<ItemInProject> {
-  const item = (await transaction.get(collections.workItems.doc(itemId))).data();
+  const item = await getDocument(transaction, collections.workItems.doc(itemId));
   if (!item) {
     throw new AppError('notFound');
   }
