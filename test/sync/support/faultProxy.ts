@@ -80,7 +80,8 @@ function createFunctionsProxy(link: LinkState) {
  * Starts loopback proxies between one client and the Firestore and Functions emulators.
  *
  * Unless `reportsCuts` is set, Firestore learns of a cut only when the proxy closes. The emulator
- * fails a commit that reaches a listener while its stream is being cancelled.
+ * fails every commit in the project while a stream is being cancelled, which is also why the sync
+ * tests run in one process.
  */
 export async function startFaultProxy({ reportsCuts = false } = {}) {
   const link: LinkState = {

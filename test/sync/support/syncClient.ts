@@ -5,6 +5,7 @@ import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { createEmulatorClient } from '../../../dev/createEmulatorClient';
 import type { QueuedWrite } from '../../../domain/queuedWrites';
+import { firestore } from '../../../functions/src/core/firebase';
 import { createRepositories, type Repositories } from '../../../src/repositories';
 import type { AppServices } from '../../../src/services/AppServices';
 import type { NotificationTray } from '../../../src/services/NotificationTray';
@@ -18,6 +19,7 @@ import { signedIn } from '../../../src/store/slices/session';
 import { watchStarted, type WatchTopic } from '../../../src/store/slices/watches';
 import { startSync } from '../../../src/sync/startSync';
 import { queueWrite } from '../../../src/usecases/queueWrite';
+import { retryIfCancelled } from '../../functions/support/documents';
 import { testBackend } from '../../support/backend';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { waitUntil } from '../../support/waitUntil';
@@ -53,6 +55,8 @@ const openClients: { close(): Promise<void> }[] = [];
 
 export async function closeSyncClients(): Promise<void> {
   await Promise.all(openClients.splice(0).map(client => client.close()));
+  // Returns once the emulator accepts commits again.
+  await retryIfCancelled(() => firestore.doc('probes/commit').set({ id: randomUUID() }));
 }
 
 function createFlag() {
