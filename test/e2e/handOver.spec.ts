@@ -3,6 +3,7 @@ import { testBackend } from '../support/backend';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
 import { openItemSheet } from './support/sheets';
+import { waitForStoredText } from './support/deviceStorage';
 
 const ITEMS_URL = `${testBackend.functionsUrl}/items`;
 
@@ -15,9 +16,11 @@ test('acceptance 6: a rejected item goes to its recipient with a push', async ({
   await expect(recipient.page.getByText('No items assigned to you')).toBeVisible();
   await recipient.setForeground(false);
   const { page } = await openDevice(team.admin);
+  // The sheet preselects among the colleagues that are loaded when it opens.
+  await waitForStoredText(page, team.member.email);
 
   const sheet = await openItemSheet(page, 'OPS-1', 'Reject');
-  await sheet.getByRole('radio', { name: 'Leo Costa' }).check();
+  await expect(sheet.getByRole('radio', { name: 'Leo Costa' })).toBeChecked();
   await sheet.getByLabel('Reason').fill('Missing spec');
   await sheet.getByRole('button', { name: 'Reject to Leo' }).click();
 
