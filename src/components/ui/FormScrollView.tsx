@@ -1,18 +1,27 @@
-import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { noop } from 'es-toolkit';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {
   ScrollView,
+  StyleSheet,
+  View,
   type LayoutChangeEvent,
   type ScrollViewProps,
-  type View,
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from '../../theme';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const FIELD_MARGIN = 12;
 
-/** Null while the keyboard is hidden. The function changes with the height of the viewport. */
-const RevealFieldContext = createContext<((field: View) => void) | null>(null);
+/** The function changes with the height of the viewport. */
+const RevealFieldContext = createContext<(field: View) => void>(noop);
 
 interface FormScrollViewProps extends ScrollViewProps {
   /** Applied while the content is taller than the viewport. */
@@ -26,12 +35,13 @@ interface FormScrollViewProps extends ScrollViewProps {
 export function FormScrollView({
   style,
   overflowStyle,
+  contentContainerStyle,
   children,
   ...scrollViewProps
 }: FormScrollViewProps) {
   const isMotionReduced = useReducedMotion();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -39,12 +49,10 @@ export function FormScrollView({
 
   const revealField = useCallback(
     (field: View) => {
-      const nativeScrollView = scrollViewRef.current?.getNativeScrollRef();
-      if (!nativeScrollView) {
+      if (!contentRef.current) {
         return;
       }
-      // `measureLayout` ignores the scroll offset, so `top` is a position in the content.
-      field.measureLayout(nativeScrollView, (_left, top, _width, height) => {
+      field.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const minOffset = top + height + FIELD_MARGIN - viewportHeight;
         if (offsetRef.current < minOffset) {
           scrollViewRef.current?.scrollTo({ y: minOffset, animated: !isMotionReduced });
@@ -66,28 +74,36 @@ export function FormScrollView({
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
       style={[style, isOverflowing && overflowStyle]}
+      contentContainerStyle={styles.container}
     >
-      <RevealFieldContext value={isKeyboardVisible ? revealField : null}>
-        {children}
-      </RevealFieldContext>
+      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+        <RevealFieldContext value={revealField}>{children}</RevealFieldContext>
+      </View>
     </ScrollView>
   );
 }
 
-/** Returns props for a field's root view, which a `FormScrollView` then reveals while `isFocused`. */
-export function useRevealedField(isFocused: boolean) {
+/** Returns props for a field's root view, which a `FormScrollView` reveals while `isActive`. */
+export function useRevealedField(isActive: boolean) {
   const revealField = useContext(RevealFieldContext);
   const ref = useRef<View>(null);
   const [height, setHeight] = useState(0);
 
   useEffect(() => {
-    if (isFocused && ref.current) {
-      revealField?.(ref.current);
+    if (isActive && ref.current) {
+      revealField(ref.current);
     }
-  }, [height, isFocused, revealField]);
+  }, [height, isActive, revealField]);
 
   return {
     ref,
     onLayout: ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height),
   };
 }
+
+/** Content that unfolds on a press. A `FormScrollView` scrolls to it when it appears or grows. */
+export function RevealedView({ children }: PropsWithChildren) {
+  return <View {...useRevealedField(true)}>{children}</View>;
+}
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });

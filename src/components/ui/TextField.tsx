@@ -9,6 +9,7 @@ import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { useRevealedField } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 export interface TextFieldProps extends Omit<BaseInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -48,7 +49,8 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const rootProps = useRevealedField(isFocused);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const rootProps = useRevealedField(isFocused && isKeyboardVisible);
 
   const characterCount = otherProps.value.trim().length;
   const hasCounter = limit !== undefined && isNearLimit(characterCount, limit);

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { Button } from './Button';
 import { ChooserButton } from './ChooserButton';
+import { RevealedView } from './FormScrollView';
 import { InsideModalContext } from './ModalFrame';
 import type { PlatformPickerProps } from './OverlayPicker';
 import { Sheet } from './Sheet';
@@ -66,7 +67,7 @@ export function WheelPicker({
     <>
       <ChooserButton {...display} isExpanded={isOpen} onPress={toggleWheel} style={style} />
       {isInline ? (
-        isOpen && wheel
+        isOpen && <RevealedView>{wheel}</RevealedView>
       ) : (
         <Sheet
           isVisible={isOpen}

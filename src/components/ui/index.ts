@@ -22,6 +22,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';
 export { FieldLabel } from './FieldLabel';
+export { RevealedView } from './FormScrollView';
 export { FormTextField } from './FormTextField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

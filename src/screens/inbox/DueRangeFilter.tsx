@@ -2,7 +2,7 @@ import { DUE_LABELS, FACET_LABELS } from '../../../domain/inbox/facets';
 import { setDueRangeEnd } from '../../../domain/inbox/filters';
 import { DUE_PRESETS, type DueRange } from '../../../domain/inbox/prefs';
 import { DateField } from '../../components/DateField';
-import { Chip } from '../../components/ui';
+import { Chip, RevealedView } from '../../components/ui';
 import { FilterSection } from './FilterSection';
 
 const RANGE_OPTIONS: { label: string; range: DueRange }[] = [
@@ -39,14 +39,15 @@ export function DueRangeFilter({ value, onChange }: DueRangeFilterProps) {
       </FilterSection>
       {value?.kind === 'custom' &&
         RANGE_ENDS.map(({ end, label }) => (
-          <DateField
-            key={end}
-            label={label}
-            placeholder="Any day"
-            value={value[end]}
-            onChange={day => onChange(setDueRangeEnd(value, end, day))}
-            onClear={() => onChange(setDueRangeEnd(value, end, null))}
-          />
+          <RevealedView key={end}>
+            <DateField
+              label={label}
+              placeholder="Any day"
+              value={value[end]}
+              onChange={day => onChange(setDueRangeEnd(value, end, day))}
+              onClear={() => onChange(setDueRangeEnd(value, end, null))}
+            />
+          </RevealedView>
         ))}
     </>
   );

@@ -9,7 +9,7 @@ import { selectCurrentWeek, selectToday } from '../../../store/selectors/device'
 import { selectCountedWeekRows } from '../../../store/selectors/timeEntries';
 import { createThemedStyles } from '../../../theme';
 import { IS_DATE_PICKER_DIALOG } from '../../datePickerMode';
-import { FieldError, FieldLabel, IconButton } from '../../ui';
+import { FieldError, FieldLabel, IconButton, RevealedView } from '../../ui';
 import { DayOption } from './DayOption';
 
 interface EntryDateFieldProps {
@@ -68,11 +68,13 @@ export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) 
       </View>
       <FieldError message={error} />
       {isPickerOpen && (
-        <DatePicker
-          value={value}
-          onSelect={selectPickerDay}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
+        <RevealedView>
+          <DatePicker
+            value={value}
+            onSelect={selectPickerDay}
+            onDismiss={() => setIsPickerOpen(false)}
+          />
+        </RevealedView>
       )}
     </View>
   );
