@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { Provider } from 'react-redux';
 import { AppError, toFailure } from '../../../domain/errors';
 import { finishAnimations, renderWithTheme } from '../../../test/phone/support/renderWithTheme';
-import { createChatStore } from '../../../test/support/chatStore';
+import { createChatStore, LENA, MAYA } from '../../../test/support/chatStore';
 import {
   createItem,
   createProject,
@@ -15,7 +15,7 @@ import { ServicesContext } from '../../hooks/useServices';
 import { selectOutboxEntries } from '../../store/selectors/outbox';
 import { itemsEvicted } from '../../store/events';
 import { dayChanged, networkChanged } from '../../store/slices/device';
-import { projectsReceived, usersReceived } from '../../store/slices/directory';
+import { projectsReceived, userRemoved, usersReceived } from '../../store/slices/directory';
 import { timeEntrySaved } from '../../store/slices/itemDetails';
 import { itemDenied, itemReceived } from '../../store/slices/items';
 import { writeRefused } from '../../store/slices/outbox';
@@ -142,5 +142,59 @@ describe('the Route, Reject and Share sheets', () => {
     await typeText('Search people', '');
     expect(screen.getAllByRole('checkbox')).toHaveLength(6);
     expect(screen.getByRole('checkbox', { name: /Person 499/ })).toBeChecked();
+  });
+});
+
+describe('a sheet that opens before its data has loaded', () => {
+  const RAVI = createUser({ id: 'user-3', displayName: 'Ravi Shah' });
+  const raviJoined = projectsReceived([createProject({ memberIds: [MAYA.id, LENA.id, RAVI.id] })]);
+
+  test('shows that the members are loading', async () => {
+    await renderSheet({ kind: 'reject' }, userRemoved(LENA.id));
+    expect(screen.getByLabelText('Loading members')).toBeOnTheScreen();
+    expect(screen.queryByText('Nobody to return this to')).toBeNull();
+  });
+
+  test.each([
+    ['reject', 'Reason', 'Reject to Lena', { toUserId: LENA.id }],
+    ['route', 'Note', 'Route to Lena', { toUserId: LENA.id }],
+    ['share', 'Message', 'Share with Lena', { toUserIds: [LENA.id] }],
+  ])(
+    '%s preselects a member who loads later',
+    async (kind, fieldLabel, buttonName, expectedInput) => {
+      const { callOperation, dispatchEvents } = await renderSheet({ kind }, userRemoved(LENA.id));
+      dispatchEvents(usersReceived([LENA]));
+      await typeText(fieldLabel, 'Missing spec');
+      await pressControl('button', buttonName);
+      expect(callOperation.mock.calls[0][1]).toMatchObject(expectedInput);
+    },
+  );
+
+  test('keeps the user’s choice when the default recipient loads', async () => {
+    const { dispatchEvents } = await renderSheet(
+      { kind: 'reject' },
+      raviJoined,
+      usersReceived([RAVI]),
+      userRemoved(LENA.id),
+    );
+    await pressControl('radio', /Ravi Shah/);
+    dispatchEvents(usersReceived([LENA]));
+    expect(screen.getByRole('radio', { name: /Ravi Shah/ })).toBeChecked();
+  });
+
+  test('reopens an item that turns out to be rejected', async () => {
+    const { callOperation, dispatchEvents } = await renderSheet({ kind: 'route' });
+    dispatchEvents(itemReceived(createItem({ stateCategory: 'rejected', version: 2 })));
+    await pressControl('button', 'Route to Lena');
+    expect(callOperation.mock.calls[0][1]).toMatchObject({ stateId: 'open' });
+  });
+
+  test('retries with the recipient of the first attempt', async () => {
+    const { callOperation, dispatchEvents } = await renderSheet({ kind: 'route' });
+    callOperation.mockRejectedValueOnce(new AppError('server'));
+    await pressControl('button', 'Route to Lena');
+    dispatchEvents(raviJoined, usersReceived([RAVI]));
+    await pressControl('button', 'Retry');
+    expect(callOperation.mock.calls[1][1]).toMatchObject({ toUserId: LENA.id });
   });
 });

@@ -5,11 +5,12 @@ import { canManageProject } from '../../../domain/rights';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
-import { selectUserName } from '../../store/selectors/directory';
+import { selectUserName, selectUsersById } from '../../store/selectors/directory';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
 import { selectUnsentEditEntries } from '../../store/selectors/items';
 import { FailureNotice } from '../FailureNotice';
 import { ItemLabel } from '../ItemLabel';
+import { ListPlaceholder } from '../ListPlaceholder';
 import { Button, EmptyState, Notice, Sheet } from '../ui';
 import type { ItemSheetProps } from './types';
 
@@ -57,6 +58,10 @@ export function RecipientFormSheet({
   const profile = useProfile();
   const blocker = useAppSelector(state => selectSubmitBlocker(state, item.id, action));
   const assigneeName = useAppSelector(state => selectUserName(state, item.assigneeId));
+  const isLoadingMembers = useAppSelector(state =>
+    project.memberIds.some(userId => !selectUsersById(state)[userId]),
+  );
+  const hasNobody = !hasRecipients && !isLoadingMembers;
 
   const renderNotice = () => {
     // A hand-over whose reply was lost may have ended the user's rights, and can still be retried.
@@ -77,7 +82,7 @@ export function RecipientFormSheet({
       {...sheetProps}
       title={TEXTS[action].title}
       subtitle={<ItemLabel itemKey={item.key} title={item.title} />}
-      isScrollable={hasRecipients}
+      isScrollable={!hasNobody}
       footer={
         hasRecipients && (
           <>
@@ -93,9 +98,9 @@ export function RecipientFormSheet({
         )
       }
     >
-      {hasRecipients ? (
-        children
-      ) : (
+      {hasRecipients && children}
+      {!hasRecipients && isLoadingMembers && <ListPlaceholder listName="members" />}
+      {hasNobody && (
         <EmptyState
           icon="people-outline"
           title={TEXTS[action].emptyTitle}

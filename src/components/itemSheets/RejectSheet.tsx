@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { getDefaultRejectRecipientId } from '../../../domain/handOver';
 import { LIMITS } from '../../../domain/limits';
 import { itemInputs } from '../../../domain/operations/items';
@@ -15,6 +15,7 @@ import { MemberPicker } from '../MemberPicker';
 import { FormTextField } from '../ui';
 import { RecipientFormSheet } from './RecipientFormSheet';
 import type { ItemSheetProps } from './types';
+import { usePreselectedField } from './usePreselectedField';
 
 const formSchema = itemInputs.rejectItem.omit({ itemId: true, version: true });
 
@@ -27,9 +28,13 @@ export function RejectSheet(props: ItemSheetProps) {
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { toUserId: getDefaultRejectRecipientId(item, recipients) ?? '', reason: '' },
+    defaultValues: { toUserId: '', reason: '' },
   });
-  const recipientField = useController({ control, name: 'toUserId' }).field;
+  const recipientField = usePreselectedField(
+    control,
+    'toUserId',
+    getDefaultRejectRecipientId(item, recipients) ?? '',
+  );
   const recipientName = useAppSelector(state => selectUserName(state, recipientField.value));
 
   const rejectItem = handleSubmit(async values => {
@@ -49,13 +54,16 @@ export function RejectSheet(props: ItemSheetProps) {
       isBusy={isBusy}
       failure={failure}
       submitLabel={recipientField.value ? `Reject to ${getFirstName(recipientName)}` : 'Reject'}
-      onSubmit={rejectItem}
+      onSubmit={() => {
+        recipientField.commitValue();
+        rejectItem();
+      }}
     >
       <MemberPicker
         label="Return to"
         users={recipients}
         selectedIds={[recipientField.value]}
-        onChange={([userId]) => recipientField.onChange(userId)}
+        onChange={([userId = '']) => recipientField.changeValue(userId)}
         error={formState.errors.toUserId?.message}
       />
       <FormTextField

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { getDefaultRouteStateId, getSoleRecipientId } from '../../../domain/handOver';
 import { LIMITS } from '../../../domain/limits';
 import { itemInputs } from '../../../domain/operations/items';
@@ -14,6 +14,7 @@ import { MemberPicker } from '../MemberPicker';
 import { Chooser, FormTextField } from '../ui';
 import { RecipientFormSheet } from './RecipientFormSheet';
 import type { ItemSheetProps } from './types';
+import { usePreselectedField } from './usePreselectedField';
 
 const formSchema = itemInputs.routeItem.omit({ itemId: true, version: true });
 
@@ -29,14 +30,14 @@ export function RouteSheet(props: ItemSheetProps) {
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
-      toUserId: getSoleRecipientId(recipients) ?? '',
-      stateId: getDefaultRouteStateId(item, project),
-      note: '',
-    },
+    defaultValues: { toUserId: '', stateId: null, note: '' },
   });
-  const recipientField = useController({ control, name: 'toUserId' }).field;
-  const stateField = useController({ control, name: 'stateId' }).field;
+  const recipientField = usePreselectedField(
+    control,
+    'toUserId',
+    getSoleRecipientId(recipients) ?? '',
+  );
+  const stateField = usePreselectedField(control, 'stateId', getDefaultRouteStateId(item, project));
   const recipientName = useAppSelector(state => selectUserName(state, recipientField.value));
 
   const stateOptions = project.states.flatMap(({ id, name, category }) => {
@@ -63,13 +64,17 @@ export function RouteSheet(props: ItemSheetProps) {
       isBusy={isBusy}
       failure={failure}
       submitLabel={recipientField.value ? `Route to ${getFirstName(recipientName)}` : 'Route'}
-      onSubmit={routeItem}
+      onSubmit={() => {
+        recipientField.commitValue();
+        stateField.commitValue();
+        routeItem();
+      }}
     >
       <MemberPicker
         label="Route to"
         users={recipients}
         selectedIds={[recipientField.value]}
-        onChange={([userId]) => recipientField.onChange(userId)}
+        onChange={([userId = '']) => recipientField.changeValue(userId)}
         error={formState.errors.toUserId?.message}
       />
       <Chooser
@@ -77,7 +82,7 @@ export function RouteSheet(props: ItemSheetProps) {
         isOptional
         options={stateOptions}
         value={stateField.value ?? KEEP_STATE_VALUE}
-        onChange={value => stateField.onChange(value === KEEP_STATE_VALUE ? null : value)}
+        onChange={value => stateField.changeValue(value === KEEP_STATE_VALUE ? null : value)}
       />
       <FormTextField
         control={control}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { compact } from 'es-toolkit';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { getSoleRecipientId } from '../../../domain/handOver';
 import { LIMITS } from '../../../domain/limits';
 import { itemInputs } from '../../../domain/operations/items';
@@ -15,6 +15,7 @@ import { MemberPicker } from '../MemberPicker';
 import { FormTextField } from '../ui';
 import { RecipientFormSheet } from './RecipientFormSheet';
 import type { ItemSheetProps } from './types';
+import { usePreselectedField } from './usePreselectedField';
 
 const formSchema = itemInputs.shareItem.omit({ itemId: true });
 
@@ -33,9 +34,13 @@ export function ShareSheet(props: ItemSheetProps) {
 
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { toUserIds: compact([getSoleRecipientId(recipients)]), message: '' },
+    defaultValues: { toUserIds: [], message: '' },
   });
-  const recipientField = useController({ control, name: 'toUserIds' }).field;
+  const recipientField = usePreselectedField(
+    control,
+    'toUserIds',
+    compact([getSoleRecipientId(recipients)]),
+  );
   const recipientText = useAppSelector(state => selectRecipientText(state, recipientField.value));
 
   const shareItem = handleSubmit(async values => {
@@ -55,7 +60,10 @@ export function ShareSheet(props: ItemSheetProps) {
       isBusy={isBusy}
       failure={failure}
       submitLabel={recipientText ? `Share with ${recipientText}` : 'Share'}
-      onSubmit={shareItem}
+      onSubmit={() => {
+        recipientField.commitValue();
+        shareItem();
+      }}
     >
       <MemberPicker
         label="Share with"
@@ -64,7 +72,7 @@ export function ShareSheet(props: ItemSheetProps) {
         selectedIds={recipientField.value}
         // Drops anyone who left the project after being selected, and so has no row to untick.
         onChange={userIds =>
-          recipientField.onChange(userIds.filter(id => recipients.some(user => user.id === id)))
+          recipientField.changeValue(userIds.filter(id => recipients.some(user => user.id === id)))
         }
         error={formState.errors.toUserIds?.message}
       />
