@@ -1,10 +1,22 @@
 import { useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { Keyboard, View } from 'react-native';
 import { MemberPicker } from '../../components/MemberPicker';
-import { AppText, Avatar, ChooserButton, FieldError, FieldLabel, Sheet } from '../../components/ui';
+import {
+  AppText,
+  Avatar,
+  Badge,
+  ChooserButton,
+  FieldError,
+  FieldLabel,
+  Sheet,
+} from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
-import { selectProjectMembers, selectUserName } from '../../store/selectors/directory';
+import {
+  selectProjectMembers,
+  selectUserName,
+  selectUsersById,
+} from '../../store/selectors/directory';
 import { selectUserId } from '../../store/selectors/session';
 import { createThemedStyles } from '../../theme';
 
@@ -25,8 +37,10 @@ export function AssigneeField({ ref, projectId, value, onChange, error }: Assign
   const activeMembers = useMemo(() => members.filter(member => member.active), [members]);
   const assigneeName = useAppSelector(state => selectUserName(state, value));
   const isOwn = useAppSelector(selectUserId) === value;
+  const isInactive = useAppSelector(state => selectUsersById(state)[value]?.active === false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const assigneeText = isOwn ? `${assigneeName} (you)` : assigneeName;
+  const accessibleText = isInactive ? `${assigneeName} (inactive)` : assigneeText;
 
   const openSheet = () => {
     Keyboard.dismiss();
@@ -39,7 +53,7 @@ export function AssigneeField({ ref, projectId, value, onChange, error }: Assign
       <FieldLabel label="Assignee" />
       <ChooserButton
         label="Assignee"
-        text={value ? assigneeText : 'Choose a member'}
+        text={value ? accessibleText : 'Choose a member'}
         isPlaceholder={!value}
         isInvalid={Boolean(error)}
         onPress={openSheet}
@@ -50,6 +64,7 @@ export function AssigneeField({ ref, projectId, value, onChange, error }: Assign
             <AppText variant="input" numberOfLines={1} style={styles.name}>
               {assigneeText}
             </AppText>
+            {isInactive && <Badge label="Inactive" tone="amber" />}
           </>
         ) : null}
       </ChooserButton>
