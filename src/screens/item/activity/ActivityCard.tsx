@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import type { WorkItem } from '../../../../domain/models';
 import { PAGE_SIZE } from '../../../../domain/page';
 import { ItemLabel } from '../../../components/ItemLabel';
-import { ListPlaceholder } from '../../../components/ListPlaceholder';
 import { ShowEarlierButton } from '../../../components/ShowEarlierButton';
 import { AppText, Button, Card, Sheet } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWatch } from '../../../hooks/useWatch';
 import { selectActivity } from '../../../store/selectors/activity';
 import { createThemedStyles } from '../../../theme';
-import { ActivityPreview, ActivityTimeline } from './ActivityList';
+import { ActivityPreview, ActivityPreviewPlaceholder } from './ActivityPreview';
+import { ActivityTimeline } from './ActivityTimeline';
 
 const PREVIEW_ROW_COUNT = 2;
 
@@ -28,10 +28,12 @@ export function ActivityCard({ item }: { item: WorkItem }) {
         <AppText role="heading" variant="smallStrong">
           Activity
         </AppText>
-        {rows.length > 1 && (
+        {rows.length > 0 && (
           <Button
             variant="text"
-            label={`Show all ${rows.length}${page?.hasMore ? '+' : ''}`}
+            label={
+              rows.length === 1 ? 'Show all' : `Show all ${rows.length}${page?.hasMore ? '+' : ''}`
+            }
             onPress={() => setIsSheetOpen(true)}
             style={styles.showAll}
           />
@@ -40,7 +42,8 @@ export function ActivityCard({ item }: { item: WorkItem }) {
       {page ? (
         <ActivityPreview rows={rows.slice(0, PREVIEW_ROW_COUNT)} />
       ) : (
-        <ListPlaceholder listName="activity" />
+        // Each version of an item has one event.
+        <ActivityPreviewPlaceholder rowCount={Math.min(item.version, PREVIEW_ROW_COUNT)} />
       )}
       <Sheet
         isVisible={isSheetOpen}
