@@ -29,6 +29,8 @@ function getCliEnvironment(workspace: Workspace, ports: Ports): NodeJS.ProcessEn
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     // Each concurrent call takes a process of about 140 MB.
     FUNCTIONS_EMULATOR_PARALLEL: '4',
+    // The JVM's optimizing compiler takes half of the Firestore emulator's CPU time.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
     XDG_CONFIG_HOME: workspace.directory,
     // The hub's locator file is named by project id, which all instances share.
     TMPDIR: workspace.directory,

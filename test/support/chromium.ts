@@ -3,6 +3,21 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Replaces Playwright's own list, so it repeats the features that use the network or hold frames. */
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // These start three more renderer processes for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function findChromium(): string {
@@ -26,6 +41,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };
 }
