@@ -32,6 +32,13 @@ function defineNodeProject(displayName, directories) {
   };
 }
 
+function defineBackendProject(displayName, directories, setupFiles = []) {
+  return {
+    ...defineNodeProject(displayName, directories),
+    setupFiles: ['<rootDir>/test/support/setEmulatorEnvironment.ts', ...setupFiles],
+  };
+}
+
 function definePhoneProject(platform) {
   return {
     ...sharedOptions,
@@ -49,6 +56,7 @@ function definePhoneProject(platform) {
 }
 
 module.exports = {
+  // One per backend in test/support/backend.ts.
   maxWorkers: 2,
   // A test's first render or callable includes a cold Babel transform or a function's cold start.
   testTimeout: 120_000,
@@ -57,11 +65,12 @@ module.exports = {
     definePhoneProject('ios'),
     definePhoneProject('android'),
     defineNodeProject('native', ['test/native']),
-    defineNodeProject('rules', ['test/rules']),
-    {
-      ...defineNodeProject('functions', ['test/functions']),
-      setupFiles: ['<rootDir>/test/functions/support/isolateProject.ts'],
-    },
-    defineNodeProject('sync', ['test/sync', 'test/faults']),
+    defineBackendProject('rules', ['test/rules']),
+    defineBackendProject(
+      'functions',
+      ['test/functions'],
+      ['<rootDir>/test/functions/support/isolateProject.ts'],
+    ),
+    defineBackendProject('sync', ['test/sync', 'test/faults']),
   ],
 };

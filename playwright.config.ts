@@ -1,5 +1,6 @@
+import './test/support/setEmulatorEnvironment';
 import { defineConfig } from '@playwright/test';
-import { testBackend } from './test/support/backend';
+import { testBackend, testBackends } from './test/support/backend';
 import { getChromiumLaunchOptions, PHONE_VIEWPORT } from './test/support/chromium';
 
 export default defineConfig({
@@ -7,7 +8,7 @@ export default defineConfig({
   outputDir: 'out/e2e',
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  workers: testBackends.length,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,

@@ -1,7 +1,7 @@
 export const LOOPBACK_HOST = '127.0.0.1';
 export const DEFAULT_PORT_BASE = 7400;
 
-/** Returns the ports of one backend instance and its browser preview. */
+/** Returns the ports of one backend instance. Its browser preview is served on `portBase`. */
 export function getPorts(portBase: number) {
   return {
     web: portBase,

@@ -24,7 +24,7 @@ const writeChangedOutput: Plugin = {
 /** Mirrors the `build:functions` script, with the workspace as its output. */
 function getBuildOptions(
   { bundleFile }: Workspace,
-  entryPoint = 'functions/src/index.ts',
+  entryPoint = 'dev/backend/functionsEntry.ts',
 ): BuildOptions {
   return {
     absWorkingDir: PROJECT_ROOT,

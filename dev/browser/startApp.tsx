@@ -21,7 +21,7 @@ import { renderTray } from './phoneFrame';
 export function startApp(root: HTMLElement, options: LaunchOptions): void {
   const firebase = createEmulatorClient({
     host: LOOPBACK_HOST,
-    ports: getPorts(__PORT_BASE__),
+    ports: getPorts(Number(location.port)),
     persistence: browserLocalPersistence,
   });
   const { tray, controls } = createBrowserTray(options, renderTray);

@@ -1,30 +1,27 @@
 import path from 'node:path';
-import type { InlineConfig } from 'vite';
-import { getPorts, LOOPBACK_HOST } from '../ports';
+import type { InlineConfig, ResolvedConfig } from 'vite';
+import { LOOPBACK_HOST } from '../ports';
 import { PROJECT_ROOT } from '../projectRoot';
 
-/** The settings that differ between instances. Vite merges them with `vite.config.mts`. */
-function getInstanceConfig(portBase: number): InlineConfig {
-  const address = { host: LOOPBACK_HOST, port: getPorts(portBase).web, strictPort: true };
-  return {
-    root: __dirname,
-    define: { __PORT_BASE__: String(portBase) },
-    build: { outDir: path.join(PROJECT_ROOT, `out/web-${portBase}`), emptyOutDir: true },
-    server: address,
-    preview: address,
-  };
-}
+const getAddress = (port: number) => ({ host: LOOPBACK_HOST, port, strictPort: true });
 
 /** Serves a development build that reloads on every source change. */
-export async function startDevelopmentServer(portBase: number) {
+export async function startDevelopmentServer(port: number) {
   const { createServer } = await import('vite');
-  const server = await createServer(getInstanceConfig(portBase));
+  const server = await createServer({ root: __dirname, server: getAddress(port) });
   return server.listen();
 }
 
-/** Makes a production build and serves it. */
-export async function startProductionServer(portBase: number) {
+/** Makes one production build, serves it on each of `ports`, and returns its configuration. */
+export async function startProductionServers(ports: number[]): Promise<ResolvedConfig> {
   const { build, preview } = await import('vite');
-  await build(getInstanceConfig(portBase));
-  return preview(getInstanceConfig(portBase));
+  const config: InlineConfig = {
+    root: __dirname,
+    build: { outDir: path.join(PROJECT_ROOT, `out/web-${ports[0]}`), emptyOutDir: true },
+  };
+  await build(config);
+  const [server] = await Promise.all(
+    ports.map(port => preview({ ...config, preview: getAddress(port) })),
+  );
+  return server!.config;
 }

@@ -33,8 +33,7 @@ Ctrl-C stops everything and saves the data in .dev-data.`;
 }
 
 runCommand(async signal => {
-  const portBase = readPortBase();
-  const ports = getPorts(portBase);
+  const ports = getPorts(readPortBase());
   let isSeeded = existsSync(dataDirectory);
 
   try {
@@ -45,7 +44,7 @@ runCommand(async signal => {
         isSeeded = true;
       }
       await watchFunctions(workspace);
-      await startDevelopmentServer(portBase);
+      await startDevelopmentServer(ports.web);
       console.log(formatInstructions(ports, workspace.logFile));
       await waitForInterrupt();
       console.log('\nSaving the data and stopping…');

@@ -3,25 +3,32 @@ import { EMULATOR_PROJECT_ID } from '../../dev/emulatorProject';
 import { getPorts, LOOPBACK_HOST } from '../../dev/ports';
 import { readPortBase } from '../../dev/readPortBase';
 
-/** Keeps the test backend clear of the ports of `npm run dev`. */
-const TEST_PORT_OFFSET = 20;
+/** One per test worker, clear of the ports of `npm run dev`. */
+const TEST_PORT_OFFSETS = [20, 35];
 
-const portBase = readPortBase() + TEST_PORT_OFFSET;
-const ports = getPorts(portBase);
+function describeBackend(portBase: number) {
+  const ports = getPorts(portBase);
+  return {
+    host: LOOPBACK_HOST,
+    ports,
+    projectId: EMULATOR_PROJECT_ID,
+    functionsUrl: getFunctionsUrl(ports),
+    webUrl: `http://${LOOPBACK_HOST}:${ports.web}`,
+  };
+}
 
-export const testBackend = {
-  host: LOOPBACK_HOST,
-  portBase,
-  ports,
-  projectId: EMULATOR_PROJECT_ID,
-  functionsUrl: getFunctionsUrl(ports),
-  webUrl: `http://${LOOPBACK_HOST}:${ports.web}`,
-};
+function getWorkerIndex(): number {
+  const { TEST_PARALLEL_INDEX: playwrightIndex, JEST_WORKER_ID: jestId = '1' } = process.env;
+  return playwrightIndex ? Number(playwrightIndex) : Number(jestId) - 1;
+}
 
-/** The variables by which the Admin SDK and the rules testing library find the emulators. */
-export const emulatorEnvironment = {
-  GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
-  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
-  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
-  METADATA_SERVER_DETECTION: 'none',
-};
+/**
+ * Tests that run at the same time must not share a backend. In the emulator, a query in a
+ * transaction locks its whole collection, so transactions of unrelated organizations deadlock.
+ */
+export const testBackends = TEST_PORT_OFFSETS.map(offset =>
+  describeBackend(readPortBase() + offset),
+);
+
+/** The backend of this worker. */
+export const testBackend = testBackends[getWorkerIndex() % testBackends.length]!;

@@ -1,9 +1,10 @@
-/** Serves a production build of the browser preview that talks to the test backend. */
+/** Serves a production build of the browser preview for each test backend. */
 import { once } from 'node:events';
-import { startProductionServer } from '../../dev/browser/webServer';
+import { startProductionServers } from '../../dev/browser/webServer';
 import { runCommand } from '../../dev/cli/runCommand';
-import { testBackend } from './backend';
+import { testBackends } from './backend';
 
 runCommand(async signal => {
-  await Promise.all([startProductionServer(testBackend.portBase), once(signal, 'abort')]);
+  const webPorts = testBackends.map(({ ports }) => ports.web);
+  await Promise.all([startProductionServers(webPorts), once(signal, 'abort')]);
 });

@@ -1,13 +1,14 @@
-/** Keeps the test backend running, so that repeated test runs skip its start-up. */
-import { runBackend } from '../../dev/backend/runBackend';
+/** Keeps the test backends running, so that repeated test runs skip their start-up. */
 import { runCommand } from '../../dev/cli/runCommand';
-import { testBackend } from './backend';
 import { markBackendPersistent } from './persistentBackend';
+import { runTestBackends } from './runTestBackends';
 
 runCommand(signal =>
-  runBackend({ ports: testBackend.ports, signal }, async ({ workspace, waitForInterrupt }) => {
-    markBackendPersistent(workspace);
-    console.log(`The test backend is ready (pid ${process.pid}). Log: ${workspace.logFile}`);
-    await waitForInterrupt();
+  runTestBackends(signal, async backends => {
+    for (const { workspace } of backends) {
+      markBackendPersistent(workspace);
+      console.log(`The test backend is ready (pid ${process.pid}). Log: ${workspace.logFile}`);
+    }
+    await Promise.race(backends.map(backend => backend.waitForInterrupt()));
   }),
 );

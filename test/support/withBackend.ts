@@ -1,17 +1,18 @@
 /** Usage: `tsx test/support/withBackend.ts COMMAND [ARGUMENT...]` */
+import './setEmulatorEnvironment';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { reloadFunctions } from '../../dev/backend/functionsBundle';
-import { runBackend } from '../../dev/backend/runBackend';
 import { getWorkspace } from '../../dev/backend/workspace';
 import { CommandError, runCommand } from '../../dev/cli/runCommand';
-import { emulatorEnvironment, testBackend } from './backend';
+import { testBackends } from './backend';
 import { hasPersistentBackend } from './persistentBackend';
+import { runTestBackends } from './runTestBackends';
 
 async function runChild(command: string, args: string[], signal: AbortSignal): Promise<number> {
   const child = spawn(command, args, {
     stdio: 'inherit',
-    env: { ...process.env, ...emulatorEnvironment, INTRAY_BACKEND_RUNNING: '1' },
+    env: { ...process.env, INTRAY_BACKEND_RUNNING: '1' },
   });
   signal.addEventListener('abort', () => child.kill('SIGINT'));
   await once(child, 'exit');
@@ -26,11 +27,10 @@ runCommand(async signal => {
   if (process.env.INTRAY_BACKEND_RUNNING) {
     return runChild(command, args, signal);
   }
-  const { ports } = testBackend;
-  const workspace = getWorkspace(ports);
-  if (hasPersistentBackend(workspace)) {
-    await reloadFunctions(workspace);
+  const workspaces = testBackends.map(({ ports }) => getWorkspace(ports));
+  if (workspaces.every(hasPersistentBackend)) {
+    await Promise.all(workspaces.map(workspace => reloadFunctions(workspace)));
     return runChild(command, args, signal);
   }
-  return runBackend({ ports, signal }, () => runChild(command, args, signal));
+  return runTestBackends(signal, () => runChild(command, args, signal));
 });
