@@ -52,9 +52,14 @@ service cloud.firestore {
       return isActiveUser() && getCaller().orgId != null && orgId == getCaller().orgId;
     }
 
-    // An admin's projectIds holds every project of the organization.
+    // An admin's projectIds holds every project of the organization. Where isAdminOf is also
+    // allowed, it grants the same documents to a query that names the organization instead.
     function isInProject(projectId) {
       return isActiveUser() && projectId in getCaller().projectIds;
+    }
+
+    function isAdminOf(orgId) {
+      return isInOrganization(orgId) && getCaller().role == 'admin';
     }
 
     function canAccessParentItem(child) {
@@ -132,17 +137,19 @@ service cloud.firestore {
     }
 
     match /invitations/{invitationId} {
-      allow read: if isInOrganization(resource.data.orgId) && getCaller().role == 'admin';
+      allow read: if isAdminOf(resource.data.orgId);
       // The server wrote this address after verification. The token's address is not used.
       allow read: if isActiveUser() && resource.data.email == getCaller().email;
     }
 
     match /projects/{projectId} {
       allow read: if isInProject(resource.data.projectId);
+      allow list: if isAdminOf(resource.data.orgId);
     }
 
     match /workItems/{itemId} {
       allow read: if isInProject(resource.data.projectId);
+      allow list: if isAdminOf(resource.data.orgId);
     }
 
     match /routeEvents/{eventId} {
@@ -155,6 +162,7 @@ service cloud.firestore {
 
     match /timeEntries/{entryId} {
       allow read: if isInProject(resource.data.projectId);
+      allow list: if isAdminOf(resource.data.orgId);
     }
 
     match /workItems/{itemId}/chatMessages/{messageId} {

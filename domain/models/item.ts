@@ -35,8 +35,12 @@ export const workItemSchema = z.object({
   stateCategory: z.enum(STATE_CATEGORIES),
   /** `stateCategory !== 'done'`, stored so that queries need only an equality filter. */
   isOpen: z.boolean(),
+  /** Copied from the project by a sweep, for queries. */
+  isArchived: z.boolean(),
   priority: z.enum(PRIORITIES),
   assigneeId: z.string(),
+  /** Copied from the assignee by a sweep, for queries. False for a deleted account. */
+  isAssigneeActive: z.boolean(),
   /** Who made the latest assignment, route or reject. */
   assignedBy: z.string(),
   assignedAt: z.number(),

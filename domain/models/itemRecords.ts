@@ -15,6 +15,8 @@ export const timeEntrySchema = itemChildSchema.extend({
   date: z.string(),
   hours: z.number(),
   note: z.string(),
+  /** Copied from the project by a sweep, for queries. */
+  isArchived: z.boolean(),
   createdAt: z.number(),
 });
 export type TimeEntry = z.infer<typeof timeEntrySchema>;

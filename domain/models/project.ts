@@ -27,5 +27,14 @@ export const projectSchema = z.object({
   archived: z.boolean(),
   /** Set with the first item. From then on `key` is fixed. */
   hasItems: z.boolean(),
+  /** The server timestamp of the latest write. */
+  updatedAt: z.number(),
 });
 export type Project = z.infer<typeof projectSchema>;
+
+/** The projects that one query on a device covers. */
+export interface ProjectScope {
+  projectIds: string[];
+  /** Set for an admin, whose query names the organization instead of `projectIds`. */
+  orgId: string | null;
+}

@@ -81,6 +81,13 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
     watchProjects: (projectIds: string[]) =>
       watchQuery(query(projects, where('projectId', 'in', projectIds)), projectSchema),
 
+    /** For admins only. */
+    watchChangedProjects: (orgId: string, sinceMs: number) =>
+      watchQuery(
+        query(projects, where('orgId', '==', orgId), where('updatedAt', '>=', new Date(sinceMs))),
+        projectSchema,
+      ),
+
     fetchProject: (projectId: string) =>
       trackRequest(fetchDocument(doc(projects, projectId), projectSchema)),
 

@@ -5,7 +5,9 @@ import {
   routeEventSchema,
   timeEntrySchema,
   type ItemAddress,
+  type ProjectScope,
 } from '../../domain/models';
+import { createScopeFilter } from './createScopeFilter';
 import { queryItemChildren } from './itemChildren';
 import type { RepositoryContext } from './RepositoryContext';
 import { watchPage, watchQuery } from './snapshots';
@@ -25,11 +27,11 @@ export function createHistoryRepository({ firestore }: RepositoryContext) {
     watchTimeEntries: (address: ItemAddress, pageSize: number) =>
       watchPage(queryNewestFirst('timeEntries', address, 'date'), pageSize, timeEntrySchema),
 
-    watchOwnTimeEntries: (userId: string, projectIds: string[], firstDay: CalendarDay) =>
+    watchOwnTimeEntries: (userId: string, scope: ProjectScope, firstDay: CalendarDay) =>
       watchQuery(
         query(
           collection(firestore, 'timeEntries'),
-          where('projectId', 'in', projectIds),
+          createScopeFilter(scope),
           where('userId', '==', userId),
           where('date', '>=', firstDay),
         ),

@@ -1,5 +1,6 @@
 import { collection, doc, orderBy, query, where } from 'firebase/firestore';
-import { pinSchema, shareSchema, workItemSchema } from '../../domain/models';
+import { pinSchema, shareSchema, workItemSchema, type ProjectScope } from '../../domain/models';
+import { createScopeFilter } from './createScopeFilter';
 import type { RepositoryContext } from './RepositoryContext';
 import { fetchDocument, fetchPage, watchDocument, watchPage, watchQuery } from './snapshots';
 
@@ -17,11 +18,11 @@ export function createItemRepository({ firestore, trackRequest }: RepositoryCont
       return records[0] ?? null;
     },
 
-    watchAssignedItems: (userId: string, projectIds: string[]) =>
+    watchAssignedItems: (userId: string, scope: ProjectScope) =>
       watchQuery(
         query(
           items,
-          where('projectId', 'in', projectIds),
+          createScopeFilter(scope),
           where('assigneeId', '==', userId),
           where('isOpen', '==', true),
         ),
@@ -29,11 +30,11 @@ export function createItemRepository({ firestore, trackRequest }: RepositoryCont
       ),
 
     /** Items that the user follows and that have a chat, by newest message. */
-    watchConversations: (userId: string, projectIds: string[], pageSize: number) =>
+    watchConversations: (userId: string, scope: ProjectScope, pageSize: number) =>
       watchPage(
         query(
           items,
-          where('projectId', 'in', projectIds),
+          createScopeFilter(scope),
           where('followerIds', 'array-contains', userId),
           orderBy('chat.lastSentAt', 'desc'),
         ),

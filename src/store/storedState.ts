@@ -27,6 +27,7 @@ export const storedValueSchemas = {
   ownTimeEntries: z.array(models.timeEntrySchema),
   pins: z.record(z.string(), z.number()),
   profile: models.userSchema.nullable(),
+  projectCursor: z.number(),
   readMarkCursor: z.number().nullable(),
   recentItemIds: idListSchema,
   settings: models.settingsSchema,

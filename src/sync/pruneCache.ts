@@ -6,6 +6,7 @@ import type { RootState } from '../store/rootReducer';
 import { selectCachedChatIds, selectEvictableItemIds } from '../store/selectors/cache';
 import { selectItemDrafts } from '../store/selectors/drafts';
 import { selectItemDenial } from '../store/selectors/items';
+import { selectProjectIds } from '../store/selectors/session';
 import { selectOpenChatIds, selectOpenItemIds } from '../store/selectors/watches';
 import { syncConfirmed } from '../store/slices/connection';
 import { itemDenied, projectsGranted } from '../store/slices/items';
@@ -17,7 +18,6 @@ import { parkDrafts } from './outbox/parkDrafts';
 const EVICTION_INTERVAL_MS = 5000;
 
 const selectState = (state: RootState) => state;
-const selectProjectIds = (state: RootState) => state.session.profile?.projectIds ?? [];
 
 function* evictUnusedData() {
   const state = yield* select(selectState);

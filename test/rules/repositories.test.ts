@@ -5,13 +5,18 @@ import {
   ARGUMENTS_BY_METHOD,
   callMethod,
   connectRepositories,
+  ORGANIZATION_SCOPE_CALLS,
   readFirstValue,
   REPOSITORY_DOCUMENTS,
 } from './support/repositoryCalls';
 import { createRulesEnvironment } from './support/rulesEnvironment';
 
 const METHODS = Object.keys(ARGUMENTS_BY_METHOD);
-const ADMIN_METHODS = ['directory.watchSentInvitations', 'directory.watchInvitationsByEmail'];
+const ADMIN_METHODS = [
+  'directory.watchSentInvitations',
+  'directory.watchInvitationsByEmail',
+  'directory.watchChangedProjects',
+];
 const METHODS_WITHOUT_REQUEST = ['connection.watchStalls', 'connection.restartStreams'];
 
 let environment;
@@ -44,6 +49,15 @@ test.each(ADMIN_METHODS)('%s is allowed to an admin', async method => {
 
   await expect(callMethod(repositories, method)).resolves.toBeUndefined();
 });
+
+test.each(ORGANIZATION_SCOPE_CALLS)(
+  '$method by organization is allowed to an admin',
+  async ({ method, values }) => {
+    await environment.resetDocuments(createActor({ role: 'admin' }).documents);
+
+    await expect(callMethod(repositories, method, values)).resolves.toBeUndefined();
+  },
+);
 
 test('a denied listener reports noAccess', async () => {
   await expect(callMethod(repositories, ADMIN_METHODS[0])).rejects.toMatchObject({

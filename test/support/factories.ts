@@ -83,6 +83,7 @@ export function createProject(overrides: Partial<Project> = {}): Project {
     ],
     archived: false,
     hasItems: false,
+    updatedAt: 0,
     ...overrides,
   };
 }
@@ -103,8 +104,10 @@ export function createItem(overrides: Partial<WorkItem> = {}): WorkItem {
     stateId: stateCategory,
     stateCategory,
     isOpen,
+    isArchived: false,
     priority: 'medium',
     assigneeId,
+    isAssigneeActive: true,
     assignedBy: 'user-2',
     assignedAt: NOW,
     rejection: null,
@@ -180,6 +183,7 @@ export function createTimeEntry(overrides: Partial<TimeEntry> = {}): TimeEntry {
     date: TODAY,
     hours: 1,
     note: '',
+    isArchived: false,
     createdAt: NOW,
     ...overrides,
   };

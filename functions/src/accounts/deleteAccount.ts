@@ -49,7 +49,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (input, context) =>
     await leaveOrganization(transaction, user, input.deleteOrganization);
     transaction.delete(userSnapshot.ref);
     transaction.delete(getCodeRecordReference(user.email));
-    enqueueSweep(transaction, { kind: 'deleteUser', userId: user.id, orgId: user.orgId });
+    enqueueSweep(transaction, { kind: 'deleteUser', userId: user.id });
   });
 
   await deleteAuthAccount(signIn.uid);

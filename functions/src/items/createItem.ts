@@ -5,6 +5,7 @@ import { collections } from '../core/collections';
 import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from '../projects/access';
+import { writeProjectFields } from '../projects/writeProject';
 import { writeSearchTerms } from '../search/searchTerms';
 import { writeAssignedItem } from './handOverItem';
 import { itemCounters } from './itemCounters';
@@ -34,6 +35,8 @@ export const createItem = withTransaction<'createItem'>(async (input, context) =
     stateId: state.id,
     stateCategory: state.category,
     isOpen: true,
+    isArchived: false,
+    isAssigneeActive: true,
     assignedBy: caller.id,
     assignedAt: now,
     rejection: null,
@@ -51,7 +54,7 @@ export const createItem = withTransaction<'createItem'>(async (input, context) =
   writeSearchTerms(transaction, item);
   transaction.set(counterReference, { lastNumber: number });
   if (!project.hasItems) {
-    transaction.update(collections.projects.doc(project.id), { hasItems: true });
+    writeProjectFields(transaction, project.id, { hasItems: true });
   }
   return { itemId: item.id, key: item.key };
 });

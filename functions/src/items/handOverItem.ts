@@ -22,6 +22,8 @@ interface Assignment {
 
 export interface HandOver extends Assignment {
   toUserId: string;
+  /** Defaults to true: only a sweep can assign to a user who has been deactivated. */
+  isAssigneeActive?: boolean;
   now: number;
 }
 
@@ -68,6 +70,7 @@ export function handOverItem(
   const assignedItem: WorkItem = {
     ...movedItem,
     assigneeId: toUserId,
+    isAssigneeActive: handOver.isAssigneeActive ?? true,
     assignedBy: actor.id,
     assignedAt: now,
     rejection: kind === 'reject' ? { byUserId: actor.id, reason } : movedItem.rejection,

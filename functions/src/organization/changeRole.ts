@@ -3,13 +3,14 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { requireAdminOrgId } from '../core/caller';
 import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
+import { writeProjectFields } from '../projects/writeProject';
 import { enqueueSweep } from '../sweeps/enqueueSweep';
 import { findReadableProjectIds, getMember, requireOtherActiveAdmin } from './members';
 
 async function removeFromProjectLeads(transaction: Transaction, userId: string): Promise<void> {
   const ledProjects = collections.projects.where('leadIds', 'array-contains', userId);
   for (const snapshot of (await transaction.get(ledProjects.select())).docs) {
-    transaction.update(snapshot.ref, { leadIds: FieldValue.arrayRemove(userId) });
+    writeProjectFields(transaction, snapshot.id, { leadIds: FieldValue.arrayRemove(userId) });
   }
 }
 

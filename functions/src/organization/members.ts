@@ -46,13 +46,20 @@ export async function requireOtherActiveAdmin(
   }
 }
 
-/** Computes `projectIds` from the stored projects: all for an admin, else the memberships. */
+/** Every admin's `projectIds` lists all projects, so one read replaces a read per project. */
+async function findAllProjectIds(transaction: Transaction, { orgId }: User): Promise<string[]> {
+  const admins = collections.users.where('orgId', '==', orgId).where('role', '==', 'admin');
+  return (await transaction.get(admins.limit(1))).docs.flatMap(admin => admin.data().projectIds);
+}
+
+/** Computes `projectIds`: all projects for an admin, else the memberships. */
 export async function findReadableProjectIds(
   transaction: Transaction,
   member: User,
 ): Promise<string[]> {
-  const projects = isAdmin(member)
-    ? collections.projects.where('orgId', '==', member.orgId)
-    : collections.projects.where('memberIds', 'array-contains', member.id);
+  if (isAdmin(member)) {
+    return findAllProjectIds(transaction, member);
+  }
+  const projects = collections.projects.where('memberIds', 'array-contains', member.id);
   return (await transaction.get(projects.select())).docs.map(snapshot => snapshot.id);
 }

@@ -1,6 +1,7 @@
 import { requireAdminOrgId } from '../core/caller';
 import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
+import { enqueueSweep } from '../sweeps/enqueueSweep';
 import { getMember, requireOtherActiveAdmin } from './members';
 
 /**
@@ -9,11 +10,13 @@ import { getMember, requireOtherActiveAdmin } from './members';
  */
 export const setUserActive = withTransaction<'setUserActive'>(
   async ({ userId, active }, { caller, transaction }) => {
-    const member = await getMember(transaction, requireAdminOrgId(caller), userId);
+    const orgId = requireAdminOrgId(caller);
+    const member = await getMember(transaction, orgId, userId);
     if (!active) {
       await requireOtherActiveAdmin(transaction, member);
     }
     transaction.update(collections.users.doc(userId), { active });
+    enqueueSweep(transaction, { kind: 'copyActiveFlag', userId, orgId });
     return null;
   },
 );

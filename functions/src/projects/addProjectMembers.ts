@@ -1,8 +1,8 @@
 import { union } from 'es-toolkit';
-import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from './access';
 import { grantProjectAccess, requireActiveColleagues, requireMemberCapacity } from './members';
+import { writeProjectFields } from './writeProject';
 
 export const addProjectMembers = withTransaction<'addProjectMembers'>(
   async ({ projectId, userIds }, { caller, transaction }) => {
@@ -11,7 +11,7 @@ export const addProjectMembers = withTransaction<'addProjectMembers'>(
     requireMemberCapacity(memberIds, 'userIds');
     await requireActiveColleagues(transaction, project.orgId, userIds, 'userIds');
 
-    transaction.update(collections.projects.doc(projectId), { memberIds });
+    writeProjectFields(transaction, projectId, { memberIds });
     grantProjectAccess(transaction, projectId, userIds);
     return null;
   },

@@ -8,6 +8,7 @@ import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
 import { grantProjectAccess, requireActiveColleagues, requireMemberCapacity } from './members';
 import { requireUnusedKey } from './projectKeys';
+import { writeNewProject } from './writeProject';
 
 export const createProject = withTransaction<'createProject'>(
   async ({ name, key, memberIds: chosenIds }, { caller, transaction }) => {
@@ -33,9 +34,8 @@ export const createProject = withTransaction<'createProject'>(
     await requireUnusedKey(transaction, orgId, key);
     await requireActiveColleagues(transaction, orgId, memberIds, 'memberIds');
 
-    const reference = collections.projects.doc();
-    const projectId = reference.id;
-    transaction.create(reference, {
+    const projectId = collections.projects.doc().id;
+    writeNewProject(transaction, {
       id: projectId,
       projectId,
       orgId,

@@ -11,6 +11,7 @@ import { readItemCapacity, requireItemCapacity } from '../items/openItemLimit';
 import { enqueueSweep } from '../sweeps/enqueueSweep';
 import { getPendingJobs } from '../sweeps/jobs';
 import { getManagedProject } from './access';
+import { writeProjectFields } from './writeProject';
 
 type Removal = ParsedInput<'removeProjectMember'>;
 
@@ -90,7 +91,7 @@ export const removeProjectMember = withTransaction<'removeProjectMember'>(
     const user = await findUser(transaction, userId);
     await scheduleHandOver(project, removal, context);
 
-    transaction.update(collections.projects.doc(projectId), {
+    writeProjectFields(transaction, projectId, {
       memberIds: without(project.memberIds, userId),
       leadIds: without(project.leadIds, userId),
     });

@@ -5,12 +5,12 @@ import { findState } from '../../../domain/itemEdits';
 import type { Project } from '../../../domain/models';
 import type { ParsedInput } from '../../../domain/operations';
 import { getStateDrafts } from '../../../domain/workflow';
-import { collections } from '../core/collections';
 import { withTransaction, type WriteContext } from '../core/handlers';
 import { enqueueSweep } from '../sweeps/enqueueSweep';
 import { getPendingJobs } from '../sweeps/jobs';
 import { queryStateItems } from '../sweeps/moveStateItems';
 import { getManagedProject } from './access';
+import { writeProjectFields } from './writeProject';
 
 async function hasItems(
   transaction: Transaction,
@@ -74,7 +74,7 @@ export const saveWorkflow = withTransaction<'saveWorkflow'>(async (input, contex
   await scheduleReplacements(project, input, context);
 
   const states = input.states.map((state, order) => ({ ...state, order }));
-  transaction.update(collections.projects.doc(projectId), { states });
+  writeProjectFields(transaction, projectId, { states });
   for (const { id: stateId, category } of states) {
     const previousState = findState(project, stateId);
     if (previousState && previousState.category !== category) {

@@ -2,10 +2,10 @@ import { union, without } from 'es-toolkit';
 import { AppError } from '../../../domain/errors';
 import type { Project, User } from '../../../domain/models';
 import { canCreateProjects, isActiveMember } from '../../../domain/rights';
-import { collections } from '../core/collections';
 import { findUser } from '../core/documents';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from './access';
+import { writeProjectFields } from './writeProject';
 
 function requireEligibleLead(user: User | undefined, project: Project): void {
   if (!user || !isActiveMember(user, project)) {
@@ -27,7 +27,7 @@ export const setProjectLead = withTransaction<'setProjectLead'>(
       requireEligibleLead(await findUser(transaction, userId), project);
     }
     const leadIds = isLead ? union(project.leadIds, [userId]) : without(project.leadIds, userId);
-    transaction.update(collections.projects.doc(projectId), { leadIds });
+    writeProjectFields(transaction, projectId, { leadIds });
     return null;
   },
 );

@@ -1,8 +1,8 @@
 import { AppError } from '../../../domain/errors';
-import { collections } from '../core/collections';
 import { withTransaction } from '../core/handlers';
 import { getManagedProject } from './access';
 import { requireUnusedKey } from './projectKeys';
+import { writeProjectFields } from './writeProject';
 
 export const updateProject = withTransaction<'updateProject'>(
   async ({ projectId, name, key }, { caller, transaction }) => {
@@ -13,7 +13,7 @@ export const updateProject = withTransaction<'updateProject'>(
       }
       await requireUnusedKey(transaction, project.orgId, key);
     }
-    transaction.update(collections.projects.doc(projectId), { name, key });
+    writeProjectFields(transaction, projectId, { name, key });
     return null;
   },
 );

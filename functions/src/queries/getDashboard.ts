@@ -1,4 +1,4 @@
-import { mapAsync, rangeRight, sumBy } from 'es-toolkit';
+import { mapAsync, rangeRight } from 'es-toolkit';
 import { AggregateField } from 'firebase-admin/firestore';
 import { addDays, getDayInZone, getWeek, type CalendarDay } from '../../../domain/calendar';
 import { STATE_CATEGORY_LABELS } from '../../../domain/labels';
@@ -9,8 +9,7 @@ import { collections } from '../core/collections';
 import { getOrganization } from '../core/documents';
 import { withCaller } from '../core/handlers';
 import { getDayStart } from './dayStart';
-import { buildItemQueries, countMatches, type ItemConditions } from './itemQueries';
-import { chunkProjectIds } from './projectChunks';
+import { buildItemQuery, countMatches, type ItemConditions } from './itemQuery';
 import { getScope, type Scope } from './scope';
 
 const WEEK_COUNT = 4;
@@ -20,7 +19,7 @@ async function countItems(
   conditions: ItemConditions,
   today: CalendarDay,
 ): Promise<number> {
-  return countMatches(await buildItemQueries(scope, conditions, today));
+  return countMatches(await buildItemQuery(scope, conditions, today));
 }
 
 function countItemsByState(scope: Scope, today: CalendarDay): Promise<Dashboard['itemsByState']> {
@@ -41,14 +40,12 @@ function countItemsByState(scope: Scope, today: CalendarDay): Promise<Dashboard[
 }
 
 async function sumLoggedHours(scope: Scope, day: CalendarDay): Promise<number> {
-  const aggregates = await mapAsync(chunkProjectIds(scope.projectIds, 1), projectIds =>
-    collections.timeEntries
-      .where('projectId', 'in', projectIds)
-      .where('date', '==', day)
-      .aggregate({ hours: AggregateField.sum('hours') })
-      .get(),
-  );
-  return sumBy(aggregates, aggregate => aggregate.data().hours);
+  const aggregate = await collections.timeEntries
+    .where(scope.filter)
+    .where('date', '==', day)
+    .aggregate({ hours: AggregateField.sum('hours') })
+    .get();
+  return aggregate.data().hours;
 }
 
 async function countCreatedAndClosed(
@@ -56,13 +53,11 @@ async function countCreatedAndClosed(
   firstDay: CalendarDay,
   timeZone: string,
 ): Promise<Dashboard['weeks'][number]> {
-  const queries = await buildItemQueries(scope, {}, firstDay);
+  const query = await buildItemQuery(scope, {}, firstDay);
   const startTime = getDayStart(firstDay, timeZone);
   const endTime = getDayStart(addDays(firstDay, 7), timeZone);
   const countInWeek = (field: 'createdAt' | 'closedAt') =>
-    countMatches(
-      queries.map(query => query.where(field, '>=', startTime).where(field, '<', endTime)),
-    );
+    countMatches(query.where(field, '>=', startTime).where(field, '<', endTime));
   const [createdCount, closedCount] = await Promise.all([
     countInWeek('createdAt'),
     countInWeek('closedAt'),

@@ -1,4 +1,3 @@
-import { orderBy } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getDayInZone } from '../../../domain/calendar';
@@ -7,7 +6,7 @@ import type { WorkItem } from '../../../domain/models';
 import type { ItemPage } from '../../../domain/operations/queries';
 import { withCaller } from '../core/handlers';
 import { parseCursor } from './cursors';
-import { buildItemQueries, countMatches } from './itemQueries';
+import { buildItemQuery, countMatches } from './itemQuery';
 import { getScope } from './scope';
 
 export const LIST_PAGE_SIZE = 50;
@@ -40,33 +39,29 @@ const EARLIEST_DUE_FIRST: ListOrder = {
   cursorSchema: z.tuple([calendarDayField, idField]),
 };
 
-async function readMergedPage(
-  queries: Query<WorkItem>[],
+async function readPage(
+  query: Query<WorkItem>,
   { field, direction, cursorSchema }: ListOrder,
   cursor: string | null,
 ): Promise<ItemPage> {
-  const startValues = cursor === null ? null : parseCursor(cursorSchema, cursor);
-  const pages = await Promise.all(
-    queries
-      .map(query => query.orderBy(field, direction).orderBy(FieldPath.documentId(), direction))
-      .map(query => (startValues ? query.startAfter(...startValues) : query))
-      .map(query => query.limit(LIST_PAGE_SIZE + 1).get()),
-  );
-  const candidates = pages.flatMap(page => page.docs.map(snapshot => snapshot.data()));
-  const items = orderBy(candidates, [field, 'id'], [direction]).slice(0, LIST_PAGE_SIZE);
+  const sortedQuery = query.orderBy(field, direction).orderBy(FieldPath.documentId(), direction);
+  const pageQuery =
+    cursor === null ? sortedQuery : sortedQuery.startAfter(...parseCursor(cursorSchema, cursor));
+  const page = await pageQuery.limit(LIST_PAGE_SIZE + 1).get();
+  const items = page.docs.slice(0, LIST_PAGE_SIZE).map(snapshot => snapshot.data());
   const lastItem = items.at(-1);
-  const hasMore = lastItem && candidates.length > items.length;
+  const hasMore = lastItem && page.size > items.length;
   return { items, nextCursor: hasMore ? JSON.stringify([lastItem[field], lastItem.id]) : null };
 }
 
 export const listItems = withCaller<'listItems'>(
   async ({ filter, timeZone, cursor }, { caller, now }) => {
     const scope = await getScope(caller, filter.projectId);
-    const queries = await buildItemQueries(scope, filter, getDayInZone(now, timeZone));
+    const query = await buildItemQuery(scope, filter, getDayInZone(now, timeZone));
     const order = filter.status === 'overdue' ? EARLIEST_DUE_FIRST : NEWEST_FIRST;
     const [page, totalCount] = await Promise.all([
-      readMergedPage(queries, order, cursor),
-      countMatches(queries),
+      readPage(query, order, cursor),
+      countMatches(query),
     ]);
     return { ...page, totalCount };
   },

@@ -1,13 +1,15 @@
-import { difference } from 'es-toolkit';
+import { Filter } from 'firebase-admin/firestore';
 import type { Project, User } from '../../../domain/models';
 import { requireAdminOrgId } from '../core/caller';
 import { collections } from '../core/collections';
 import { requireReadableProject } from '../projects/access';
+import { completePendingSweeps } from '../sweeps/runSweep';
 
 /** The projects that a dashboard or an item list covers. */
 export interface Scope {
   orgId: string;
-  projectIds: string[];
+  /** Selects the items, or the time entries, of those projects. */
+  filter: Filter;
   /** Null for the organization. */
   project: Project | null;
 }
@@ -17,15 +19,14 @@ export async function getScope(caller: User, projectId: string | null): Promise<
   if (projectId !== null) {
     const snapshot = await collections.projects.doc(projectId).get();
     const project = requireReadableProject(caller, snapshot.data());
-    return { orgId: project.orgId, projectIds: [projectId], project };
+    return { orgId: project.orgId, filter: Filter.where('projectId', '==', projectId), project };
   }
 
   const orgId = requireAdminOrgId(caller);
-  const archivedProjects = await collections.projects
-    .where('orgId', '==', orgId)
-    .where('archived', '==', true)
-    .select()
-    .get();
-  const archivedIds = archivedProjects.docs.map(project => project.id);
-  return { orgId, projectIds: difference(caller.projectIds, archivedIds), project: null };
+  await completePendingSweeps(orgId, 'copyArchivedFlag');
+  const filter = Filter.and(
+    Filter.where('orgId', '==', orgId),
+    Filter.where('isArchived', '==', false),
+  );
+  return { orgId, filter, project: null };
 }

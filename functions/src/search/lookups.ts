@@ -2,7 +2,7 @@ import { FieldPath, Filter, type DocumentSnapshot, type Query } from 'firebase-a
 import type { User } from '../../../domain/models';
 import { isAdmin } from '../../../domain/rights';
 import { getQueryTerms, getTermKey, type SearchQuery } from '../../../domain/search';
-import { chunkProjectIds } from '../queries/projectChunks';
+import { chunkProjectIds } from './projectChunks';
 import { searchTerms } from './searchTerms';
 
 /** Each term shrinks a query's share of projects. `matchesQuery` checks the remaining ones. */

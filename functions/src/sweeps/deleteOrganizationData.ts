@@ -2,7 +2,6 @@ import { forEachAsync } from 'es-toolkit';
 import { collections } from '../core/collections';
 import { itemCounters } from '../items/itemCounters';
 import { deleteItemData } from './deleteItemData';
-import { formerMembers } from './formerMembers';
 import { deleteMatches, readPages, writeMatches } from './paging';
 
 const CONCURRENT_ITEM_COUNT = 20;
@@ -24,5 +23,4 @@ export async function deleteOrganizationData(orgId: string): Promise<void> {
   await writeMatches(collections.projects.where('orgId', '==', orgId), (batch, project) =>
     batch.delete(itemCounters.doc(project.id)).delete(project.ref),
   );
-  await deleteMatches(formerMembers.where('orgId', '==', orgId));
 }

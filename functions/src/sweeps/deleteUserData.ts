@@ -3,9 +3,10 @@ import { collections, getSettingsReference } from '../core/collections';
 import { firestore } from '../core/firebase';
 import { receipts } from '../core/handlers';
 import { assignmentCounters } from '../items/openItemLimit';
-import { formerMembers } from './formerMembers';
+import { writeProjectFields } from '../projects/writeProject';
+import { copyActiveFlag } from './copyFlags';
 import type { SweepJobOf } from './jobs';
-import { deleteMatches, readPages, writeMatches } from './paging';
+import { deleteMatches, readPages } from './paging';
 import { queryReceivedShares, removeShareRecipient } from './shareRecipients';
 
 const OWNED_COLLECTIONS: Query<unknown>[] = [
@@ -15,29 +16,22 @@ const OWNED_COLLECTIONS: Query<unknown>[] = [
   receipts,
 ];
 
-/** Writes nothing for a deleted organization, whose own sweep may already have run. */
-function recordFormerMember(userId: string, orgId: string): Promise<void> {
+function removeFromProjects(userId: string): Promise<void> {
+  const memberships = collections.projects.where('memberIds', 'array-contains', userId);
   return firestore.runTransaction(async transaction => {
-    const organization = await transaction.get(collections.organizations.doc(orgId));
-    if (organization.exists) {
-      transaction.set(formerMembers.doc(userId), { orgId });
+    for (const project of (await transaction.get(memberships.select())).docs) {
+      writeProjectFields(transaction, project.id, {
+        memberIds: FieldValue.arrayRemove(userId),
+        leadIds: FieldValue.arrayRemove(userId),
+      });
     }
   });
 }
 
 /** Deletes what was private to a deleted user. Their items, messages and other history stay. */
-export async function deleteUserData({ userId, orgId }: SweepJobOf<'deleteUser'>): Promise<void> {
-  if (orgId !== null) {
-    await recordFormerMember(userId, orgId);
-  }
-  await writeMatches(
-    collections.projects.where('memberIds', 'array-contains', userId),
-    (batch, project) =>
-      batch.update(project.ref, {
-        memberIds: FieldValue.arrayRemove(userId),
-        leadIds: FieldValue.arrayRemove(userId),
-      }),
-  );
+export async function deleteUserData({ userId }: SweepJobOf<'deleteUser'>): Promise<void> {
+  await removeFromProjects(userId);
+  await copyActiveFlag(userId);
   await getSettingsReference(userId).delete();
   await assignmentCounters.doc(userId).delete();
   for (const collection of OWNED_COLLECTIONS) {

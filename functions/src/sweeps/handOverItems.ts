@@ -1,6 +1,7 @@
 import { collections } from '../core/collections';
 import { handOverItem } from '../items/handOverItem';
 import { enqueueNotificationMail } from '../notifications/mailJobs';
+import { readIsActive } from './copyFlags';
 import { getPendingJob, sweepJobs } from './jobs';
 import { runPagedTransactions, TRANSACTION_PAGE_SIZE } from './paging';
 
@@ -17,6 +18,7 @@ export function handOverItems(jobId: string): Promise<void> {
     const pageIds = job.itemIds.slice(0, TRANSACTION_PAGE_SIZE);
     const remainingIds = job.itemIds.slice(TRANSACTION_PAGE_SIZE);
     const snapshots = await transaction.getAll(...pageIds.map(id => collections.workItems.doc(id)));
+    const isAssigneeActive = await readIsActive(transaction, job.successorId);
 
     for (const item of snapshots.map(snapshot => snapshot.data())) {
       if (item?.isOpen && item.assigneeId === job.userId && job.successorId !== job.userId) {
@@ -24,6 +26,7 @@ export function handOverItems(jobId: string): Promise<void> {
           kind: 'assign',
           actor: { id: job.actorId, displayName: job.actorName },
           toUserId: job.successorId,
+          isAssigneeActive,
           now: Math.max(job.at, item.updatedAt),
           bulkId: jobId,
         });

@@ -14,8 +14,10 @@ export type ProjectJob = z.infer<typeof projectJobSchema>;
 
 export const sweepJobSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('deleteItem'), itemId: z.string(), projectId: z.string() }),
-  z.object({ kind: z.literal('deleteUser'), userId: z.string(), orgId: z.string().nullable() }),
+  z.object({ kind: z.literal('deleteUser'), userId: z.string() }),
   z.object({ kind: z.literal('deleteOrganization'), orgId: z.string() }),
+  z.object({ kind: z.literal('copyArchivedFlag'), projectId: z.string(), orgId: z.string() }),
+  z.object({ kind: z.literal('copyActiveFlag'), userId: z.string(), orgId: z.string() }),
   z.object({
     kind: z.literal('revokeProjectAccess'),
     userId: z.string(),

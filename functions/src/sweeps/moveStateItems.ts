@@ -45,6 +45,7 @@ export function replaceState(jobId: string): Promise<void> {
     }
 
     const page = await readPage(transaction, queryStateItems(job.projectId, job.stateId), target);
+    await reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     for (const item of page.otherItems) {
       const updatedAt = Math.max(job.at, item.updatedAt);
       const movedItem = moveItemToState(item, target.state, updatedAt);
@@ -55,7 +56,6 @@ export function replaceState(jobId: string): Promise<void> {
         { state: pick(target.state, ['name', 'category']) },
       );
     }
-    reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     return page.size;
   });
 }
@@ -77,11 +77,11 @@ export function recategorizeState(job: SweepJobOf<'recategorizeState'>): Promise
       queryStateItems(job.projectId, job.stateId).where('stateCategory', 'in', otherCategories),
       target,
     );
+    await reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     for (const item of page.otherItems) {
       const movedItem = moveItemToState(item, target.state, job.at);
       transaction.set(collections.workItems.doc(item.id), movedItem);
     }
-    reopenForSuccessor(transaction, page.formerMemberItems, target, job);
     return page.size;
   });
 }

@@ -1,4 +1,5 @@
 import type { Timestamp } from 'firebase-admin/firestore';
+import { copyActiveFlag, copyArchivedFlag } from './copyFlags';
 import { deleteItemData } from './deleteItemData';
 import { deleteOrganizationData } from './deleteOrganizationData';
 import { deleteUserData } from './deleteUserData';
@@ -17,6 +18,10 @@ async function runJob(jobId: string, job: SweepJob, createTime: Timestamp): Prom
       return deleteUserData(job);
     case 'deleteOrganization':
       return deleteOrganizationData(job.orgId);
+    case 'copyArchivedFlag':
+      return copyArchivedFlag(job.projectId);
+    case 'copyActiveFlag':
+      return copyActiveFlag(job.userId);
     case 'revokeProjectAccess':
       return revokeProjectAccess(job, createTime);
     case 'handOverItems':
@@ -38,5 +43,16 @@ export async function runSweep(jobId: string): Promise<void> {
   if (job && snapshot.createTime) {
     await runJob(jobId, job, snapshot.createTime);
     await snapshot.ref.delete();
+  }
+}
+
+/** Call it before a query on a copied flag, so that the result never lags behind the trigger. */
+export async function completePendingSweeps(
+  orgId: string,
+  kind: 'copyArchivedFlag' | 'copyActiveFlag',
+): Promise<void> {
+  const jobs = await sweepJobs.where('orgId', '==', orgId).where('kind', '==', kind).select().get();
+  for (const job of jobs.docs) {
+    await runSweep(job.id);
   }
 }

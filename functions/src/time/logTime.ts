@@ -25,6 +25,7 @@ export const logTime = withTransaction<'logTime'>(async ({ timeZone, ...fields }
     orgId: item.orgId,
     projectId: item.projectId,
     userId: caller.id,
+    isArchived: false,
     createdAt: now,
   };
   await requireLoggableEntry(context, entry, calendar);

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { chunk } from 'es-toolkit';
 import { IN_FILTER_SIZE } from '../../../domain/limits';
+import type { ProjectScope } from '../../../domain/models';
+import { isAdmin } from '../../../domain/rights';
 import type { RootState } from '../rootReducer';
 
 /** Empty while nobody is signed in. */
@@ -18,8 +20,17 @@ export const selectProfile = createSelector(
 
 export const selectOrgId = (state: RootState) => state.session.profile?.orgId ?? null;
 
-/** The readable project ids, in groups that fit one `in` filter. */
-export const selectProjectIdChunks = createSelector(
-  [(state: RootState) => state.session.profile?.projectIds],
-  (projectIds = []) => chunk(projectIds, IN_FILTER_SIZE),
+export const selectProjectIds = (state: RootState) => state.session.profile?.projectIds ?? [];
+
+/** The readable projects: an admin's in one scope, anyone else's in one scope per `in` filter. */
+export const selectProjectScopes = createSelector(
+  [(state: RootState) => state.session.profile],
+  (profile): ProjectScope[] => {
+    if (!profile || profile.projectIds.length === 0) {
+      return [];
+    }
+    return isAdmin(profile)
+      ? [{ projectIds: profile.projectIds, orgId: profile.orgId }]
+      : chunk(profile.projectIds, IN_FILTER_SIZE).map(projectIds => ({ projectIds, orgId: null }));
+  },
 );

@@ -11,7 +11,7 @@ import { selectUserId } from './session';
 export type TimeOutboxEntry = OutboxEntryOf<'logTime' | 'updateTimeEntry' | 'deleteTimeEntry'>;
 
 /** A time entry as the user sees it, with their unsent writes applied. */
-export interface TimeRow extends Omit<TimeEntry, 'orgId'> {
+export interface TimeRow extends Omit<TimeEntry, 'orgId' | 'isArchived'> {
   /** The unsent or refused write that concerns this entry. */
   outboxEntry?: TimeOutboxEntry;
 }

@@ -16,6 +16,8 @@ interface DirectoryState {
   /** The ids that the `members` topic last reported for each filter. */
   memberPages: Partial<Record<MemberFilter, Page<string>>>;
   projects: Record<string, Project>;
+  /** Every cached project holds its changes up to this `updatedAt`. Only an admin advances it. */
+  projectCursor: number;
   /** Null until loaded. Both lists include expired invitations. */
   sentInvitations: Page<Invitation> | null;
   receivedInvitations: Invitation[] | null;
@@ -29,6 +31,7 @@ const initialState: DirectoryState = {
   hasAllMembers: false,
   memberPages: {},
   projects: {},
+  projectCursor: 0,
   sentInvitations: null,
   receivedInvitations: null,
   foundInvitations: [],
@@ -67,6 +70,13 @@ export const directorySlice = createSlice({
         state.projects[project.id] = project;
       }
     },
+    /** Every project of the organization that has changed since `projectCursor`. */
+    changedProjectsReceived(state, { payload }: PayloadAction<Project[]>) {
+      for (const project of payload) {
+        state.projects[project.id] = project;
+        state.projectCursor = Math.max(state.projectCursor, project.updatedAt);
+      }
+    },
     sentInvitationsReceived(state, { payload }: PayloadAction<Page<Invitation>>) {
       state.sentInvitations = payload;
     },
@@ -99,6 +109,7 @@ export const directorySlice = createSlice({
         state.organization = payload.organization ?? state.organization;
         state.users = payload.users ?? state.users;
         state.projects = payload.projects ?? state.projects;
+        state.projectCursor = payload.projectCursor ?? state.projectCursor;
       }),
 });
 
@@ -108,6 +119,7 @@ export const {
   userRemoved,
   membersReceived,
   projectsReceived,
+  changedProjectsReceived,
   sentInvitationsReceived,
   invitationsFound,
   ownInvitationsReceived,

@@ -2,7 +2,7 @@ import { isSubset } from 'es-toolkit';
 import { all, call, fork, join, put, select, take } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectUnreadNotificationCount } from '../../store/selectors/notifications';
-import { selectProjectIdChunks } from '../../store/selectors/session';
+import { selectProjectIds } from '../../store/selectors/session';
 import { foregroundChanged } from '../../store/slices/device';
 import { conversationsReceived } from '../../store/slices/items';
 import {
@@ -53,7 +53,7 @@ function* saveAlertState(saveTables: StateSaver) {
 
 function* waitForConversations() {
   const syncedProjectIds: string[] = [];
-  while (!isSubset(syncedProjectIds, (yield* select(selectProjectIdChunks)).flat())) {
+  while (!isSubset(syncedProjectIds, yield* select(selectProjectIds))) {
     syncedProjectIds.push(...(yield* take(conversationsReceived.match)).payload.projectIds);
   }
 }

@@ -4,17 +4,17 @@ import { fork } from 'typed-redux-saga';
 import { IN_FILTER_SIZE } from '../../../domain/limits';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnProjects } from '../../store/selectors/directory';
-import { selectOrgId, selectProjectIdChunks } from '../../store/selectors/session';
+import { selectOrgId, selectProjectScopes } from '../../store/selectors/session';
 import { selectWatchedTopics } from '../../store/selectors/watches';
 import {
   organizationReceived,
   ownInvitationsReceived,
-  projectsReceived,
   usersReceived,
 } from '../../store/slices/directory';
 import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
 import { listenToMembers } from './memberListeners';
+import { listenToProjects } from './projectListeners';
 import { fetchReferencedUsers } from './referencedUsers';
 
 const selectOwnProjectIds = createSelector([selectOwnProjects], projects =>
@@ -44,9 +44,7 @@ function selectInvitableEmails({ session: { profile } }: RootState): string[] {
 function* listenToOrganization(orgId: string) {
   const { directory } = yield* getRepositories();
   yield* forkListener(directory.watchOrganization(orgId), organizationReceived);
-  yield* forkForEach(selectProjectIdChunks, projectIds =>
-    forkListener(directory.watchProjects(projectIds), projectsReceived),
-  );
+  yield* forkForEach(selectProjectScopes, listenToProjects);
   yield* forkForEach(selectColleagueProjectChunks, projectIds =>
     forkListener(directory.watchProjectUsers(orgId, projectIds), usersReceived),
   );

@@ -1,7 +1,7 @@
 import { put, take } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectFetchedItemIds } from '../../store/selectors/cache';
-import { selectProjectIdChunks } from '../../store/selectors/session';
+import { selectProjectScopes } from '../../store/selectors/session';
 import { syncRequested } from '../../store/slices/connection';
 import {
   assignedItemsReceived,
@@ -17,7 +17,7 @@ import { requestWithRetry } from '../requestWithRetry';
 
 function selectConversationQueries(state: RootState) {
   const pageSize = state.items.conversationPageSize;
-  return selectProjectIdChunks(state).map(projectIds => ({ projectIds, pageSize }));
+  return selectProjectScopes(state).map(scope => ({ scope, pageSize }));
 }
 
 function* fetchItemOnEachSync(itemId: string) {
@@ -32,14 +32,14 @@ function* fetchItemOnEachSync(itemId: string) {
 /** The items on Home and in Chats. The number of listeners is independent of the item count. */
 export function* listenToInbox(userId: string) {
   const repository = (yield* getRepositories()).items;
-  yield* forkForEach(selectProjectIdChunks, projectIds =>
-    forkListener(repository.watchAssignedItems(userId, projectIds), items =>
-      assignedItemsReceived({ projectIds, items }),
+  yield* forkForEach(selectProjectScopes, scope =>
+    forkListener(repository.watchAssignedItems(userId, scope), items =>
+      assignedItemsReceived({ projectIds: scope.projectIds, items }),
     ),
   );
-  yield* forkForEach(selectConversationQueries, ({ projectIds, pageSize }) =>
-    forkListener(repository.watchConversations(userId, projectIds, pageSize), page =>
-      conversationsReceived({ projectIds, items: page.records }),
+  yield* forkForEach(selectConversationQueries, ({ scope, pageSize }) =>
+    forkListener(repository.watchConversations(userId, scope, pageSize), page =>
+      conversationsReceived({ projectIds: scope.projectIds, items: page.records }),
     ),
   );
   yield* forkListener(repository.watchPins(userId), pinsReceived);

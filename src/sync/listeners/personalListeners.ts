@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentWeek } from '../../store/selectors/device';
-import { selectProjectIdChunks } from '../../store/selectors/session';
+import { selectProjectScopes } from '../../store/selectors/session';
 import {
   recentNotificationsReceived,
   unreadNotificationsReceived,
@@ -17,7 +17,7 @@ import { rewindCursor } from './cursor';
 /** Always live, so that My week and the daily cap check have their data when the network goes. */
 function selectOwnTimeQueries(state: RootState) {
   const { firstDay } = selectCurrentWeek(state);
-  return selectProjectIdChunks(state).map(projectIds => ({ projectIds, firstDay }));
+  return selectProjectScopes(state).map(scope => ({ scope, firstDay }));
 }
 
 /** A listener keeps every document that it has matched, so it restarts after this many new marks. */
@@ -46,9 +46,9 @@ export function* listenToPersonalData(userId: string) {
     pageSize =>
       forkListener(notifications.watchRecent(userId, pageSize), recentNotificationsReceived),
   );
-  yield* forkForEach(selectOwnTimeQueries, ({ projectIds, firstDay }) =>
-    forkListener(history.watchOwnTimeEntries(userId, projectIds, firstDay), entries =>
-      ownTimeEntriesReceived({ projectIds, entries }),
+  yield* forkForEach(selectOwnTimeQueries, ({ scope, firstDay }) =>
+    forkListener(history.watchOwnTimeEntries(userId, scope, firstDay), entries =>
+      ownTimeEntriesReceived({ projectIds: scope.projectIds, entries }),
     ),
   );
 }

@@ -53,7 +53,13 @@ function* sendTimeEntry(entry: OutboxEntry, write: WriteOf<'logTime' | 'updateTi
     const userId = yield* select(selectUserId);
     const identity = { id: getDocumentId(entry), itemId, projectId, userId };
     yield* put(
-      timeEntrySaved({ ...identity, ...fields, orgId: project.orgId, createdAt: entry.queuedAt }),
+      timeEntrySaved({
+        ...identity,
+        ...fields,
+        orgId: project.orgId,
+        isArchived: false,
+        createdAt: entry.queuedAt,
+      }),
     );
   }
 }

@@ -42,6 +42,7 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
   itemDetails: { kind: 'cache', select: selectStoredItemDetails },
   items: { kind: 'cache', select: state => state.items.byId, shardCount: 64 },
   ownTimeEntries: { kind: 'cache', select: state => state.ownTimeEntries },
+  projectCursor: { kind: 'cache', select: state => state.directory.projectCursor },
   readMarkCursor: { kind: 'cache', select: state => state.readMarks.cursor },
   readMarks: { kind: 'cache', select: state => state.readMarks.byItemId, shardCount: 16 },
   recentNotifications: {

@@ -48,6 +48,16 @@ describe.each(OPERATION_TABLE)('$title', row => {
     expect(Object.keys(writers)).toEqual(Object.keys(expectedWriters));
   });
 
+  test('sets updatedAt in each write of a project', () => {
+    const projectWrites = Object.values(responses)
+      .flatMap(response => response.sideEffects)
+      .filter(write => write.update?.name.includes('/documents/projects/'));
+    const setsUpdatedAt = write =>
+      write.updateTransforms?.some(transform => transform.fieldPath === 'updatedAt');
+
+    expect(projectWrites.filter(write => !setsUpdatedAt(write))).toEqual([]);
+  });
+
   test("neither returns nor writes the organization's data for a foreign admin", () => {
     const { orgId, ...response } = responses.foreignAdmin;
     expect(JSON.stringify(response)).not.toContain(orgId);

@@ -37,6 +37,7 @@ describe('acceptInvitation', () => {
     expect(await readDocument(collections.projects, team.project.id)).toEqual({
       ...team.project,
       memberIds: [...team.project.memberIds, invitee.id],
+      updatedAt: expect.any(Number),
     });
     expect(await readDocument(collections.invitations, input.invitationId)).toBeUndefined();
   });

@@ -62,6 +62,7 @@ describe('changeRole', () => {
     expect(await readDocument(collections.projects, project.id)).toEqual({
       ...project,
       leadIds: [],
+      updatedAt: expect.any(Number),
     });
   });
 });

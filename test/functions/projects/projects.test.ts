@@ -41,6 +41,7 @@ describe('createProject', () => {
       states: DEFAULT_STATES,
       archived: false,
       hasItems: false,
+      updatedAt: expect.any(Number),
     });
   });
 
@@ -119,7 +120,7 @@ describe('setProjectArchived', () => {
   test('restores the project unchanged', async () => {
     await callAsLead('setProjectArchived', { archived: true });
     await callAsLead('setProjectArchived', { archived: false });
-    expect(await readProject()).toEqual(team.project);
+    expect(await readProject()).toEqual({ ...team.project, updatedAt: expect.any(Number) });
   });
 });
 

@@ -4,8 +4,10 @@ import { addDays } from '../../../domain/calendar';
 import { STATE_CATEGORIES } from '../../../domain/models';
 import { collections } from '../../../functions/src/core/collections';
 import { itemHandlers } from '../../../functions/src/items/handlers';
+import { setUserActive } from '../../../functions/src/organization/setUserActive';
+import { setProjectArchived } from '../../../functions/src/projects/setProjectArchived';
 import { queryHandlers } from '../../../functions/src/queries/handlers';
-import { formerMembers } from '../../../functions/src/sweeps/formerMembers';
+import { sweepJobs } from '../../../functions/src/sweeps/jobs';
 import { createTimeEntry, NOW, TODAY } from '../../support/factories';
 import { createOperationCaller } from '../support/callOperation';
 import { storeDocuments } from '../support/documents';
@@ -13,7 +15,12 @@ import { createRandomId, createTeamItem, seedTeam } from '../support/seedTeam';
 import { runPendingSweeps } from '../sweeps/sweepControls';
 import { getPageItems, readAllPages, seedProjects } from './queryFixtures';
 
-const call = createOperationCaller({ ...itemHandlers, ...queryHandlers });
+const call = createOperationCaller({
+  ...itemHandlers,
+  ...queryHandlers,
+  setProjectArchived,
+  setUserActive,
+});
 const HOUR_MS = 3_600_000;
 
 /** Seeds 35 projects with random items and hours, then reopens some items and deletes others. */
@@ -22,8 +29,6 @@ async function seedRandomOrganization(weekStart, seed) {
   const projectIds = (await seedProjects(team, 35)).map(project => project.id);
   const archivedId = projectIds[1];
   const inactiveIds = [team.otherMember.id, createRandomId()];
-  await collections.users.doc(inactiveIds[0]).update({ active: false });
-  await formerMembers.doc(inactiveIds[1]).set({ orgId: team.organization.id });
 
   const time = fc.nat(30 * 24).map(hoursAgo => NOW - hoursAgo * HOUR_MS);
   const day = fc.integer({ min: -5, max: 3 }).map(offset => addDays(TODAY, offset));
@@ -42,8 +47,8 @@ async function seedRandomOrganization(weekStart, seed) {
   const rows = fc.sample(fc.noBias(record), { seed, numRuns: 240 }).map(({ entry, ...fields }) => {
     const closedAt = fields.stateCategory === 'done' ? fields.closedAt : null;
     const item = createTeamItem(team, { ...fields, closedAt });
-    const { id, projectId } = item;
-    return { item, entry: createTimeEntry({ id, itemId: id, projectId, ...entry }) };
+    const { id, orgId, projectId } = item;
+    return { item, entry: createTimeEntry({ id, itemId: id, orgId, projectId, ...entry }) };
   });
   await storeDocuments(
     collections.workItems,
@@ -65,7 +70,9 @@ async function seedRandomOrganization(weekStart, seed) {
     await call(team.lead, 'updateItem', { itemId: item.id, version: 1, edit: { stateId: 'open' } });
     Object.assign(item, { stateId: 'open', stateCategory: 'open', isOpen: true, closedAt: null });
   }
-  await collections.projects.doc(archivedId).update({ archived: true });
+  await call(team.admin, 'setProjectArchived', { projectId: archivedId, archived: true });
+  await call(team.admin, 'setUserActive', { userId: inactiveIds[0], active: false });
+  await sweepJobs.add({ kind: 'deleteUser', userId: inactiveIds[1] });
   await runPendingSweeps();
 
   const countedRows = rows.filter(

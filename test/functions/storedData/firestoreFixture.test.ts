@@ -15,7 +15,6 @@ import { mailJobs } from '../../../functions/src/notifications/mailJobs';
 import { storedNotifications } from '../../../functions/src/notifications/writeNotifications';
 import { invitationMailLogs } from '../../../functions/src/organization/invitations/mailLog';
 import { searchTerms } from '../../../functions/src/search/searchTerms';
-import { formerMembers } from '../../../functions/src/sweeps/formerMembers';
 import { sweepJobs, sweepJobSchema } from '../../../functions/src/sweeps/jobs';
 import { getCollectionId, listCollectionIds } from '../../rules/support/sources';
 import { NOW } from '../../support/factories';
@@ -35,7 +34,6 @@ const ROOT_COLLECTIONS = {
   ...collections,
   assignmentCounters,
   codeMailCounters,
-  formerMembers,
   invitationMailLogs,
   itemCounters,
   mailJobs,

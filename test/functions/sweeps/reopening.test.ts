@@ -73,6 +73,13 @@ describe.each([
     expect(await findDocuments(mailJobs, { userId: team.lead.id })).toHaveLength(1);
   });
 
+  test('marks the item when its new assignee is deactivated', async () => {
+    await collections.users.doc(team.lead.id).update({ active: false });
+    await reopenItems(team.admin);
+    await runPendingSweeps();
+    expect((await readItem(item.id)).isAssigneeActive).toBe(false);
+  });
+
   test("keeps a current member's item with them", async () => {
     const assigneeId = team.otherMember.id;
     const { id } = await seedItem(team, { ...IN_SHIPPED, assigneeId });

@@ -110,6 +110,18 @@ const QUERY_CASES = [
   }),
 ];
 
+const ORGANIZATION_LIST_CASES = ['projects/project-1', ITEM_PATH, 'timeEntries/entry-1'].flatMap(
+  path =>
+    Object.entries(ACTORS).map(([actorName, actor]) =>
+      createReadCase(
+        actorName === 'admin' ? 'allowed' : 'denied',
+        `a list of the organization's ${getCollectionId(path)} by ${actorName}`,
+        path,
+        { actor, sendRequest: createListRequest(where('orgId', '==', 'org-1')) },
+      ),
+    ),
+);
+
 const LIFECYCLE_CASES = [
   createReadCase('denied', "a removed sender's get of a share", 'shares/share-1', {
     actor: ACTORS.removedMember,
@@ -135,5 +147,6 @@ export const READ_CASES = [
   ...SESSION_CASES,
   ...NO_ORGANIZATION_CASES,
   ...QUERY_CASES,
+  ...ORGANIZATION_LIST_CASES,
   ...LIFECYCLE_CASES,
 ];

@@ -5,6 +5,7 @@ import {
   ARGUMENTS_BY_METHOD,
   callMethod,
   connectRepositories,
+  ORGANIZATION_SCOPE_CALLS,
   readFirstValue,
   REPOSITORY_DOCUMENTS,
 } from '../support/repositoryCalls';
@@ -45,6 +46,9 @@ async function runClientQueries() {
   const repositories = connectRepositories(environment);
   for (const method of Object.keys(ARGUMENTS_BY_METHOD)) {
     await callMethod(repositories, method);
+  }
+  for (const { method, values } of ORGANIZATION_SCOPE_CALLS) {
+    await callMethod(repositories, method, values);
   }
   for (const filter of Object.keys(MEMBER_FILTERS)) {
     await readFirstValue(repositories.directory.watchMembers('org-1', filter, 1));

@@ -1,18 +1,17 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { queryInputs } from '../../../domain/operations/queries';
-import { collections } from '../../../functions/src/core/collections';
 import { changeRole } from '../../../functions/src/organization/changeRole';
 import { queryHandlers } from '../../../functions/src/queries/handlers';
 import { deleteUserData } from '../../../functions/src/sweeps/deleteUserData';
 import { revokeProjectAccess } from '../../../functions/src/sweeps/revokeProjectAccess';
 import { removeItemFlags } from '../../../functions/src/sweeps/settingFlags';
 import { createOperationCaller } from '../../functions/support/callOperation';
-import { seedItem, seedTeam } from '../../functions/support/seedTeam';
+import { seedTeam } from '../../functions/support/seedTeam';
 
 const callOperation = createOperationCaller({ ...queryHandlers, changeRole });
 
 /** Every valid combination of the optional fields of an item filter. */
-function createItemFilters(projectId: string, assigneeId: string) {
+function createItemFilters(projectId: string | null, assigneeId: string) {
   const filterSchema = queryInputs.listItems.shape.filter;
   const { projectId: _, ...optionalFields } = filterSchema.shape;
   const valuesByField = {
@@ -36,15 +35,12 @@ function createItemFilters(projectId: string, assigneeId: string) {
 /** Runs the real code behind every query of the functions that has more than equality filters. */
 export async function runServerQueries(): Promise<void> {
   const team = await seedTeam();
-  const { admin, member, project, organization } = team;
-  // The status `inactive` queries items only for inactive users who hold one.
-  await seedItem(team);
-  await collections.users.doc(member.id).update({ active: false });
+  const { admin, member, project } = team;
 
-  for (const filter of createItemFilters(project.id, member.id)) {
-    await callOperation(admin, 'listItems', { filter, timeZone: 'UTC' });
-  }
   for (const projectId of [project.id, null]) {
+    for (const filter of createItemFilters(projectId, member.id)) {
+      await callOperation(admin, 'listItems', { filter, timeZone: 'UTC' });
+    }
     await callOperation(admin, 'getDashboard', { projectId, timeZone: 'UTC' });
   }
   for (const caller of [admin, team.lead]) {
@@ -56,5 +52,5 @@ export async function runServerQueries(): Promise<void> {
     Timestamp.now(),
   );
   await removeItemFlags('deleted-item', project.id);
-  await deleteUserData({ kind: 'deleteUser', userId: member.id, orgId: organization.id });
+  await deleteUserData({ kind: 'deleteUser', userId: member.id });
 }

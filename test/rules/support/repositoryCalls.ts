@@ -11,6 +11,8 @@ import { ITEM_ADDRESS, LEAD_ID, OWNER_ID, PAST } from './documents';
 import type { RulesEnvironment } from './rulesEnvironment';
 
 const PROJECT_IDS = range(IN_FILTER_SIZE).map(index => `project-${index + 1}`);
+const PROJECT_SCOPE = { projectIds: PROJECT_IDS, orgId: null };
+const ORGANIZATION_SCOPE = { projectIds: PROJECT_IDS, orgId: 'org-1' };
 
 /** The owner, as a member of as many projects as one query can name. */
 const REPOSITORY_USER = createActor({ projectIds: PROJECT_IDS });
@@ -52,6 +54,7 @@ export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'directory.watchProjectUsers': ['org-1', PROJECT_IDS],
   'directory.watchOrganization': ['org-1'],
   'directory.watchProjects': [PROJECT_IDS],
+  'directory.watchChangedProjects': ['org-1', PAST],
   'directory.fetchProject': ['project-1'],
   'directory.watchSentInvitations': ['org-1', PAGE_SIZE],
   'directory.watchInvitationsByEmail': ['org-1', 'maya'],
@@ -59,12 +62,12 @@ export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'history.watchRouteEvents': [ITEM_ADDRESS, PAGE_SIZE],
   'history.watchItemChanges': [ITEM_ADDRESS, PAGE_SIZE],
   'history.watchTimeEntries': [ITEM_ADDRESS, PAGE_SIZE],
-  'history.watchOwnTimeEntries': [OWNER_ID, PROJECT_IDS, TODAY],
+  'history.watchOwnTimeEntries': [OWNER_ID, PROJECT_SCOPE, TODAY],
   'items.watchItem': ['item-1'],
   'items.fetchItem': ['item-1'],
   'items.fetchItemByKey': ['project-1', 'OPS-1'],
-  'items.watchAssignedItems': [OWNER_ID, PROJECT_IDS],
-  'items.watchConversations': [OWNER_ID, PROJECT_IDS, PAGE_SIZE],
+  'items.watchAssignedItems': [OWNER_ID, PROJECT_SCOPE],
+  'items.watchConversations': [OWNER_ID, PROJECT_SCOPE, PAGE_SIZE],
   'items.watchPins': [OWNER_ID],
   'items.watchShares': [OWNER_ID, PAGE_SIZE],
   'notifications.watchRecent': [OWNER_ID, PAGE_SIZE],
@@ -78,6 +81,14 @@ export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'settings.saveSetting': [OWNER_ID, { group: 'mutedItems', name: 'item-1', value: false }],
   'settings.savePushToken': [OWNER_ID, 'token-1'],
 };
+
+/** The methods that take a `ProjectScope`, with an admin's arguments. */
+export const ORGANIZATION_SCOPE_CALLS = Object.entries(ARGUMENTS_BY_METHOD)
+  .filter(([, values]) => values.includes(PROJECT_SCOPE))
+  .map(([method, values]) => ({
+    method,
+    values: values.map(value => (value === PROJECT_SCOPE ? ORGANIZATION_SCOPE : value)),
+  }));
 
 /** The real repositories on a Firestore connection alone: Auth and Functions are not available. */
 export function connectRepositories(environment: RulesEnvironment) {
@@ -94,9 +105,13 @@ export function readFirstValue<Value>(subscribe: Subscribe<Value>): Promise<Valu
   });
 }
 
-/** Calls `methodPath` with its valid arguments, and settles when the server has answered. */
-export async function callMethod(repositories, methodPath: string): Promise<void> {
+/** Calls `methodPath` with `values`, and settles when the server has answered. */
+export async function callMethod(
+  repositories,
+  methodPath: string,
+  values = ARGUMENTS_BY_METHOD[methodPath],
+): Promise<void> {
   const [repositoryName, methodName] = methodPath.split('.');
-  const result = repositories[repositoryName][methodName](...ARGUMENTS_BY_METHOD[methodPath]);
+  const result = repositories[repositoryName][methodName](...values);
   await (typeof result === 'function' ? readFirstValue(result) : result);
 }

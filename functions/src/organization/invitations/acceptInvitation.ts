@@ -6,6 +6,7 @@ import { LIMITS } from '../../../../domain/limits';
 import type { Invitation, User } from '../../../../domain/models';
 import { collections } from '../../core/collections';
 import { withTransaction, type WriteContext } from '../../core/handlers';
+import { writeProjectFields } from '../../projects/writeProject';
 import { deleteOrganization } from '../deleteOrganization';
 import { findReadableProjectIds, isOnlyMember } from '../members';
 import { createMissingInvitationError } from './invitationDocuments';
@@ -78,7 +79,7 @@ export const acceptInvitation = withTransaction<'acceptInvitation'>(
       deleteOrganization(transaction, caller.orgId);
     }
     for (const projectId of joinedProjectIds) {
-      transaction.update(collections.projects.doc(projectId), {
+      writeProjectFields(transaction, projectId, {
         memberIds: FieldValue.arrayUnion(caller.id),
       });
     }
