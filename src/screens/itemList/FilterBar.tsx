@@ -1,13 +1,11 @@
 import { View } from 'react-native';
-import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
-import { findNamesakeIds } from '../../../domain/memberSearch';
 import type { ItemFilter } from '../../../domain/operations/queries';
-import { FORMER_MEMBER_NAME } from '../../../domain/people';
 import { DEFAULT_STATES } from '../../../domain/workflow';
 import { Chooser, SegmentedControl, type SelectOption } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectProject, selectProjectMembers, selectUsers } from '../../store/selectors/directory';
+import { selectProject } from '../../store/selectors/directory';
 import { createThemedStyles } from '../../theme';
+import { AssigneeFilter } from './AssigneeFilter';
 import {
   ANY_VALUE,
   applyAssignee,
@@ -16,7 +14,6 @@ import {
   getAssigneeValue,
   getStateValue,
   getStatusValue,
-  INACTIVE_VALUE,
   type StatusValue,
 } from './itemFilters';
 
@@ -35,22 +32,10 @@ interface FilterBarProps {
 export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
   const styles = useStyles();
   const project = useAppSelector(state => selectProject(state, filter.projectId ?? undefined));
-  const users = useAppSelector(state =>
-    project ? selectProjectMembers(state, project.id) : selectUsers(state),
-  );
-  const namesakeIds = findNamesakeIds(users);
 
   const stateOptions = [
     { value: ANY_VALUE, label: 'Any state' },
     ...(project?.states ?? DEFAULT_STATES).map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  const assigneeOptions = [
-    { value: ANY_VALUE, label: 'Any assignee' },
-    ...(canManage ? [{ value: INACTIVE_VALUE, label: INACTIVE_ASSIGNEE_LABEL }] : []),
-    ...users.map(({ id, displayName, email }) => ({
-      value: id,
-      label: namesakeIds.includes(id) ? `${displayName} (${email})` : displayName,
-    })),
   ];
 
   return (
@@ -70,11 +55,9 @@ export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
           value={getStateValue(filter)}
           onChange={value => onChange(applyState(filter, value))}
         />
-        <Chooser
-          label="Filter by assignee"
-          placeholder={FORMER_MEMBER_NAME}
-          appearance="pill"
-          options={assigneeOptions}
+        <AssigneeFilter
+          projectId={filter.projectId}
+          canManage={canManage}
           value={getAssigneeValue(filter)}
           onChange={value => onChange(applyAssignee(filter, value))}
         />
