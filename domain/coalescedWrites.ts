@@ -20,17 +20,3 @@ export const coalescedWriteSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('displayName'), value: z.string() }),
 ]);
 export type CoalescedWrite = z.infer<typeof coalescedWriteSchema>;
-
-export function getCoalescingKey(write: CoalescedWrite): string {
-  switch (write.kind) {
-    case 'readMark':
-      return `${write.field}:${write.itemId}`;
-    case 'notificationRead':
-      return `${write.kind}:${write.notificationId}`;
-    case 'setting':
-      return `${write.group}:${write.name}`;
-    case 'pushToken':
-    case 'displayName':
-      return write.kind;
-  }
-}

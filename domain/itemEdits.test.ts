@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createItem, createProject, NOW } from '../test/support/factories';
-import { applyItemEdit, itemEditSchema, moveItemToState } from './itemEdits';
+import { itemEditSchema } from './itemEditSchema';
+import { applyItemEdit, moveItemToState } from './itemEdits';
 import { STATE_CATEGORIES } from './models';
 
 const project = createProject();

@@ -1,25 +1,8 @@
-import { z } from 'zod';
-import {
-  calendarDayField,
-  descriptionField,
-  estimateHoursField,
-  idField,
-  titleField,
-} from './fields';
-import { ITEM_TYPES, PRIORITIES, type Project, type WorkItem, type WorkflowState } from './models';
+import type { z } from 'zod';
+import type { itemEditSchema } from './itemEditSchema';
+import type { Project, WorkItem, WorkflowState } from './models';
 
 /** `title`, `description` and `type` need `canManageProject`; the rest need `canUpdateItem`. */
-export const itemEditSchema = z
-  .strictObject({
-    title: titleField,
-    description: descriptionField,
-    type: z.enum(ITEM_TYPES),
-    stateId: idField,
-    priority: z.enum(PRIORITIES),
-    dueDate: calendarDayField.nullable(),
-    estimateHours: estimateHoursField.nullable(),
-  })
-  .partial();
 export type ItemEdit = z.infer<typeof itemEditSchema>;
 
 export function findState(project: Project, stateId: string): WorkflowState | undefined {

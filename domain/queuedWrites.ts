@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemEditSchema } from './itemEdits';
+import { itemEditSchema } from './itemEditSchema';
 import { COMMENT_KINDS } from './models';
 
 const messageFields = { body: z.string(), mentions: z.array(z.string()) };
@@ -32,15 +32,4 @@ export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 
 export function isDocumentWrite(write: QueuedWrite): write is DocumentWrite {
   return documentWriteSchema.options.some(option => option.shape.kind.value === write.kind);
-}
-
-/** The id of the existing message, comment or time entry that `write` changes, if any. */
-export function getTargetId(write: QueuedWrite): string | null {
-  if ('messageId' in write) {
-    return write.messageId;
-  }
-  if ('commentId' in write) {
-    return write.commentId;
-  }
-  return 'entryId' in write ? write.entryId : null;
 }

@@ -1,23 +1,13 @@
 import { sortBy } from 'es-toolkit';
-import { z } from 'zod';
-import { chatMessageSchema, type ChatMessage } from './models';
+import type { z } from 'zod';
+import type { threadSchema } from './deviceSchemas';
+import type { ChatMessage } from './models';
 import { PAGE_SIZE, type Page } from './page';
 
 /** The most messages that a closed chat keeps in order to count its unread ones. */
 export const BACKFILL_LIMIT = 4 * PAGE_SIZE;
 
 /** A device's copy of the newest part of one chat. */
-export const threadSchema = z.object({
-  /** In the server's order: oldest first by `sentAt`, then by id. */
-  messages: z.array(chatMessageSchema),
-  hasOlder: z.boolean(),
-  /** No message that was sent between `messages[0]` and this server time is missing. */
-  syncedThroughAt: z.number(),
-  /** Messages before `messages[0]` that a reply quotes. */
-  quotedMessages: z.array(chatMessageSchema).optional(),
-  /** Whether the unread count needs more than the newest page. */
-  isBackfilled: z.boolean().optional(),
-});
 export type Thread = z.infer<typeof threadSchema>;
 
 export const EMPTY_THREAD: Thread = { messages: [], hasOlder: true, syncedThroughAt: 0 };

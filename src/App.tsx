@@ -1,51 +1,59 @@
-import { useEffect, type ComponentType } from 'react';
+import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { OpenModalsProvider } from './components/ui/OpenModals';
 import { ServicesContext, useServices } from './hooks/useServices';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './navigation/AppNavigator';
-import type { AppServices } from './services/AppServices';
+import { DeferredViewsContext, type DeferredViews } from './screens/deferred/deferView';
+import type { DeviceServices } from './services/AppServices';
 import type { AppStore } from './store/createStore';
-import { startSync } from './sync/startSync';
+import { selectIsRestoringWork } from './store/selectors/launchSnapshot';
 import { AppThemeProvider } from './theme';
 
-function ThemedApp() {
+interface AppProps {
+  services: DeviceServices;
+  store: AppStore;
+  /** Starts syncing, and resolves to the views that the first frame does not need. */
+  finishLaunch(): Promise<DeferredViews>;
+}
+
+function ThemedApp({ finishLaunch }: Pick<AppProps, 'finishLaunch'>) {
   const themeChoice = useAppSelector(state => state.device.themeChoice);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { setPlatformColorScheme } = useServices();
+  const [deferredViews, setDeferredViews] = useState<DeferredViews | null>(null);
+  // The deferred views change drafts and the outbox, so they wait until both have been read.
+  const isRestoringWork = useAppSelector(selectIsRestoringWork);
 
   useEffect(() => {
     setPlatformColorScheme(themeChoice === 'system' ? 'unspecified' : themeChoice);
   }, [setPlatformColorScheme, themeChoice]);
 
+  useEffect(() => {
+    void finishLaunch().then(setDeferredViews);
+  }, [finishLaunch]);
+
   return (
     <AppThemeProvider scheme={themeChoice === 'system' ? systemScheme : themeChoice}>
       <OpenModalsProvider>
-        <AppNavigator />
+        <DeferredViewsContext value={isRestoringWork ? null : deferredViews}>
+          <AppNavigator />
+        </DeferredViewsContext>
       </OpenModalsProvider>
     </AppThemeProvider>
   );
 }
 
-export function App({ services, store }: { services: AppServices; store: AppStore }) {
+export function App({ services, store, finishLaunch }: AppProps) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemedApp />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemedApp finishLaunch={finishLaunch} />
+        </SafeAreaProvider>
       </Provider>
     </ServicesContext>
   );
-}
-
-/** Starts restoring and syncing at once, and returns the root component. */
-export function createApp(services: AppServices): ComponentType {
-  const { store } = startSync(services);
-  return () => <App services={services} store={store} />;
 }

@@ -1,20 +1,25 @@
-import { z } from 'zod';
+import type { TrayPermission } from '../../src/services/NotificationTray';
 
-const launchOptionsSchema = z.object({
+export interface LaunchOptions {
   /** Whether a wide window shows the app in a phone-sized frame. */
-  frame: z.boolean().default(true),
+  frame: boolean;
   /** False starts the app without a `PushService`, as the release does. */
-  push: z.boolean().default(true),
-  permission: z.enum(['granted', 'denied', 'undetermined']).default('granted'),
+  push: boolean;
+  permission: TrayPermission;
   /** The user's answer when the app requests an undetermined permission. */
-  permissionResponse: z.enum(['granted', 'denied']).default('granted'),
+  permissionResponse: 'granted' | 'denied';
   /** The payload of the alert whose press launched the app. */
-  launchPayload: z.unknown().optional(),
+  launchPayload?: unknown;
   /** The link that launched the app, such as `intray://item/OPS-14`. */
-  launchUrl: z.string().optional(),
-});
+  launchUrl?: string;
+}
 
-export type LaunchOptions = z.output<typeof launchOptionsSchema>;
+const DEFAULT_OPTIONS: LaunchOptions = {
+  frame: true,
+  push: true,
+  permission: 'granted',
+  permissionResponse: 'granted',
+};
 
 /** Returns a query string such as `?launch={"push":false}`. */
 export function formatLaunchOptions(options: Partial<LaunchOptions>): string {
@@ -23,5 +28,5 @@ export function formatLaunchOptions(options: Partial<LaunchOptions>): string {
 
 export function parseLaunchOptions(queryString: string): LaunchOptions {
   const json = new URLSearchParams(queryString).get('launch') ?? '{}';
-  return launchOptionsSchema.parse(JSON.parse(json));
+  return { ...DEFAULT_OPTIONS, ...JSON.parse(json) };
 }

@@ -1,5 +1,6 @@
 import { parseLaunchOptions } from './launchOptions';
 import { renderPhoneFrame } from './phoneFrame';
+import { startApp } from './startApp';
 
 const MIN_FRAMED_WIDTH = 600;
 
@@ -9,6 +10,5 @@ const options = parseLaunchOptions(location.search);
 if (options.frame && window.innerWidth >= MIN_FRAMED_WIDTH) {
   renderPhoneFrame(root, options);
 } else {
-  const { startApp } = await import('./startApp');
   startApp(root, options);
 }

@@ -1,5 +1,6 @@
 import { orderBy } from 'es-toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { alertLogSchema } from '../deviceSchemas';
 
 /** Bounds the stored size. Older entries are represented by `floorAt`. */
 export const ALERT_LOG_LIMIT = 1000;
@@ -8,11 +9,6 @@ export const ALERT_LOG_LIMIT = 1000;
  * The events that a device has already handled, in server time. A cursor alone would lose alerts:
  * an event's time precedes its commit, so events can arrive out of order.
  */
-export const alertLogSchema = z.object({
-  /** Every event up to this time counts as handled. */
-  floorAt: z.number(),
-  atById: z.record(z.string(), z.number()),
-});
 export type AlertLog = z.infer<typeof alertLogSchema>;
 
 export interface LogEntry {

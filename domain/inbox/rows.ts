@@ -1,16 +1,10 @@
 import { partition, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
+import type { groupHeaderSchema } from '../deviceSchemas';
 import type { WorkItem } from '../models';
 import type { Facets } from './facets';
 import type { Grouping } from './prefs';
 
-export const groupHeaderSchema = z.object({
-  /** Unique across groupings, and distinct from every item id. */
-  id: z.string(),
-  title: z.string(),
-  itemCount: z.number(),
-  isFolded: z.boolean(),
-});
 export type GroupHeader = z.infer<typeof groupHeaderSchema>;
 
 /** An item is its own row, so an unchanged item keeps its identity and is not rendered again. */

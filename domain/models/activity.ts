@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { ITEM_TYPES, PRIORITIES, itemChildSchema } from './item';
-import { STATE_CATEGORIES } from './project';
+import { ITEM_TYPES, PRIORITIES, STATE_CATEGORIES } from './enums';
+import { itemChildSchema } from './item';
 
 export const ROUTE_KINDS = ['assign', 'route', 'reject'] as const;
 export type RouteKind = (typeof ROUTE_KINDS)[number];

@@ -1,5 +1,7 @@
 export * from './activity';
 export * from './chat';
+export * from './defaultSettings';
+export * from './enums';
 export * from './item';
 export * from './itemRecords';
 export * from './notification';

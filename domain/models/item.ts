@@ -1,12 +1,5 @@
 import { z } from 'zod';
-import { STATE_CATEGORIES } from './project';
-
-export const ITEM_TYPES = ['task', 'bug', 'request'] as const;
-export type ItemType = (typeof ITEM_TYPES)[number];
-
-/** In ascending order of urgency. */
-export const PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
-export type Priority = (typeof PRIORITIES)[number];
+import { ITEM_TYPES, PRIORITIES, STATE_CATEGORIES } from './enums';
 
 /** Maintained by the chat trigger. */
 const chatSummarySchema = z.object({

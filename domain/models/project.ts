@@ -1,7 +1,5 @@
 import { z } from 'zod';
-
-export const STATE_CATEGORIES = ['open', 'inProgress', 'rejected', 'done'] as const;
-export type StateCategory = (typeof STATE_CATEGORIES)[number];
+import { STATE_CATEGORIES } from './enums';
 
 const workflowStateSchema = z.object({
   /** Unique within its project only. */

@@ -20,8 +20,6 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export type FlagGroup = 'mutedItems' | 'dismissedShares';
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
-
 export function isToggleOn(settings: Settings, name: ToggleName): boolean {
   return settings.toggles[name] !== false;
 }

@@ -13,7 +13,7 @@ import {
   titleField,
   versionField,
 } from '../fields';
-import { itemEditSchema } from '../itemEdits';
+import { itemEditSchema } from '../itemEditSchema';
 import { LIMITS } from '../limits';
 import { ITEM_TYPES, PRIORITIES } from '../models';
 

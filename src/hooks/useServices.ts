@@ -1,10 +1,10 @@
 import { invariant } from 'es-toolkit';
 import { createContext, useContext } from 'react';
-import type { AppServices } from '../services/AppServices';
+import type { DeviceServices } from '../services/AppServices';
 
-export const ServicesContext = createContext<AppServices | null>(null);
+export const ServicesContext = createContext<DeviceServices | null>(null);
 
-export function useServices(): AppServices {
+export function useServices(): DeviceServices {
   const services = useContext(ServicesContext);
   invariant(services, 'useServices requires a ServicesContext provider');
   return services;

@@ -1,8 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Appearance } from 'react-native';
-import type { FirebaseClient } from '../repositories/firebaseClient';
 import { createKeyValueStorage } from '../repositories/keyValueStorage';
-import type { AppServices } from '../services/AppServices';
+import type { DeviceServices } from '../services/AppServices';
 import { createDeviceMonitor } from '../services/createDeviceMonitor';
 import { installationStorage } from './persistence';
 import { PhoneDatePicker } from './PhoneDatePicker';
@@ -12,9 +11,8 @@ import { createNotifeeTray } from './tray/createNotifeeTray';
  * Call once, at an entry point's top level: Android can deliver a notification press before any
  * component mounts, and notifee keeps only one background handler.
  */
-export function createPhoneServices(firebase: FirebaseClient): AppServices {
+export function createPhoneServices(): DeviceServices {
   return {
-    firebase,
     storage: createKeyValueStorage(),
     device: createDeviceMonitor(),
     tray: createNotifeeTray(installationStorage),

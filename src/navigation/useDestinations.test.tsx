@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
@@ -21,16 +21,13 @@ async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
   const { tray, controls } = createBrowserTray({ permission: 'granted' }, jest.fn());
   const services = { tray, device: createDeviceMonitor() };
   const store = createInboxStore();
-  let destinations;
+  const containerRef = createNavigationContainerRef();
 
   function Navigator({ canNavigate }) {
-    destinations = useDestinations(canNavigate);
+    useDestinations(containerRef, canNavigate);
     const routeNames = canNavigate ? ['Tabs', 'Item', 'ItemLink'] : ['SignIn'];
     return (
-      <NavigationContainer
-        ref={destinations.containerRef}
-        onStateChange={destinations.reportVisibleScreen}
-      >
+      <NavigationContainer ref={containerRef}>
         <Stack.Navigator key={routeNames[0]}>
           {routeNames.map(name => (
             <Stack.Screen key={name} name={name} component={EmptyScreen} />
@@ -56,7 +53,7 @@ async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
       act(async () =>
         Linking.addEventListener.mock.calls.forEach(([, handler]) => handler({ url })),
       ),
-    getRoutes: () => destinations.containerRef.getRootState().routes,
+    getRoutes: () => containerRef.getRootState().routes,
   };
 }
 

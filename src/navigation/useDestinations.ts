@@ -1,4 +1,4 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import {
   parseLinkDestination,
@@ -11,15 +11,16 @@ import { useAppDispatch } from '../hooks/useStore';
 import { visibleScreenChanged } from '../store/slices/alerts';
 import { createDestinationAction } from './createDestinationAction';
 
+export type ContainerRef = NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
+
 /**
  * Opens the destinations of pressed alerts and of links. The latest one waits for `canNavigate`,
  * which covers a cold start and signing in, and for any open modal to close.
  */
-export function useDestinations(canNavigate: boolean) {
+export function useDestinations(containerRef: ContainerRef, canNavigate: boolean) {
   const dispatch = useAppDispatch();
   const { device, tray } = useServices();
   const hasOpenModal = useHasOpenModal();
-  const containerRef = useNavigationContainerRef();
   const [pendingDestination, setPendingDestination] = useState<Destination | null>(null);
 
   const getVisibleScreen = useCallback(() => {
@@ -49,6 +50,11 @@ export function useDestinations(canNavigate: boolean) {
     }
   }, [canNavigate, hasOpenModal, pendingDestination, containerRef, getVisibleScreen]);
 
-  const reportVisibleScreen = () => dispatch(visibleScreenChanged(getVisibleScreen()));
-  return { containerRef, openDestination, reportVisibleScreen };
+  useEffect(() => {
+    const reportVisibleScreen = () => dispatch(visibleScreenChanged(getVisibleScreen()));
+    reportVisibleScreen();
+    return containerRef.addListener('state', reportVisibleScreen);
+  }, [containerRef, dispatch, getVisibleScreen]);
+
+  return openDestination;
 }

@@ -6,8 +6,7 @@ import type { NotificationTray } from './NotificationTray';
 import type { PushService } from './PushService';
 
 /** The platform dependencies that an entry point injects into the app. */
-export interface AppServices {
-  firebase: FirebaseClient;
+export interface DeviceServices {
   storage: KeyValueStorage;
   device: DeviceMonitor;
   tray: NotificationTray;
@@ -15,6 +14,13 @@ export interface AppServices {
   DatePicker: DatePicker;
   /** Themes what the platform draws, such as dialogs and the keyboard. */
   setPlatformColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
+}
+
+/** The dependencies that an entry point creates after the first frame. */
+export interface BackendServices {
+  firebase: FirebaseClient;
   /** Absent in the release, where alerts come from the notifications listener and use `tray`. */
   push?: PushService;
 }
+
+export type AppServices = DeviceServices & BackendServices;

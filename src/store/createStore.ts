@@ -1,9 +1,5 @@
-import {
-  configureStore,
-  type Middleware,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
 import type { Repositories } from '../repositories';
 import type { AppServices } from '../services/AppServices';
 import { rootReducer, type RootState } from './rootReducer';
@@ -14,8 +10,11 @@ export interface Dependencies {
   services: AppServices;
 }
 
-export function createStore(dependencies: Dependencies, sagaMiddleware: Middleware) {
-  return configureStore({
+/** The store exists before Firebase is loaded. Call `provideDependencies` before any thunk or saga. */
+export function createStore() {
+  const dependencies = {} as Dependencies;
+  const sagaMiddleware = createSagaMiddleware({ context: dependencies });
+  const store = configureStore({
     reducer: rootReducer,
     devTools: false,
     middleware: getDefaultMiddleware =>
@@ -26,6 +25,13 @@ export function createStore(dependencies: Dependencies, sagaMiddleware: Middlewa
         serializableCheck: false,
       }).concat(sagaMiddleware),
   });
+  return {
+    ...store,
+    runSaga: sagaMiddleware.run,
+    provideDependencies(values: Dependencies): void {
+      Object.assign(dependencies, values);
+    },
+  };
 }
 
 export type AppStore = ReturnType<typeof createStore>;

@@ -2,7 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { failureSchema } from '../../domain/errors';
 import type { WorkItem } from '../../domain/models';
-import { getTargetId, queuedWriteSchema, type QueuedWrite } from '../../domain/queuedWrites';
+import { queuedWriteSchema, type QueuedWrite } from '../../domain/queuedWrites';
+import { getTargetId } from '../../domain/writeKeys';
 
 export const outboxEntrySchema = z.object({
   /** The `clientId` of every attempt. */

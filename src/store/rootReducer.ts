@@ -8,10 +8,10 @@ import { deviceSlice } from './slices/device';
 import { directorySlice } from './slices/directory';
 import { draftsSlice } from './slices/drafts';
 import { inboxPrefsSlice } from './slices/inboxPrefs';
-import { inboxPreviewSlice } from './slices/inboxPreview';
 import { itemDetailsSlice } from './slices/itemDetails';
 import { itemFormSlice } from './slices/itemForm';
 import { itemsSlice } from './slices/items';
+import { launchSnapshotSlice } from './slices/launchSnapshot';
 import { notificationsSlice } from './slices/notifications';
 import { outboxSlice } from './slices/outbox';
 import { ownTimeEntriesSlice } from './slices/ownTimeEntries';
@@ -35,10 +35,10 @@ const combinedReducer = combineSlices(
   directorySlice,
   draftsSlice,
   inboxPrefsSlice,
-  inboxPreviewSlice,
   itemDetailsSlice,
   itemFormSlice,
   itemsSlice,
+  launchSnapshotSlice,
   notificationsSlice,
   outboxSlice,
   ownTimeEntriesSlice,

@@ -2,7 +2,8 @@ import { call, cancel, delay, fork, put, race, select } from 'typed-redux-saga';
 import { sessionCleared } from '../store/events';
 import type { RootState } from '../store/rootReducer';
 import { selectIsLive } from '../store/selectors/device';
-import { cacheRestored } from '../store/slices/inboxPreview';
+import { selectIsRestoringCache } from '../store/selectors/launchSnapshot';
+import { cacheRestored } from '../store/slices/launchSnapshot';
 import { sessionRestored } from '../store/slices/session';
 import { getRepositories, getServices, waitUntil } from './effects';
 import { createStateSaver, type StateSaver } from './storage/createStateSaver';
@@ -34,12 +35,13 @@ export function* runSession(userId: string) {
   const { storage } = yield* getServices();
   const { auth } = yield* getRepositories();
 
+  const hasSnapshot = yield* select(selectIsRestoringCache);
   const launchState = yield* restoreTables(userId, getTableNames('work', 'launchCache'));
-  if (launchState.inboxPreview) {
+  if (hasSnapshot) {
     yield* put(sessionRestored());
   }
   const remainingState = yield* restoreTables(userId, getTableNames('cache'));
-  yield* put(launchState.inboxPreview ? cacheRestored() : sessionRestored());
+  yield* put(hasSnapshot ? cacheRestored() : sessionRestored());
   const saveTables = createStateSaver(storage, userId, { ...launchState, ...remainingState });
 
   const tasks = yield* fork(runSessionTasks, userId, saveTables);

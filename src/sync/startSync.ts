@@ -1,4 +1,3 @@
-import createSagaMiddleware from 'redux-saga';
 import { call, fork } from 'typed-redux-saga';
 import { createRepositories } from '../repositories';
 import type { AppServices } from '../services/AppServices';
@@ -18,14 +17,12 @@ function* runRootSaga() {
   }
 }
 
-/** Creates the store and starts the sagas that fill it. */
+/** Starts the sagas that fill `store`. */
 export function startSync(
   services: AppServices,
   repositories = createRepositories(services.firebase),
+  store = createStore(),
 ) {
-  const dependencies = { repositories, services };
-  const sagaMiddleware = createSagaMiddleware({ context: dependencies });
-  const store = createStore(dependencies, sagaMiddleware);
-  const rootTask = sagaMiddleware.run(runRootSaga);
-  return { store, rootTask };
+  store.provideDependencies({ repositories, services });
+  return { store, rootTask: store.runSaga(runRootSaga) };
 }

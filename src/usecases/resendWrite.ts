@@ -1,5 +1,6 @@
 import { resolveMentionIds } from '../../domain/mentions';
-import { getTargetId, type QueuedWrite } from '../../domain/queuedWrites';
+import type { QueuedWrite } from '../../domain/queuedWrites';
+import { getTargetId } from '../../domain/writeKeys';
 import type { AppThunk } from '../store/createStore';
 import { getEntryItem, type OutboxEntry } from '../store/outboxEntry';
 import { selectProjectMembers } from '../store/selectors/directory';

@@ -37,6 +37,43 @@ describe('sign-in', () => {
   });
 });
 
+describe('the first frame of a launch from the cache', () => {
+  /** Returns a function that lets the rest of the app load. */
+  async function launchToFirstFrame() {
+    const { restart } = await launchSignedInApp();
+    let resolveLoading;
+    await restart({ deferredLoading: new Promise(resolve => (resolveLoading = resolve)) });
+    return async () => {
+      resolveLoading();
+      await finishAnimations();
+    };
+  }
+
+  test('a tapped card opens its item once the app has loaded', async () => {
+    const finishLoading = await launchToFirstFrame();
+    await pressTexts('OPS-2');
+    await finishLoading();
+    expect(queryHeading('Order spare seals')).toBeOnTheScreen();
+  });
+
+  test('a touched card stays mounted while the app loads', async () => {
+    const finishLoading = await launchToFirstFrame();
+    const card = screen.getByText('OPS-2');
+    fireEvent(card, 'touchStart');
+    await finishLoading();
+    expect(card).toBeOnTheScreen();
+  });
+
+  test('the whole list appears when the touch ends', async () => {
+    const finishLoading = await launchToFirstFrame();
+    fireEvent(screen.getByText('OPS-2'), 'touchStart');
+    await finishLoading();
+    fireEvent(screen.getByText('OPS-2'), 'touchEnd');
+    await finishAnimations();
+    expect(screen.getByText('Refresh')).toBeOnTheScreen();
+  });
+});
+
 describe('a launch from the cache', () => {
   test('sends a chat message', async () => {
     const { server, restart } = await launchSignedInApp();

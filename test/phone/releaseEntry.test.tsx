@@ -3,7 +3,7 @@ import './support/notifeeNativeModule';
 import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
-import { createApp } from '../../src/App';
+import { createApp } from '../../src/createApp';
 import { installationStorage } from '../../src/native/persistence';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,19 +16,20 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 // The real app would connect to the configured Firebase project.
-jest.mock('../../src/App', () => ({ createApp: jest.fn() }));
+jest.mock('../../src/createApp', () => ({ createApp: jest.fn(() => ({})) }));
 jest.mock('../../src/config/releaseSettings', () => ({
   parseReleaseSettings: () => ({ options: { projectId: 'demo-entry', apiKey: 'unused' } }),
 }));
 
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 const getStoredItem = jest.spyOn(installationStorage, 'getItem');
-let services;
+let backend;
 
 beforeAll(async () => {
   require('../../index');
-  [services] = createApp.mock.lastCall;
-  await services.firebase.auth.authStateReady();
+  const [, connectBackend] = createApp.mock.lastCall;
+  backend = await connectBackend();
+  await backend.firebase.auth.authStateReady();
 });
 
 test('registers the root component', () => {
@@ -36,7 +37,7 @@ test('registers the root component', () => {
 });
 
 test('injects no PushService', () => {
-  expect(services).not.toHaveProperty('push');
+  expect(backend).not.toHaveProperty('push');
 });
 
 test('registers one background notification handler before any component mounts', () => {

@@ -3,6 +3,7 @@ import { projectsReceived } from '../../src/store/slices/directory';
 import { assignedItemsReceived } from '../../src/store/slices/items';
 import { profileReceived, signedIn } from '../../src/store/slices/session';
 import { createRequestMonitor } from '../../src/repositories/requestMonitor';
+import { startLaunch } from '../../src/sync/startLaunch';
 import { startSync } from '../../src/sync/startSync';
 import { createProject, createUser } from './factories';
 import { createMemoryStorage } from './memoryStorage';
@@ -35,7 +36,12 @@ function createUnresponsiveRepositories(overrides) {
  */
 export async function launchDisconnectedApp(
   values = new Map<string, string>(),
-  { getCapacity = () => Infinity, isStreamOpen = false, repositoryMethods = {} } = {},
+  {
+    getCapacity = () => Infinity,
+    isStreamOpen = false,
+    repositoryMethods = {},
+    firstFrameActions = [],
+  } = {},
 ) {
   const services = {
     storage: createMemoryStorage(values, getCapacity),
@@ -50,9 +56,12 @@ export async function launchDisconnectedApp(
     ...(isStreamOpen && openStream),
     ...repositoryMethods,
   });
-  const { store } = startSync(services, repositories);
+  const { store, snapshotRestoration } = startLaunch(services);
   const states = [store.getState()];
   store.subscribe(() => states.push(store.getState()));
+  await snapshotRestoration;
+  firstFrameActions.forEach(action => store.dispatch(action));
+  startSync(services, repositories, store);
   await jest.advanceTimersByTimeAsync(10);
 
   /** Dispatches `actions`, and lets the delayed cache save run. */

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
-import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
+import { selectIsRestoringCache } from '../../store/selectors/launchSnapshot';
 import { createThemedStyles, useAppTheme } from '../../theme';
 import { OfflineState, Skeleton, SkeletonGroup } from '../ui';
 import { ItemFallbackFrame } from './ItemFallbackFrame';

@@ -1,7 +1,3 @@
-// Paper's Babel plugin rewrites imports only. A direct re-export would bundle all of Paper.
-import { Divider } from 'react-native-paper';
-
-export { Divider };
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AppText } from './AppText';
 export { AutoGrowInput } from './AutoGrowInput';
@@ -18,6 +14,7 @@ export { Chooser } from './Chooser';
 export { ChooserButton } from './ChooserButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountBadge } from './CountBadge';
+export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';

@@ -1,14 +1,12 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { isGroupHeader, type InboxRow } from '../../../domain/inbox/rows';
-import { formatNumber } from '../../../domain/text';
-import { SectionHeader } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectGroupBy, selectSort } from '../../store/selectors/inbox';
-import { selectShownInboxRows } from '../../store/selectors/inboxPreview';
+import { selectShownInboxRows } from '../../store/selectors/launchSnapshot';
 import { groupToggled } from '../../store/slices/inboxPrefs';
-import { createThemedStyles } from '../../theme';
 import { AssignedEmptyState } from './AssignedEmptyState';
+import { GroupHeaderRow } from './GroupHeaderRow';
 import { InboxList } from './InboxList';
 import { ItemRow } from './ItemRow';
 
@@ -27,7 +25,6 @@ function findHeaderIndexes(rows: InboxRow[]): number[] {
 }
 
 export const AssignedList = memo(function AssignedListView() {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const rows = useAppSelector(selectShownInboxRows);
   const groupBy = useAppSelector(selectGroupBy);
@@ -53,17 +50,9 @@ export const AssignedList = memo(function AssignedListView() {
         }
         dispatch(groupToggled(row.id));
       };
-      return (
-        <SectionHeader
-          title={row.title}
-          count={formatNumber(row.itemCount)}
-          isFolded={row.isFolded}
-          onToggle={toggleGroup}
-          style={styles.header}
-        />
-      );
+      return <GroupHeaderRow header={row} onToggle={toggleGroup} />;
     },
-    [dispatch, styles],
+    [dispatch],
   );
 
   return (
@@ -79,7 +68,3 @@ export const AssignedList = memo(function AssignedListView() {
     />
   );
 });
-
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.page },
-}));

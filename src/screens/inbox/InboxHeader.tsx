@@ -11,10 +11,12 @@ import {
   selectReadableShares,
   selectWritableProjects,
 } from '../../store/selectors/inbox';
-import { selectShownInboxSummary } from '../../store/selectors/inboxPreview';
+import { selectShownInboxSummary } from '../../store/selectors/launchSnapshot';
 import { selectPinnedItemIds } from '../../store/selectors/pins';
-import { FilterSheet } from './FilterSheet';
+import { deferView } from '../deferred/deferView';
 import type { Segment } from './segments';
+
+const FilterSheet = deferView(views => views.FilterSheet);
 
 function selectSubtitle(state: RootState, segment: Segment): string {
   switch (segment) {

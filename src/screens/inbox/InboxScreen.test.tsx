@@ -13,7 +13,10 @@ import { networkChanged } from '../../store/slices/device';
 import { inboxPrefsChanged } from '../../store/slices/inboxPrefs';
 import { assignedItemsReceived } from '../../store/slices/items';
 import { dismissShare } from '../../usecases/dismissShare';
+import { DeferredViewsContext } from '../deferred/deferView';
+import { FilterSheet } from './FilterSheet';
 import { InboxScreen } from './InboxScreen';
+import { SegmentList } from './SegmentList';
 
 const Stack = createNativeStackNavigator();
 const EMPTY_TITLE = 'No items assigned to you';
@@ -21,11 +24,13 @@ const EMPTY_TITLE = 'No items assigned to you';
 async function renderInbox(store) {
   renderWithTheme(
     <Provider store={store}>
-      <NavigationContainer>
-        <Stack.Navigator>
-          <Stack.Screen name="Inbox" component={InboxScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      <DeferredViewsContext value={{ FilterSheet, SegmentList }}>
+        <NavigationContainer>
+          <Stack.Navigator>
+            <Stack.Screen name="Inbox" component={InboxScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      </DeferredViewsContext>
     </Provider>,
   );
   await finishAnimations();

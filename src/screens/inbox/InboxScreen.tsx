@@ -1,20 +1,21 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { Screen, SegmentedControl } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectConnectionStatus } from '../../store/selectors/connectionStatus';
 import { createThemedStyles } from '../../theme';
-import { AssignedList } from './AssignedList';
+import { DeferredViewsContext } from '../deferred/deferView';
+import { FirstRows } from './FirstRows';
 import { InboxHeader } from './InboxHeader';
-import { ItemActionsProvider } from './ItemActionsProvider';
-import { PinnedList } from './PinnedList';
 import { SEGMENTS, type Segment } from './segments';
-import { SharedList } from './SharedList';
 import { ViewChips } from './ViewChips';
 
 export function InboxScreen() {
   const styles = useStyles();
   const hasStrip = useAppSelector(state => selectConnectionStatus(state) !== null);
   const [segment, setSegment] = useState<Segment>('assigned');
+  const deferredViews = useContext(DeferredViewsContext);
+  // Replacing a card under a finger would lose the tap.
+  const [areFirstRowsTouched, setAreFirstRowsTouched] = useState(false);
 
   return (
     <Screen hasBottomBar header={<InboxHeader segment={segment} />}>
@@ -30,11 +31,11 @@ export function InboxScreen() {
         ]}
       />
       {segment === 'assigned' && <ViewChips />}
-      <ItemActionsProvider>
-        {segment === 'assigned' && <AssignedList />}
-        {segment === 'shared' && <SharedList />}
-        {segment === 'pinned' && <PinnedList />}
-      </ItemActionsProvider>
+      {deferredViews && !areFirstRowsTouched ? (
+        <deferredViews.SegmentList segment={segment} />
+      ) : (
+        segment === 'assigned' && <FirstRows onTouchChange={setAreFirstRowsTouched} />
+      )}
     </Screen>
   );
 }

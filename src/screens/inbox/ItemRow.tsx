@@ -14,6 +14,7 @@ import {
   useItemActions,
   type ItemAction,
 } from './itemActions';
+import { ROW_GAP, useRowStyles } from './rowLayout';
 import { SwipeAction } from './SwipeAction';
 
 const TILE_WIDTH = 68;
@@ -22,6 +23,7 @@ const TILE_GAP = 6;
 /** A card that pins on a swipe to the right, and shows more actions on a swipe to the left. */
 export const ItemRow = memo(function ItemRowView({ item }: { item: WorkItem }) {
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { openItem, openMenu, runAction, setSwipedRow } = useItemActions();
   const isPinned = useAppSelector(state => selectIsPinned(state, item.id));
   const swipeableRef = useRef<Swipeable>(null);
@@ -75,7 +77,7 @@ export const ItemRow = memo(function ItemRowView({ item }: { item: WorkItem }) {
       onSwipeableWillOpen={side => side === 'left' && runAction(item, pinAction)}
       onSwipeableOpen={(side, swipeable) => side === 'left' && swipeable.close()}
       onSwipeableClose={() => setSwipe(null)}
-      childrenContainerStyle={styles.row}
+      childrenContainerStyle={rowStyles.row}
     >
       <ItemCard
         item={item}
@@ -92,10 +94,8 @@ export const ItemRow = memo(function ItemRowView({ item }: { item: WorkItem }) {
 });
 
 const useStyles = createThemedStyles(({ spacing }) => {
-  const rowGap = 10;
-  const tiles = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: rowGap } as const;
+  const tiles = { flexDirection: 'row', gap: TILE_GAP, paddingBottom: ROW_GAP } as const;
   return {
-    row: { paddingHorizontal: spacing.lg, paddingBottom: rowGap },
     // The offsets align the tiles with the card's edges without adding to the swipe's distance.
     leftTiles: { ...tiles, left: spacing.lg, width: TILE_WIDTH + TILE_GAP, paddingRight: TILE_GAP },
     rightTiles: {

@@ -3,7 +3,7 @@ import { GROUPINGS } from '../../../domain/inbox/prefs';
 import { Chip, ChipRow } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFilterChips, selectGroupBy } from '../../store/selectors/inbox';
-import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
+import { selectIsRestoringCache } from '../../store/selectors/launchSnapshot';
 import { selectAssignedItems } from '../../store/selectors/items';
 import { inboxPrefsChanged } from '../../store/slices/inboxPrefs';
 

@@ -3,7 +3,7 @@ import { CardListSkeleton, OfflineState } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectIsInboxLoaded } from '../../store/selectors/inbox';
-import { selectIsRestoringCache } from '../../store/selectors/inboxPreview';
+import { selectIsRestoringCache } from '../../store/selectors/launchSnapshot';
 
 /** Withholds an empty state until the first sync has shown it to be true. */
 export function WhenInboxLoaded({ children }: PropsWithChildren) {

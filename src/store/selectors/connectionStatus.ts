@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { formatRecentTime } from '../../../domain/timeText';
 import type { RootState } from '../rootReducer';
 import { selectIsOnline, selectToday } from './device';
-import { selectRefusedEntries, selectWaitingEntries } from './outbox';
+import { selectOutboxCounts } from './outbox';
 
 export interface ConnectionStatus {
   kind: 'offline' | 'refused' | 'waiting';
@@ -21,26 +21,18 @@ export const selectConnectionStatus = createSelector(
     selectIsOnline,
     (state: RootState) => state.connection.lastSyncedAt,
     selectToday,
-    selectWaitingEntries,
-    selectRefusedEntries,
+    (state: RootState) => state.launchSnapshot?.outboxCounts ?? selectOutboxCounts(state),
     selectHasWaitingPreferences,
   ],
-  (
-    isOnline,
-    lastSyncedAt,
-    today,
-    waitingEntries,
-    refusedEntries,
-    hasWaitingPreferences,
-  ): ConnectionStatus | null => {
-    const hasBacklog = waitingEntries.some(entry => !isOnline || entry.failedAttemptCount > 0);
-    const hasRefusal = refusedEntries.length > 0;
+  (isOnline, lastSyncedAt, today, outboxCounts, hasWaitingPreferences): ConnectionStatus | null => {
+    const hasBacklog = (isOnline ? outboxCounts.retrying : outboxCounts.waiting) > 0;
+    const hasRefusal = outboxCounts.refused > 0;
     const message = compact([
       !isOnline && 'Offline',
       !isOnline && lastSyncedAt !== null && `Last synced ${formatRecentTime(lastSyncedAt, today)}`,
-      hasBacklog && `${waitingEntries.length} waiting to send`,
+      hasBacklog && `${outboxCounts.waiting} waiting to send`,
       !hasBacklog && hasWaitingPreferences && 'Changes waiting',
-      hasRefusal && `${refusedEntries.length} could not be sent`,
+      hasRefusal && `${outboxCounts.refused} could not be sent`,
     ]).join(' · ');
 
     if (!isOnline) {

@@ -24,6 +24,15 @@ export const selectRefusedEntries = createSelector([selectOutboxEntries], entrie
   entries.filter(({ status }) => status === 'refused'),
 );
 
+export const selectOutboxCounts = createSelector(
+  [selectWaitingEntries, selectRefusedEntries],
+  (waitingEntries, refusedEntries) => ({
+    waiting: waitingEntries.length,
+    retrying: waitingEntries.filter(entry => entry.failedAttemptCount > 0).length,
+    refused: refusedEntries.length,
+  }),
+);
+
 /**
  * Creates a selector of the entries of `kinds`, of any status, in sending order. Its result keeps
  * its identity while entries of other kinds come and go.

@@ -1,20 +1,12 @@
 import { createAction, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { union } from 'es-toolkit';
-import { z } from 'zod';
-import {
-  addToAlertLog,
-  alertLogSchema,
-  createAlertLog,
-  type LogEntry,
-} from '../../../domain/alerts/alertLog';
+import type { z } from 'zod';
+import { addToAlertLog, createAlertLog, type LogEntry } from '../../../domain/alerts/alertLog';
 import type { AlertDestination } from '../../../domain/alerts/destination';
 import { stateRestored } from '../events';
+import type { alertLogsSchema } from '../storedState';
 
 /** A log is null until the first sync after signing in. */
-export const alertLogsSchema = z.object({
-  notifications: alertLogSchema.nullable(),
-  chats: alertLogSchema.nullable(),
-});
 type AlertLogs = z.infer<typeof alertLogsSchema>;
 export type AlertSource = keyof AlertLogs;
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { getCoalescingKey, type CoalescedWrite } from '../../../domain/coalescedWrites';
+import type { CoalescedWrite } from '../../../domain/coalescedWrites';
+import { getCoalescingKey } from '../../../domain/writeKeys';
 import { stateRestored } from '../events';
 
 /** Unsent read state and preferences, by coalescing key. */

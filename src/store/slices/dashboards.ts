@@ -1,11 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { dashboardSchema } from '../../../domain/operations/queries';
+import type { z } from 'zod';
 import { isAdmin } from '../../../domain/rights';
 import { projectsRevoked, stateRestored } from '../events';
 import { profileReceived } from './session';
+import type { cachedDashboardSchema } from '../storedState';
 
-export const cachedDashboardSchema = dashboardSchema.extend({ loadedAt: z.number() });
 export type CachedDashboard = z.infer<typeof cachedDashboardSchema>;
 
 export const ORGANIZATION_SCOPE = 'organization';

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 import { getLocalDay, type CalendarDay } from '../../../domain/calendar';
 
-export const themeChoiceSchema = z.enum(['system', 'light', 'dark']);
-export type ThemeChoice = z.infer<typeof themeChoiceSchema>;
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+export function parseThemeChoice(value: unknown): ThemeChoice {
+  return value === 'light' || value === 'dark' ? value : 'system';
+}
 
 /** State that belongs to the device and outlives a session. */
 interface DeviceState {

@@ -1,15 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { CommentKind } from '../../../domain/models';
 import type { QueuedWrite } from '../../../domain/queuedWrites';
 import { stateRestored } from '../events';
+import type { draftSchema } from '../storedState';
 
-export const draftSchema = z.object({
-  text: z.string(),
-  /** Chat drafts only: the users picked from the mention list, and the quoted message. */
-  mentionIds: z.array(z.string()).optional(),
-  replyToId: z.string().optional(),
-});
 export type Draft = z.infer<typeof draftSchema>;
 
 export function isBlankDraft({ text }: Draft): boolean {

@@ -3,8 +3,6 @@ import { xor } from 'es-toolkit';
 import { NO_FILTERS, type InboxPrefs } from '../../../domain/inbox/prefs';
 import { stateRestored } from '../events';
 
-export { inboxPrefsSchema } from '../../../domain/inbox/prefs';
-
 const initialState: InboxPrefs = {
   groupBy: 'due',
   sort: 'due',

@@ -1,27 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
-import { z } from 'zod';
-import {
-  commentSchema,
-  itemChangeSchema,
-  routeEventSchema,
-  timeEntrySchema,
-  type ItemComment,
-  type TimeEntry,
-} from '../../../domain/models';
-import { createPageSchema, type Page } from '../../../domain/page';
+import type { z } from 'zod';
+import type { ItemComment, TimeEntry } from '../../../domain/models';
+import type { Page } from '../../../domain/page';
 import { itemsEvicted, stateRestored } from '../events';
+import type { itemDetailsSchema } from '../storedState';
 
 /** The lists of one opened item. A list is absent until it has been loaded. */
-export const itemDetailsSchema = z
-  .object({
-    comment: createPageSchema(commentSchema),
-    status: createPageSchema(commentSchema),
-    timeEntries: createPageSchema(timeEntrySchema),
-    routeEvents: createPageSchema(routeEventSchema),
-    itemChanges: createPageSchema(itemChangeSchema),
-  })
-  .partial();
 export type ItemDetails = z.infer<typeof itemDetailsSchema>;
 
 const initialState: Record<string, ItemDetails> = {};

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../../domain/errors';
-import { getTargetId } from '../../../domain/queuedWrites';
+import { getTargetId } from '../../../domain/writeKeys';
 import { stateRestored } from '../events';
 import type { NewOutboxEntry, OutboxEntry } from '../outboxEntry';
 import { syncRequested } from './connection';

@@ -1,14 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { z } from 'zod';
-import { readMarkSchema, type ReadMark } from '../../../domain/models';
+import type { ReadMark } from '../../../domain/models';
 import { projectsRevoked, stateRestored } from '../events';
 import { coalescedWritesQueued } from './coalescedWrites';
+import type { ownMarkSchema } from '../storedState';
 
-export const ownMarkSchema = readMarkSchema.pick({
-  projectId: true,
-  seenAssignedAt: true,
-  seenThroughAt: true,
-});
 type OwnMark = z.infer<typeof ownMarkSchema>;
 
 interface ReadMarksState {

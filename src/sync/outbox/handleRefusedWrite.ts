@@ -1,6 +1,7 @@
 import { fork, put } from 'typed-redux-saga';
 import { AppError, toFailure, type Failure } from '../../../domain/errors';
-import { getTargetId, isDocumentWrite } from '../../../domain/queuedWrites';
+import { isDocumentWrite } from '../../../domain/queuedWrites';
+import { getTargetId } from '../../../domain/writeKeys';
 import { createOutboxEntry, type OutboxEntry } from '../../store/outboxEntry';
 import { itemReceived } from '../../store/slices/items';
 import { writePostponed, writeQueued, writeRefused } from '../../store/slices/outbox';

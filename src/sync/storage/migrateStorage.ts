@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../repositories/keyValueStorage';
-import { FORMAT_VERSION_KEY } from './storageKeys';
+import { FORMAT_VERSION_KEY } from './deviceKeys';
 
 /** Reads one format from `storage`, and returns the keys to write for the next format. */
 export type Migration = (storage: KeyValueStorage) => Promise<Record<string, string>>;

@@ -1,10 +1,10 @@
 import { call, put, select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
-import { themeChoiceSchema, themeChosen } from '../../store/slices/device';
+import { parseThemeChoice, themeChosen } from '../../store/slices/device';
 import { sessionEnded, signedIn } from '../../store/slices/session';
 import { getServices, waitForChange } from '../effects';
+import { SIGNED_IN_USER_KEY, THEME_CHOICE_KEY } from './deviceKeys';
 import { migrateStorage } from './migrateStorage';
-import { SIGNED_IN_USER_KEY, THEME_CHOICE_KEY } from './storageKeys';
 import { READ_FAILURE_TOAST, WRITE_FAILURE_TOAST } from './storageToasts';
 
 const selectDeviceValues = ({ device, session }: RootState) => ({
@@ -19,7 +19,7 @@ export function* restoreDeviceState() {
     yield* call(() => migrateStorage(storage));
     const stored = yield* call(() => storage.getMany([SIGNED_IN_USER_KEY, THEME_CHOICE_KEY]));
     const userId = stored[SIGNED_IN_USER_KEY];
-    yield* put(themeChosen(themeChoiceSchema.catch('system').parse(stored[THEME_CHOICE_KEY])));
+    yield* put(themeChosen(parseThemeChoice(stored[THEME_CHOICE_KEY])));
     yield* put(userId ? signedIn(userId) : sessionEnded(null));
   } catch {
     yield* put(sessionEnded(null));

@@ -2,10 +2,10 @@ import { range } from 'es-toolkit';
 import { launchDisconnectedApp } from '../../../test/support/disconnectedApp';
 import { createItem } from '../../../test/support/factories';
 import {
-  PREVIEW_ROW_COUNT,
+  SNAPSHOT_ROW_COUNT,
   selectShownInboxRows,
   selectShownInboxSummary,
-} from '../../store/selectors/inboxPreview';
+} from '../../store/selectors/launchSnapshot';
 import { selectAssignedItems } from '../../store/selectors/items';
 import { selectOutboxEntries } from '../../store/selectors/outbox';
 import { themeChosen } from '../../store/slices/device';
@@ -53,7 +53,7 @@ describe('a launch with a long inbox', () => {
     const [firstState] = await relaunchWithLongInbox();
 
     expect(firstState.items.byId).toEqual({});
-    expect(selectShownInboxRows(firstState)).toEqual(rows.slice(0, PREVIEW_ROW_COUNT));
+    expect(selectShownInboxRows(firstState)).toEqual(rows.slice(0, SNAPSHOT_ROW_COUNT));
     expect(selectShownInboxSummary(firstState)).toMatch(/^100\sopen/);
   });
 

@@ -1,6 +1,8 @@
+import { omit } from 'es-toolkit';
 import { call, delay, put, race, select } from 'typed-redux-saga';
 import { stateRestored } from '../../store/events';
 import type { RootState } from '../../store/rootReducer';
+import { selectHasChangedInboxPrefs } from '../../store/selectors/launchSnapshot';
 import type { StoredState } from '../../store/storedState';
 import { getServices, waitUntil } from '../effects';
 import type { StateSaver } from './createStateSaver';
@@ -24,7 +26,8 @@ export function* restoreTables(userId: string, names: TableName[]) {
   try {
     const { state, corruptEntries } = yield* call(loadTables, storage, userId, names);
     restored = state;
-    yield* put(stateRestored(state));
+    const hasChangedInboxPrefs = yield* select(selectHasChangedInboxPrefs);
+    yield* put(stateRestored(hasChangedInboxPrefs ? omit(state, ['inboxPrefs']) : state));
     if (corruptEntries.length > 0) {
       yield* put(READ_FAILURE_TOAST);
       yield* call(repairEntries, storage, corruptEntries);

@@ -1,9 +1,6 @@
 import { storedRecordSchemas, type StoredRecords } from '../../store/storedState';
+import { LAUNCH_SNAPSHOT_KEY } from './deviceKeys';
 import { TABLES, type TableName } from './tables';
-
-export const FORMAT_VERSION_KEY = 'formatVersion';
-export const SIGNED_IN_USER_KEY = 'signedInUserId';
-export const THEME_CHOICE_KEY = 'themeChoice';
 
 export function isRecordTable(name: TableName): name is keyof StoredRecords {
   return name in storedRecordSchemas;
@@ -11,7 +8,7 @@ export function isRecordTable(name: TableName): name is keyof StoredRecords {
 
 /** The key of a single-value table, and the prefix of every key of a record table. */
 export function getTableKey(userId: string, name: TableName): string {
-  return `users/${userId}/${name}/`;
+  return name === 'launchSnapshot' ? LAUNCH_SNAPSHOT_KEY : `users/${userId}/${name}/`;
 }
 
 /** Holds a copy of unreadable work, so that it can be recovered. */

@@ -4,6 +4,7 @@ import { queuedWriteSchema } from '../../../domain/queuedWrites';
 import { jsonValues, textValues } from '../../../test/fixtures/deviceStorage.json';
 import { launchDisconnectedApp } from '../../../test/support/disconnectedApp';
 import { NOW } from '../../../test/support/factories';
+import { storedValueSchemas } from '../../store/storedState';
 import { getRecordKey, isRecordTable } from './storageKeys';
 import { TABLE_NAMES, TABLES } from './tables';
 
@@ -13,7 +14,9 @@ import { TABLE_NAMES, TABLES } from './tables';
 const USER_ID = textValues.signedInUserId;
 
 const listEntries = tableName =>
-  Object.entries(jsonValues).filter(([key]) => key.startsWith(`users/${USER_ID}/${tableName}/`));
+  Object.entries(jsonValues).filter(
+    ([key]) => key === tableName || key.startsWith(`users/${USER_ID}/${tableName}/`),
+  );
 
 function readFixtureTable(tableName) {
   const values = listEntries(tableName).map(([, value]) => value);
@@ -27,6 +30,11 @@ const getKinds = writes => new Set(writes.map(write => write.kind));
 describe('the fixture', () => {
   test('has every table', () => {
     expect(TABLE_NAMES.filter(name => listEntries(name).length === 0)).toEqual([]);
+  });
+
+  test('has a launch snapshot that needs no default from its schema', () => {
+    const snapshot = readFixtureTable('launchSnapshot');
+    expect(storedValueSchemas.launchSnapshot.parse(snapshot)).toEqual(snapshot);
   });
 
   test('has every kind of queued write', () => {
@@ -73,11 +81,11 @@ describe('a launch on the fixture', () => {
     expect(state.toast.current).toBeNull();
   });
 
-  test('draws the stored inbox preview first', () => {
-    expect(firstScreenState.inboxPreview).toEqual(readFixtureTable('inboxPreview'));
+  test('draws the launch snapshot first', () => {
+    expect(firstScreenState.launchSnapshot).toEqual(readFixtureTable('launchSnapshot'));
   });
 
-  test.each(without(TABLE_NAMES, 'inboxPreview'))('restores every field of %s', tableName => {
+  test.each(without(TABLE_NAMES, 'launchSnapshot'))('restores every field of %s', tableName => {
     expect([TABLES[tableName].select(state)]).toMatchObject([readFixtureTable(tableName)]);
   });
 });

@@ -1,5 +1,5 @@
 import type { RootState } from '../../store/rootReducer';
-import { selectStoredInboxPreview } from '../../store/selectors/inboxPreview';
+import { selectNextLaunchSnapshot } from '../../store/selectors/launchSnapshot';
 import { selectStoredItemDetails, selectStoredThreads } from '../../store/selectors/storedPages';
 import type { StoredState } from '../../store/storedState';
 
@@ -25,8 +25,8 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
   inboxPrefs: { kind: 'work', select: state => state.inboxPrefs },
   outbox: { kind: 'work', select: state => state.outbox.entries },
 
-  inboxPreview: { kind: 'launchCache', select: selectStoredInboxPreview },
   lastSyncedAt: { kind: 'launchCache', select: state => state.connection.lastSyncedAt },
+  launchSnapshot: { kind: 'launchCache', select: selectNextLaunchSnapshot },
   organization: { kind: 'launchCache', select: state => state.directory.organization },
   pins: { kind: 'launchCache', select: state => state.pins },
   profile: { kind: 'launchCache', select: state => state.session.profile },

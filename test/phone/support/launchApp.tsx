@@ -3,7 +3,9 @@ import '@shopify/flash-list/jestSetup';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../../src/App';
 import { PhoneDatePicker } from '../../../src/native/PhoneDatePicker';
+import * as deferredViews from '../../../src/screens/deferred/views';
 import { signedIn } from '../../../src/store/slices/session';
+import { startLaunch } from '../../../src/sync/startLaunch';
 import { startSync } from '../../../src/sync/startSync';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { createFakeServer, USER } from './createFakeServer';
@@ -59,9 +61,13 @@ function createTestDevice() {
 
 /**
  * Renders the whole app with its real store, sagas, navigation and phone adapters. A console error
- * fails the test.
+ * fails the test. The app stays at its first frame until `deferredLoading` resolves.
  */
-export async function launchApp({ server = createFakeServer(), storedValues = new Map() } = {}) {
+export async function launchApp({
+  server = createFakeServer(),
+  storedValues = new Map(),
+  deferredLoading = Promise.resolve(),
+} = {}) {
   const { tray, ...trayEvents } = createTestTray();
   const services = {
     storage: createMemoryStorage(storedValues),
@@ -71,25 +77,29 @@ export async function launchApp({ server = createFakeServer(), storedValues = ne
     DatePicker: PhoneDatePicker,
     setPlatformColorScheme: jest.fn(),
   };
-  const sync = startSync(services, server.repositories);
-  rootTask = sync.rootTask;
-  render(<App services={services} store={sync.store} />);
+  const { store, snapshotRestoration } = startLaunch(services);
+  async function finishLaunch() {
+    await Promise.all([snapshotRestoration, deferredLoading]);
+    ({ rootTask } = startSync(services, server.repositories, store));
+    return deferredViews;
+  }
+  render(<App services={services} store={store} finishLaunch={finishLaunch} />);
   await finishAnimations();
 
   return {
     ...trayEvents,
     server,
-    store: sync.store,
+    store,
     async setForeground(isForeground) {
       const [reportForeground] = services.device.onForegroundChange.mock.lastCall;
       act(() => reportForeground(isForeground));
       await finishAnimations();
     },
     /** Ends the process, and launches the app again on the same storage. */
-    restart() {
+    restart(options = {}) {
       screen.unmount();
-      sync.rootTask.cancel();
-      return launchApp({ server, storedValues });
+      rootTask.cancel();
+      return launchApp({ server, storedValues, ...options });
     },
   };
 }

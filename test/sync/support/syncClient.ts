@@ -13,7 +13,7 @@ import type { AppDispatch } from '../../../src/store/createStore';
 import type { OutboxItem } from '../../../src/store/outboxEntry';
 import type { RootState } from '../../../src/store/rootReducer';
 import { selectIsLive } from '../../../src/store/selectors/device';
-import { selectIsRestoringCache } from '../../../src/store/selectors/inboxPreview';
+import { selectIsRestoringCache } from '../../../src/store/selectors/launchSnapshot';
 import { selectOutboxEntries } from '../../../src/store/selectors/outbox';
 import { signedIn } from '../../../src/store/slices/session';
 import { watchStarted, type WatchTopic } from '../../../src/store/slices/watches';

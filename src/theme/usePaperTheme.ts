@@ -1,24 +1,10 @@
-import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { memoize } from 'es-toolkit';
 import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
+import { useAppTheme } from './AppThemeProvider';
 import type { AppTheme } from './tokens';
 
-export function getNavigationTheme({ scheme, colors, tones }: AppTheme): NavigationTheme {
-  return {
-    dark: scheme === 'dark',
-    fonts: DefaultTheme.fonts,
-    colors: {
-      primary: tones.brand.text,
-      background: colors.page,
-      card: colors.card,
-      text: colors.text,
-      border: colors.line,
-      notification: tones.red.text,
-    },
-  };
-}
-
 /** Both schemes extend the default theme: importing `MD3DarkTheme` bundles all of Paper. */
-export function getPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
+function createPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
   return {
     ...DefaultPaperTheme,
     dark: scheme === 'dark',
@@ -45,4 +31,11 @@ export function getPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
       backdrop: colors.backdrop,
     },
   };
+}
+
+const getPaperTheme = memoize(createPaperTheme);
+
+/** The `theme` prop of a Paper component. A provider would load Paper before the first frame. */
+export function usePaperTheme(): MD3Theme {
+  return getPaperTheme(useAppTheme());
 }

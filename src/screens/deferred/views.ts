@@ -1,0 +1,26 @@
+/** Every view that the first frame does not need. Other code reaches them through `deferView`. */
+export { AppOverlays } from '../../navigation/AppOverlays';
+export { AuthStack } from '../auth/AuthStack';
+export { ChatsScreen } from '../chats/ChatsScreen';
+export { DashboardsScreen } from '../dashboards/DashboardsScreen';
+export { FilterSheet } from '../inbox/FilterSheet';
+export { SegmentList } from '../inbox/SegmentList';
+export { ItemLinkScreen } from '../item/ItemLinkScreen';
+export { ItemScreen } from '../item/ItemScreen';
+export { ItemFormScreen } from '../itemForm/ItemFormScreen';
+export { ItemListScreen } from '../itemList/ItemListScreen';
+export { LaunchScreen } from '../launch/LaunchScreen';
+export { InviteScreen } from '../members/InviteScreen';
+export { MembersScreen } from '../members/MembersScreen';
+export { MoreScreen } from '../more/MoreScreen';
+export { NotificationsScreen } from '../notifications/NotificationsScreen';
+export { OnboardingScreen } from '../onboarding/OnboardingScreen';
+export { OutboxScreen } from '../outbox/OutboxScreen';
+export { ProjectFormScreen } from '../projects/ProjectFormScreen';
+export { ProjectMembersScreen } from '../projects/ProjectMembersScreen';
+export { ProjectScreen } from '../projects/ProjectScreen';
+export { ProjectsScreen } from '../projects/ProjectsScreen';
+export { WorkflowScreen } from '../projects/WorkflowScreen';
+export { SearchScreen } from '../search/SearchScreen';
+export { SettingsScreen } from '../settings/SettingsScreen';
+export { MyWeekScreen } from '../time/MyWeekScreen';
