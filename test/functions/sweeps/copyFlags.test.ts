@@ -44,6 +44,13 @@ describe('archiving a project', () => {
     expect(hoursByDay.filter(({ hours }) => hours > 0)).toEqual([]);
   });
 
+  test("takes it off the organization's dashboard while the trigger runs", async () => {
+    await setArchived(true);
+    const [dashboard] = await Promise.all([getDashboard(), runPendingSweeps()]);
+
+    expect(dashboard.openCount).toBe(0);
+  });
+
   test('leaves its own dashboard unchanged', async () => {
     const expectedDashboard = await getDashboard(team.project.id);
     await setArchived(true);
