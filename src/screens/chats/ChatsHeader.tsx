@@ -23,7 +23,7 @@ export function ChatsHeader({
   const styles = useStyles();
   const unreadCount = useAppSelector(selectUnreadConversationCount);
   const isLoaded = useAppSelector(selectAreConversationsLoaded);
-  const emptySubtitle = isLoaded ? 'Nothing unread' : 'Not synced yet';
+  const emptySubtitle = isLoaded ? 'Nothing unread' : 'Not loaded yet';
   const isSearching = searchText !== null;
   return (
     <>

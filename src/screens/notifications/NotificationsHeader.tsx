@@ -18,7 +18,7 @@ export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHea
   const dispatch = useAppDispatch();
   const unreadCount = useAppSelector(selectUnreadNotificationCount);
   const hasSynced = useAppSelector(selectHasSyncedNotifications);
-  const emptySubtitle = hasSynced ? 'Nothing unread' : 'Not synced yet';
+  const emptySubtitle = hasSynced ? 'Nothing unread' : 'Not loaded yet';
   return (
     <>
       <TitleHeader

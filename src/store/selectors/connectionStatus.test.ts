@@ -1,5 +1,5 @@
 import { AppError, toFailure } from '../../../domain/errors';
-import { createItem } from '../../../test/support/factories';
+import { createItem, NOW } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
 import { createOutboxEntry } from '../outboxEntry';
 import { coalescedWritesQueued } from '../slices/coalescedWrites';
@@ -40,4 +40,10 @@ test('a preference that is changed offline is shown as waiting', () => {
   store.dispatch(networkChanged(false));
   store.dispatch(coalescedWritesQueued([{ kind: 'displayName', value: 'Leo' }]));
   expect(selectConnectionStatus(store.getState()).message).toBe('Offline · Changes waiting');
+});
+
+test('an unfinished first sync has no sync time', () => {
+  const store = createInboxStore([], { assignedIds: null, lastSyncedAt: NOW });
+  store.dispatch(networkChanged(false));
+  expect(selectConnectionStatus(store.getState()).message).toBe('Offline');
 });

@@ -3,6 +3,8 @@ import { compact } from 'es-toolkit';
 import { formatRecentTime } from '../../../domain/timeText';
 import type { RootState } from '../rootReducer';
 import { selectIsOnline, selectToday } from './device';
+import { selectIsInboxLoaded } from './inbox';
+import { selectIsRestoringCache } from './launchSnapshot';
 import { selectOutboxCounts } from './outbox';
 
 export interface ConnectionStatus {
@@ -15,11 +17,17 @@ export const selectHasWaitingPreferences = (state: RootState) =>
   !selectIsOnline(state) &&
   Object.values(state.coalescedWrites).some(write => write.kind !== 'pushToken');
 
+/** `lastSyncedAt` is set as soon as the server answers, which is before the first sync ends. */
+const selectLastSyncedAt = (state: RootState) =>
+  selectIsRestoringCache(state) || selectIsInboxLoaded(state)
+    ? state.connection.lastSyncedAt
+    : null;
+
 /** Null while all is well. Online, a write on its first attempt is not worth a mention. */
 export const selectConnectionStatus = createSelector(
   [
     selectIsOnline,
-    (state: RootState) => state.connection.lastSyncedAt,
+    selectLastSyncedAt,
     selectToday,
     (state: RootState) => state.launchSnapshot?.outboxCounts ?? selectOutboxCounts(state),
     selectHasWaitingPreferences,
