@@ -24,6 +24,11 @@ body,
   scrollbar-width: none;
 }
 
+/* As in Yoga, so that a chart can draw the points at zero below its axis. */
+svg {
+  flex-shrink: 0;
+}
+
 input,
 textarea {
   outline: none;
