@@ -28,7 +28,13 @@ export function HeroScreen({ icon, title, subtitle, onBack, children }: HeroScre
       <View style={styles.hero}>
         {!icon && <AppLogo />}
         {icon && !isNarrow && <IconCircle icon={icon} size={64} />}
-        <AppText role="heading" variant="screenTitle" align="center" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="screenTitle"
+          maxFontSizeMultiplier={1.5}
+          align="center"
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="small" color="faint" align="center" style={styles.subtitle}>

@@ -22,8 +22,8 @@ interface AutoGrowInputProps extends Omit<BaseInputProps, 'style' | 'multiline'>
 }
 
 /**
- * A multiline input as tall as its text. An invisible copy of `value` sets the height, so the
- * input also resizes when `value` is restored or cleared by code.
+ * A multiline input as tall as its text. An invisible copy of the text or placeholder sets the
+ * height, so the input also resizes when `value` is restored or cleared by code.
  */
 export function AutoGrowInput({
   minLines = 1,
@@ -44,7 +44,7 @@ export function AutoGrowInput({
         style={[styles.sizer, { minHeight: getHeight(minLines), maxHeight: getHeight(maxLines) }]}
       >
         <Text textBreakStrategy="simple" style={styles.text}>
-          {inputProps.value + ZERO_WIDTH_SPACE}
+          {inputProps.value === '' ? inputProps.placeholder : inputProps.value + ZERO_WIDTH_SPACE}
         </Text>
       </View>
       <BaseInput

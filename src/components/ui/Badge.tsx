@@ -16,7 +16,13 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }, style]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="metaStrong" color={tone} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="metaStrong"
+        color={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

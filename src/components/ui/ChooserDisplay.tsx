@@ -55,6 +55,7 @@ export function ChooserDisplay({
               variant={TEXT_VARIANTS[appearance]}
               color={isPlaceholder ? 'faint' : 'text'}
               numberOfLines={appearance === 'pill' ? 1 : 2}
+              maxFontSizeMultiplier={appearance === 'pill' ? 1.4 : undefined}
               style={styles.text}
             >
               {text}

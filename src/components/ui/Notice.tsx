@@ -6,6 +6,9 @@ import { Icon, type IconName } from './Icon';
 import type { LabelledAction } from './types';
 import { useAnnouncement } from './useAnnouncement';
 
+/** A notice in a footer does not scroll, and must leave room for the button under it. */
+const MAX_FONT_SCALE = 1.5;
+
 const KINDS = {
   info: { tone: 'blue', defaultIcon: 'information-circle' },
   success: { tone: 'brand', defaultIcon: 'checkmark-circle' },
@@ -38,11 +41,11 @@ export function Notice({ kind = 'info', title, message, icon, action, style }: N
         <Icon name={icon ?? defaultIcon} color={tone} />
         <View style={styles.texts}>
           {!!title && (
-            <AppText variant="smallStrong" color={tone}>
+            <AppText variant="smallStrong" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </AppText>
           )}
-          <AppText variant="small" color={tone}>
+          <AppText variant="small" color={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {message}
           </AppText>
         </View>

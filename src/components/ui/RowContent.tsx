@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 export interface RowContentProps {
   title: string;
@@ -26,6 +27,7 @@ export function RowContent({
   isDisabled,
 }: RowContentProps) {
   const styles = useRowStyles();
+  const isStacked = useIsStackedLayout();
   const dimmedStyle = isDisabled && styles.dimmed;
   return (
     <>
@@ -33,8 +35,8 @@ export function RowContent({
       {icon && (
         <Icon name={icon} size={22} color={isDanger ? 'red' : 'secondary'} style={dimmedStyle} />
       )}
-      <View style={styles.texts}>
-        <View style={styles.titles}>
+      <View style={[styles.texts, !isStacked && styles.columns]}>
+        <View style={!isStacked && styles.titles}>
           <AppText
             variant="bodyMedium"
             color={isDanger ? 'red' : 'text'}
@@ -53,10 +55,10 @@ export function RowContent({
           <AppText
             variant="small"
             color="faint"
-            align="right"
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}
-            style={styles.value}
+            align={isStacked ? undefined : 'right'}
+            style={!isStacked && styles.value}
           >
             {value}
           </AppText>
@@ -78,7 +80,8 @@ export const useRowStyles = createThemedStyles(({ opacity, spacing }) => ({
     opacity: 1,
   },
   dimmed: { opacity: opacity.disabled },
-  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
   value: { maxWidth: '45%' },
 }));

@@ -23,6 +23,7 @@ export function SearchField({ label, isBusy, style, ...inputProps }: SearchField
         <Icon name="search-outline" color="faint" />
       )}
       <BaseInput
+        maxFontSizeMultiplier={1.5}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -31,6 +31,7 @@ export function SectionHeader({
       variant="capitals"
       color="faint"
       numberOfLines={2}
+      maxFontSizeMultiplier={1.5}
       style={styles.title}
     >
       {count === undefined ? title : `${title} · ${count}`}

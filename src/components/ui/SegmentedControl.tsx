@@ -33,10 +33,15 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, option.label.includes(' ') && styles.wrappingSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <AppText variant="smallMedium" color={isSelected ? 'text' : 'faint'} align="center">
+              <AppText
+                variant="smallMedium"
+                color={isSelected ? 'text' : 'faint'}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </AppText>
             </View>
@@ -50,18 +55,18 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radii.control + THUMB_INSET,
     backgroundColor: colors.recessed,
   },
   segment: {
     flexGrow: 1,
-    justifyContent: 'center',
     minWidth: '27%',
-    maxWidth: '100%',
     padding: THUMB_INSET,
   },
+  // Only a label of several words can wrap without breaking a word.
+  wrappingSegment: { flexShrink: 1 },
   thumb: {
+    flexGrow: 1,
     minHeight: sizes.touchTarget - 2 * THUMB_INSET,
     justifyContent: 'center',
     padding: spacing.xs,

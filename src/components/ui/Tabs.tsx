@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
 import type { SelectOption } from './types';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 /** How much of the previous tab stays in view beside the selected one. */
 const SCROLL_MARGIN = 48;
@@ -27,6 +28,7 @@ interface TabsProps<Value extends string> {
 export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const isStacked = useIsStackedLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
   const selectedOffset = offsetsByValue[value] ?? 0;
@@ -48,7 +50,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
       style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
-      <View role="tablist" aria-label={label} style={styles.list}>
+      <View role="tablist" aria-label={label} style={[styles.list, isStacked && styles.spacedList]}>
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -64,7 +66,11 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
               style={styles.tab}
             >
               <View style={[styles.tabContent, isSelected && styles.selectedContent]}>
-                <AppText variant="smallMedium" color={isSelected ? 'brand' : 'faint'}>
+                <AppText
+                  variant="smallMedium"
+                  color={isSelected ? 'brand' : 'faint'}
+                  maxFontSizeMultiplier={1.4}
+                >
                   {option.label}
                 </AppText>
                 <CountBadge count={option.badge ?? 0} />
@@ -81,6 +87,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing, tones }) => ({
   scrollView: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
   scrollContent: { flexGrow: 1 },
   list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: spacing.xs },
+  spacedList: { gap: spacing.md },
   tab: { flexGrow: 1, alignItems: 'center' },
   tabContent: {
     minHeight: sizes.touchTarget,

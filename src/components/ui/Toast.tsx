@@ -11,6 +11,8 @@ import type { LabelledAction } from './types';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface ToastProps {
   title?: string;
   /** Text, or text with nested spans. */
@@ -46,7 +48,7 @@ export function Toast({
         {icon && !isNarrow && <IconCircle icon={icon} tone={tone} size={title ? 40 : 32} />}
         <View style={styles.texts}>
           {!!title && (
-            <AppText variant="smallStrong" numberOfLines={2}>
+            <AppText variant="smallStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {title}
             </AppText>
           )}
@@ -54,11 +56,17 @@ export function Toast({
             variant={title ? 'small' : 'smallMedium'}
             color={title ? 'secondary' : 'text'}
             numberOfLines={title ? titledLineCount : undefined}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {message}
           </AppText>
           {!!detail && (
-            <AppText variant="caption" color="faint" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="faint"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {detail}
             </AppText>
           )}
@@ -86,6 +94,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
   },

@@ -53,3 +53,4 @@ export type { LabelledAction, SelectOption } from './types';
 export type { ContentColor } from './useContentColor';
 export { useIsKeyboardVisible } from './useIsKeyboardVisible';
 export { useIsNarrowLayout } from './useIsNarrowLayout';
+export { useIsStackedLayout } from './useIsStackedLayout';

@@ -5,7 +5,7 @@ import { DELETED_MESSAGE_TEXT } from '../../../domain/messageText';
 import { getFirstName } from '../../../domain/people';
 import { formatRecentTime } from '../../../domain/timeText';
 import { ItemLabel } from '../../components/ItemLabel';
-import { AppText, Avatar, Card, Icon, TextSpan } from '../../components/ui';
+import { AppText, Avatar, Card, Icon, TextSpan, useIsStackedLayout } from '../../components/ui';
 import { UnreadChatBadge } from '../../components/UnreadChatBadge';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Conversation } from '../../store/selectors/conversations';
@@ -44,6 +44,7 @@ export const ConversationCard = memo(function ConversationCardContent({
 }: ConversationCardProps) {
   const styles = useStyles();
   const { item, lastMessage, unread, isMuted } = conversation;
+  const isStacked = useIsStackedLayout();
   const today = useAppSelector(selectToday);
   const userId = useAppSelector(selectUserId);
   const authorId = lastMessage?.authorId ?? userId;
@@ -59,18 +60,18 @@ export const ConversationCard = memo(function ConversationCardContent({
       onLongPress={openMenu}
       style={styles.card}
     >
-      <Avatar id={authorId} name={authorName} />
+      {!isStacked && <Avatar id={authorId} name={authorName} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText
             variant={unread ? 'bodyStrong' : 'bodyMedium'}
-            numberOfLines={1}
+            numberOfLines={isStacked ? 3 : 1}
             style={styles.text}
           >
             <ItemLabel itemKey={item.key} title={item.title} />
           </AppText>
           {lastMessage && (
-            <AppText variant="meta" color="faint">
+            <AppText variant="meta" color="faint" maxFontSizeMultiplier={1.4}>
               {formatRecentTime(lastMessage.sentAt, today)}
             </AppText>
           )}
@@ -79,7 +80,7 @@ export const ConversationCard = memo(function ConversationCardContent({
           <AppText
             variant="small"
             color={unread ? 'secondary' : 'faint'}
-            numberOfLines={1}
+            numberOfLines={isStacked ? 2 : 1}
             style={styles.text}
           >
             <TextSpan color={preview.tone}>{preview.prefix}:</TextSpan> {preview.text}

@@ -15,7 +15,7 @@ export function ProfileCard({ onPress }: { onPress(): void }) {
     <Card stripe="brand" stripeEdge="top" style={styles.card} onPress={onPress}>
       <Avatar id={id} name={displayName} size="large" />
       <View style={styles.texts}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant="title" maxFontSizeMultiplier={1.5} numberOfLines={2}>
           {displayName}
         </AppText>
         <AppText variant="small" color="faint" numberOfLines={1}>

@@ -6,7 +6,7 @@ import { createNotificationEvent } from '../../../domain/alerts/alertEvents';
 import type { ItemNotification } from '../../../domain/models';
 import { ItemLabel } from '../../components/ItemLabel';
 import { NOTIFICATION_APPEARANCES } from '../../components/notificationAppearance';
-import { AppText, Card, IconCircle } from '../../components/ui';
+import { AppText, Card, IconCircle, useIsStackedLayout } from '../../components/ui';
 import { createThemedStyles } from '../../theme';
 
 interface NotificationCardProps extends ComponentProps<typeof Card> {
@@ -16,6 +16,7 @@ interface NotificationCardProps extends ComponentProps<typeof Card> {
 
 export function NotificationCard({ notification, timeText, ...cardProps }: NotificationCardProps) {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const { itemKey, itemTitle, read: isRead } = notification;
   const { kind, headline, detail } = describeEvent(createNotificationEvent(notification));
   const labelParts = [!isRead && 'Unread', headline, `${itemKey} ${itemTitle}`, detail, timeText];
@@ -27,24 +28,24 @@ export function NotificationCard({ notification, timeText, ...cardProps }: Notif
       variant={isRead ? 'outlined' : 'filled'}
       style={styles.card}
     >
-      <IconCircle {...NOTIFICATION_APPEARANCES[kind]} />
+      {!isStacked && <IconCircle {...NOTIFICATION_APPEARANCES[kind]} />}
       <View style={styles.lines}>
         <View style={styles.firstLine}>
           <AppText
             variant={isRead ? 'smallMedium' : 'smallStrong'}
-            numberOfLines={2}
+            numberOfLines={isStacked ? 3 : 2}
             style={styles.headline}
           >
             {headline}
           </AppText>
           <View style={styles.status}>
-            <AppText variant="meta" color="faint">
+            <AppText variant="meta" color="faint" maxFontSizeMultiplier={1.4}>
               {timeText}
             </AppText>
             {!isRead && <View style={styles.unreadDot} />}
           </View>
         </View>
-        <AppText variant="small" color="secondary" numberOfLines={1}>
+        <AppText variant="small" color="secondary" numberOfLines={isStacked ? 2 : 1}>
           <ItemLabel itemKey={itemKey} title={itemTitle} />
         </AppText>
         {detail !== '' && (

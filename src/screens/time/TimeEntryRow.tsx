@@ -4,7 +4,7 @@ import { formatHours } from '../../../domain/hours';
 import { getEntryLockError } from '../../../domain/timeEntries';
 import { IconLabel } from '../../components/IconLabel';
 import type { ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { AppText, Icon, Touchable } from '../../components/ui';
+import { AppText, Icon, Touchable, useIsStackedLayout } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsOnline, selectToday, selectWeekStart } from '../../store/selectors/device';
@@ -34,6 +34,7 @@ function selectIsEditable(state: RootState, row: TimeRow): boolean {
 /** A time entry with its delivery status. Pressing an editable one opens it in the time sheet. */
 export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryRowProps) {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   const isOnline = useAppSelector(selectIsOnline);
   const isEditable = useAppSelector(state => selectIsEditable(state, row));
   const { outboxEntry } = row;
@@ -44,9 +45,18 @@ export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryR
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="smallMedium" numberOfLines={2}>
-          {title}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="smallMedium" numberOfLines={isStacked ? 3 : 2} style={styles.title}>
+            {title}
+          </AppText>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={1.4}
+            style={isRefusedRow(row) && styles.uncounted}
+          >
+            {formatHours(row.hours)}
+          </AppText>
+        </View>
         {!!row.note && (
           <AppText variant="caption" color="secondary">
             {row.note}
@@ -56,9 +66,6 @@ export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryR
           <IconLabel icon="time-outline" label="Waiting to send" color="faint" />
         )}
       </View>
-      <AppText variant="bodyStrong" style={isRefusedRow(row) && styles.uncounted}>
-        {formatHours(row.hours)}
-      </AppText>
       <View style={styles.editMark}>
         {isEditable && <Icon name="create-outline" size={16} color="faint" />}
       </View>
@@ -89,6 +96,8 @@ export function TimeEntryRow({ row, title, leading, onRequestSheet }: TimeEntryR
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
+  title: { flex: 1 },
   uncounted: { color: colors.faint, textDecorationLine: 'line-through' },
   // Reserved in every row, so that the hours line up.
   editMark: { width: 16, paddingTop: 2 },

@@ -5,7 +5,7 @@ import { PRIORITY_LABELS } from '../../../../domain/labels';
 import { PRIORITIES, type Project, type WorkItem } from '../../../../domain/models';
 import { PRIORITY_APPEARANCE } from '../../../components/itemAppearance';
 import { StateBadge } from '../../../components/StateBadge';
-import { AppText, Chooser, Icon } from '../../../components/ui';
+import { AppText, Chooser, Icon, useIsStackedLayout } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
 import { toastShown } from '../../../store/slices/toast';
@@ -26,6 +26,7 @@ interface FieldTilesProps {
 export function FieldTiles({ item, project, onReject }: FieldTilesProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const isStacked = useIsStackedLayout();
   const editBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'edit'));
   const rejectBlocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'reject'));
   /** The item's version when the open chooser was opened. */
@@ -52,12 +53,13 @@ export function FieldTiles({ item, project, onReject }: FieldTilesProps) {
     onOpen: () => {
       seenVersionRef.current = item.version;
     },
-    style: styles.tile,
+    style: !isStacked && styles.tile,
   };
+  const pairStyle = [styles.pair, !isStacked && styles.row];
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={pairStyle}>
         <Chooser
           {...tileProps}
           appearance="tile"
@@ -82,7 +84,7 @@ export function FieldTiles({ item, project, onReject }: FieldTilesProps) {
           </AppText>
         </Chooser>
       </View>
-      <View style={styles.row}>
+      <View style={pairStyle}>
         <DueDateTile {...tileProps} item={item} onEdit={saveEdit} />
         <EstimateTile {...tileProps} item={item} onEdit={saveEdit} />
       </View>
@@ -91,7 +93,8 @@ export function FieldTiles({ item, project, onReject }: FieldTilesProps) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  pair: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   tile: { flex: 1 },
   text: { flexShrink: 1 },
 }));
