@@ -1,22 +1,50 @@
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, DarkThemeScope } from '../theme';
+import { MessageDockContext } from './MessageDock';
 
-/** Clears the tab bar, an item's action bar and the chat composer. */
+/** Clears the tab bar, an item's action bar and a form's button. */
 const BOTTOM_BAR_CLEARANCE = 76;
 
-/** The layer above every screen that holds the alert banner and the toast. */
+function MessageStack({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.stack, style]}>
+      <DarkThemeScope>{children}</DarkThemeScope>
+    </View>
+  );
+}
+
+/** The layer above every screen that holds the alert banner and the toast, unless they are docked. */
 export function FloatingMessages({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_BAR_CLEARANCE;
+  const { isDocked, setMessages } = useContext(MessageDockContext);
+  useEffect(() => setMessages(children), [children, setMessages]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={[styles.stack, { marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
-        <DarkThemeScope>{children}</DarkThemeScope>
-      </View>
+      {!isDocked && <MessageStack style={{ marginBottom }}>{children}</MessageStack>}
     </KeyboardAvoidingView>
   );
+}
+
+/** While its screen is focused, the banner and the toast are laid out here and so cover nothing. */
+export function DockedMessages() {
+  const { messages, addToDockCount } = useContext(MessageDockContext);
+  const isFocused = useIsFocused();
+
+  useLayoutEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    addToDockCount(1);
+    return () => addToDockCount(-1);
+  }, [addToDockCount, isFocused]);
+
+  return isFocused && <MessageStack>{messages}</MessageStack>;
 }
 
 const useStyles = createThemedStyles(({ sizes, spacing }) => ({
@@ -24,7 +52,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   stack: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },

@@ -1,5 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { MessageDockProvider } from '../components/MessageDock';
 import { useAppSelector } from '../hooks/useStore';
 import { deferView } from '../screens/deferred/deferView';
 import type { RootState } from '../store/rootReducer';
@@ -38,8 +39,10 @@ export function AppNavigator() {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <RootComponent />
-      <AppOverlays containerRef={containerRef} canNavigate={RootComponent === MainStack} />
+      <MessageDockProvider>
+        <RootComponent />
+        <AppOverlays containerRef={containerRef} canNavigate={RootComponent === MainStack} />
+      </MessageDockProvider>
     </NavigationContainer>
   );
 }

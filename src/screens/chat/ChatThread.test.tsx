@@ -1,6 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { Provider } from 'react-redux';
 import { finishAnimations, renderWithTheme } from '../../../test/phone/support/renderWithTheme';
@@ -13,12 +13,16 @@ import {
   NOW,
 } from '../../../test/support/factories';
 import { createFakeChatServer } from '../../../test/support/fakeChatServer';
+import { FloatingMessages } from '../../components/FloatingMessages';
+import { MessageDockProvider } from '../../components/MessageDock';
+import { ToastHost } from '../../components/ToastHost';
 import { ServicesContext } from '../../hooks/useServices';
 import { selectOutboxEntries } from '../../store/selectors/outbox';
 import { selectUnreadChat } from '../../store/selectors/unreadChat';
 import { foregroundChanged } from '../../store/slices/device';
 import { projectsReceived, usersReceived } from '../../store/slices/directory';
 import { writePostponed, writeRefused } from '../../store/slices/outbox';
+import { toastShown } from '../../store/slices/toast';
 import { listenToOpenItems } from '../../sync/listeners/itemListeners';
 import { queueWrite } from '../../usecases/queueWrite';
 import { ChatThread } from './ChatThread';
@@ -35,7 +39,12 @@ async function renderThread(messages = []) {
     <ServicesContext value={{}}>
       <Provider store={store}>
         <NavigationContainer>
-          <ChatThread item={ITEM} />
+          <MessageDockProvider>
+            <ChatThread item={ITEM} />
+            <FloatingMessages>
+              <ToastHost onOpen={jest.fn()} />
+            </FloatingMessages>
+          </MessageDockProvider>
         </NavigationContainer>
       </Provider>
     </ServicesContext>,
@@ -222,4 +231,12 @@ test('an archived project shows the reason instead of the composer', async () =>
   await renderThread();
   expect(screen.getByText(/archived/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('a toast takes room in the thread instead of floating over it', async () => {
+  await renderThread(createMessages(1, 2));
+  dispatchAction(toastShown({ message: 'Copied' }));
+
+  expect(screen.getAllByText('Copied')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(ChatThread)).getByText('Copied')).toBeOnTheScreen();
 });

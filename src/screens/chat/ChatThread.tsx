@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
+import { DockedMessages } from '../../components/FloatingMessages';
 import { Notice, StickyFooter } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
@@ -28,6 +29,7 @@ export function ChatThread({ item }: { item: WorkItem }) {
       ) : (
         <EmptyThread item={item} canWrite={writeBlocker === null} />
       )}
+      <DockedMessages />
       {writeBlocker === null ? (
         <Composer ref={composerRef} item={item} onSent={() => listRef.current?.scrollToEnd()} />
       ) : (
