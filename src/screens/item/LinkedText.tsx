@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, TextSpan } from '../../components/ui';
 import { useMessageSpans } from '../../hooks/useMessageSpans';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -18,7 +19,13 @@ export function LinkedText({ children, ...textProps }: LinkedTextProps) {
     <AppText selectable={!textProps.numberOfLines} {...textProps}>
       {spans.map((span, index) =>
         span.kind === 'url' || span.kind === 'itemKey' ? (
-          <TextSpan key={index} role="link" color="brand" isBold onPress={() => openLink(span)}>
+          <TextSpan
+            key={index}
+            role="link"
+            color="brand"
+            style={styles.link}
+            onPress={() => openLink(span)}
+          >
             {span.text}
           </TextSpan>
         ) : (
@@ -28,3 +35,5 @@ export function LinkedText({ children, ...textProps }: LinkedTextProps) {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

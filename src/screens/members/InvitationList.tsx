@@ -25,6 +25,17 @@ import { OperationMenu } from './OperationMenu';
 const PENDING = { icon: 'mail-outline', tone: 'amber' } as const;
 const EXPIRED = { icon: 'alert-circle-outline', tone: 'red' } as const;
 
+const NO_INVITATIONS = {
+  icon: 'mail-outline',
+  title: 'No pending invitations',
+  message: 'People you invite are listed here until they join.',
+} as const;
+const NO_MATCHES = {
+  icon: 'search-outline',
+  tone: 'neutral',
+  title: 'No invitation matches',
+} as const;
+
 interface InvitationListProps {
   searchText: string;
   onChangePageSize(pageSize: number): void;
@@ -68,9 +79,7 @@ export function InvitationList({ searchText, onChangePageSize }: InvitationListP
     <>
       {matches.length === 0 ? (
         <EmptyState
-          icon="mail-outline"
-          title={invitations.length === 0 ? 'No pending invitations' : 'No invitation matches'}
-          message="People you invite are listed here until they join."
+          {...(invitations.length === 0 ? NO_INVITATIONS : NO_MATCHES)}
           action={{ label: 'Invite people', onPress: () => navigation.navigate('Invite') }}
         />
       ) : (

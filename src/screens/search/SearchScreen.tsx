@@ -28,7 +28,12 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>) {
     const lengthError =
       text.length > LIMITS.searchQueryLength && searchQueryField.safeParse(text).error?.issues[0];
     return lengthError ? (
-      <EmptyState icon="cut-outline" title="Shorten your search" message={lengthError.message} />
+      <EmptyState
+        icon="cut-outline"
+        tone="neutral"
+        title="Shorten your search"
+        message={lengthError.message}
+      />
     ) : (
       <RecentItems />
     );

@@ -31,22 +31,25 @@ export function AddMembersSheet({
     }
   };
 
+  const hasEveryone = hasAllMembers && candidates.length === 0;
   return (
     <Sheet
       {...sheetControls}
       title="Add members"
       subtitle={project.name}
       footer={
-        <SubmitControls
-          label={userIds.length === 0 ? 'Add' : `Add ${countText}`}
-          isBusy={isBusy}
-          isDisabled={userIds.length === 0}
-          failure={failure}
-          onSubmit={addMembers}
-        />
+        (!hasEveryone || userIds.length > 0) && (
+          <SubmitControls
+            label={userIds.length === 0 ? 'Add' : `Add ${countText}`}
+            isBusy={isBusy}
+            isDisabled={userIds.length === 0}
+            failure={failure}
+            onSubmit={addMembers}
+          />
+        )
       }
     >
-      {hasAllMembers && candidates.length === 0 ? (
+      {hasEveryone ? (
         <Notice message="Everyone is already in this project. An admin can invite more people under More, Members." />
       ) : (
         <MemberPicker

@@ -92,6 +92,7 @@ export function StateSheet({
         control={form.control}
         name="name"
         label="State name"
+        placeholder="For example In Review"
         limit={LIMITS.stateNameLength}
         autoFocus={isNew}
         autoCapitalize="words"
