@@ -14,18 +14,21 @@ export interface Week {
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 
+/** `Date.parse` reads a day as midnight UTC, many times faster than moment's own parser. */
+const parseDay = (day: CalendarDay) => moment.utc(Date.parse(day));
+
 export function addDays(day: CalendarDay, dayCount: number): CalendarDay {
-  return moment.utc(day).add(dayCount, 'days').format(DAY_FORMAT);
+  return parseDay(day).add(dayCount, 'days').format(DAY_FORMAT);
 }
 
 /** Positive when `laterDay` follows `earlierDay`. */
 export function countDaysBetween(earlierDay: CalendarDay, laterDay: CalendarDay): number {
-  return moment.utc(laterDay).diff(moment.utc(earlierDay), 'days');
+  return parseDay(laterDay).diff(parseDay(earlierDay), 'days');
 }
 
 /** Formats `day` with a moment format string. */
 export function formatDay(day: CalendarDay, format: string): string {
-  return moment.utc(day).format(format);
+  return parseDay(day).format(format);
 }
 
 /** The day of `epochMs` in the time zone of this device. */
@@ -55,7 +58,7 @@ export function isTimeZone(timeZone: string): boolean {
 /** The week that contains `day`. */
 export function getWeek(day: CalendarDay, weekStart: WeekStart): Week {
   const firstWeekday = weekStart === 'mon' ? 1 : 0;
-  const firstDay = addDays(day, -((moment.utc(day).day() - firstWeekday + 7) % 7));
+  const firstDay = addDays(day, -((parseDay(day).day() - firstWeekday + 7) % 7));
   return {
     firstDay,
     lastDay: addDays(firstDay, 6),

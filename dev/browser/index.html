@@ -5,7 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Intray</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="/page.css" />
+    <style>
+      @import './page.css';
+    </style>
   </head>
   <body>
     <main id="root"></main>

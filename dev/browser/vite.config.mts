@@ -6,6 +6,9 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 const APP_MODULE_PATH = /^(?!.*node_modules).*\/(components\/ui|theme|domain\/models)\//;
 
+const NAMESPACE_IMPORTER_PATH =
+  /node_modules\/(.*gifted-charts.*|react-native-(gesture-handler|modal|paper|svg))\//;
+
 /** These libraries publish Flow or JSX in `.js` files. */
 const untranspiledLibraries: Rolldown.Plugin = {
   name: 'untranspiled-libraries',
@@ -39,20 +42,25 @@ const treeshake = {
 };
 
 /**
- * The chart library calls `require('react-native')`, which needs every export. Its own instance of
- * the index file keeps those exports out of the first chunk, as React Native's lazy getters do.
+ * Some libraries import React Native as one object, which needs every export. A separate instance
+ * of the index file keeps those exports out of the first chunk, as React Native's lazy getters do.
  */
-const separateRequiredIndex: Rolldown.Plugin = {
-  name: 'separate-required-index',
+const separateNamespaceIndex: Rolldown.Plugin = {
+  name: 'separate-namespace-index',
   resolveId: {
     order: 'pre',
     filter: { id: /^react-native(-web)?$/ },
-    async handler(source, importer, { kind }) {
-      const index = kind === 'require-call' && (await this.resolve(source, importer));
-      return index ? { ...index, id: `${index.id}?required` } : null;
+    async handler(source, importer = '') {
+      const index =
+        NAMESPACE_IMPORTER_PATH.test(importer) && (await this.resolve(source, importer));
+      return index ? { ...index, id: `${index.id}?namespace` } : null;
     },
   },
 };
+
+/** The icon library requires all of React Native in a `try`, for an export that 0.86 lacks too. */
+const isAssetRegistryProbe = (source: string, importer = '') =>
+  source === 'react-native' && importer.endsWith('dynamicLoading/asset-registry.js');
 
 export default defineConfig(({ mode }) => ({
   logLevel: 'warn',
@@ -65,7 +73,8 @@ export default defineConfig(({ mode }) => ({
   build: {
     rolldownOptions: {
       ...rolldownOptions,
-      plugins: [untranspiledLibraries, separateRequiredIndex],
+      plugins: [untranspiledLibraries, separateNamespaceIndex],
+      external: isAssetRegistryProbe,
       treeshake,
     },
     chunkSizeWarningLimit: Infinity,

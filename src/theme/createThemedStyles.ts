@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { useAppTheme } from './AppThemeProvider';
 import type { AppTheme } from './tokens';
 
@@ -11,5 +11,18 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 
   return function useStyles() {
     return getStyles(useAppTheme());
+  };
+}
+
+/** Returns a hook for one style out of many, such as a tone's. Each is built at its first use. */
+export function createKeyedStyle<Key, Style extends TextStyle>(
+  buildStyle: (theme: AppTheme, key: Key) => Style,
+): (key: Key) => Style {
+  const getStyleFactory = memoize((theme: AppTheme) =>
+    memoize((key: Key) => StyleSheet.create({ style: buildStyle(theme, key) }).style),
+  );
+
+  return function useKeyedStyle(key) {
+    return getStyleFactory(useAppTheme())(key);
   };
 }

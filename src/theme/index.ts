@@ -1,6 +1,6 @@
 export { AppThemeProvider, DarkThemeScope, useAppTheme } from './AppThemeProvider';
-export { createThemedStyles } from './createThemedStyles';
+export { createKeyedStyle, createThemedStyles } from './createThemedStyles';
 export { getNavigationTheme } from './navigationTheme';
 export { useReducedMotion } from './ReducedMotionProvider';
-export type { TextVariant, Tone } from './tokens';
+export type { AppTheme, TextVariant, Tone } from './tokens';
 export { usePaperTheme } from './usePaperTheme';

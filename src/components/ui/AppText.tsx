@@ -1,6 +1,6 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
-import { createThemedStyles, type TextVariant } from '../../theme';
-import { useContentColor, type ContentColor } from './useContentColor';
+import { createKeyedStyle, type TextVariant } from '../../theme';
+import { getContentColor, type ContentColor } from './useContentColor';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -15,9 +15,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const styles = useStyles();
-  const textColor = useContentColor(color);
-  const variantStyle: TextStyle = styles[variant];
+  const variantStyle: TextStyle = useVariantStyle(variant);
+  const colorStyle = useColorStyle(color);
   // iOS can shrink fitted text to its minimum size when the text has a `lineHeight`.
   const fittedStyle = textProps.adjustsFontSizeToFit && {
     lineHeight: undefined,
@@ -26,9 +25,15 @@ export function AppText({
   return (
     <Text
       {...textProps}
-      style={[variantStyle, fittedStyle, { color: textColor, textAlign: align }, style]}
+      style={[variantStyle, fittedStyle, colorStyle, align && { textAlign: align }, style]}
     />
   );
 }
 
-const useStyles = createThemedStyles(({ typography }) => ({ ...typography }));
+const useVariantStyle = createKeyedStyle(
+  (theme, variant: TextVariant) => theme.typography[variant],
+);
+
+const useColorStyle = createKeyedStyle((theme, color: ContentColor) => ({
+  color: getContentColor(theme, color),
+}));

@@ -1,10 +1,9 @@
-import { useAppTheme, type Tone } from '../../theme';
+import { useAppTheme, type AppTheme, type Tone } from '../../theme';
 
 /** The colours that text and icons may have. */
 export type ContentColor = 'text' | 'secondary' | 'faint' | 'onTone' | Tone;
 
-export function useContentColor(color: ContentColor): string {
-  const { colors, tones } = useAppTheme();
+export function getContentColor({ colors, tones }: AppTheme, color: ContentColor): string {
   switch (color) {
     case 'text':
     case 'secondary':
@@ -14,4 +13,8 @@ export function useContentColor(color: ContentColor): string {
     default:
       return tones[color].text;
   }
+}
+
+export function useContentColor(color: ContentColor): string {
+  return getContentColor(useAppTheme(), color);
 }
