@@ -2,9 +2,7 @@ import { once } from 'es-toolkit';
 import { App } from './App';
 import type { BackendServices, DeviceServices } from './services/AppServices';
 import { startLaunch } from './sync/startLaunch';
-
-const waitForNextFrame = () =>
-  new Promise<void>(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+import { waitForNextFrame } from './waitForNextFrame';
 
 /**
  * Returns the root component and its store. The first frame is drawn from the launch snapshot.
@@ -19,12 +17,12 @@ export function createApp(
   const finishLaunch = once(async () => {
     await snapshotRestoration;
     await waitForNextFrame();
-    const [{ createRepositories, startSync, views }, backend] = await Promise.all([
+    const [{ createRepositories, FullApp, startSync }, backend] = await Promise.all([
       import('./deferredApp'),
       connectBackend(),
     ]);
     startSync({ ...services, ...backend }, createRepositories(backend.firebase), store);
-    return views;
+    return FullApp;
   });
 
   const Root = () => <App services={services} store={store} finishLaunch={finishLaunch} />;

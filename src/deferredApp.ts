@@ -1,4 +1,4 @@
 /** The code that is loaded after the first frame. */
+export { FullApp } from './FullApp';
 export { createRepositories } from './repositories';
-export * as views from './screens/deferred/views';
 export { startSync } from './sync/startSync';

@@ -6,8 +6,7 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 
 const APP_MODULE_PATH = /^(?!.*node_modules).*\/(components\/ui|theme|domain\/models)\//;
 
-const NAMESPACE_IMPORTER_PATH =
-  /node_modules\/(.*gifted-charts.*|react-native-(gesture-handler|modal|paper|svg))\//;
+const PACKAGE_NAME = /.*node_modules\/([^/]+)/;
 
 /** These libraries publish Flow or JSX in `.js` files. */
 const untranspiledLibraries: Rolldown.Plugin = {
@@ -42,18 +41,18 @@ const treeshake = {
 };
 
 /**
- * Some libraries import React Native as one object, which needs every export. A separate instance
- * of the index file keeps those exports out of the first chunk, as React Native's lazy getters do.
+ * Some libraries import React Native as one object, which needs every export. An instance of
+ * the index file per library keeps those out of the first chunk, as React Native's lazy getters do.
  */
-const separateNamespaceIndex: Rolldown.Plugin = {
-  name: 'separate-namespace-index',
+const indexPerLibrary: Rolldown.Plugin = {
+  name: 'index-per-library',
   resolveId: {
     order: 'pre',
-    filter: { id: /^react-native(-web)?$/ },
+    filter: { id: /^react-native-web$/ },
     async handler(source, importer = '') {
-      const index =
-        NAMESPACE_IMPORTER_PATH.test(importer) && (await this.resolve(source, importer));
-      return index ? { ...index, id: `${index.id}?namespace` } : null;
+      const packageName = PACKAGE_NAME.exec(importer)?.[1];
+      const index = packageName && (await this.resolve(source, importer));
+      return index ? { ...index, id: `${index.id}?importer=${packageName}` } : null;
     },
   },
 };
@@ -73,7 +72,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     rolldownOptions: {
       ...rolldownOptions,
-      plugins: [untranspiledLibraries, separateNamespaceIndex],
+      plugins: [untranspiledLibraries, indexPerLibrary],
       external: isAssetRegistryProbe,
       treeshake,
     },

@@ -2,24 +2,20 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useMemo } from 'react';
 import { MessageDockProvider } from '../components/MessageDock';
 import { useAppSelector } from '../hooks/useStore';
-import { deferView } from '../screens/deferred/deferView';
+import { AuthStack } from '../screens/auth/AuthStack';
+import { LaunchScreen } from '../screens/launch/LaunchScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import type { RootState } from '../store/rootReducer';
-import { selectIsRestoringWork } from '../store/selectors/launchSnapshot';
 import { getNavigationTheme, useAppTheme } from '../theme';
+import { AppOverlays } from './AppOverlays';
+import { createRouteAction } from './createDestinationAction';
 import { MainStack } from './MainStack';
-
-const AppOverlays = deferView(views => views.AppOverlays);
-const AuthStack = deferView(views => views.AuthStack);
-const LaunchScreen = deferView(views => views.LaunchScreen);
-const OnboardingScreen = deferView(views => views.OnboardingScreen);
+import type { StackRoute } from './routes';
 
 function selectRootComponent(state: RootState) {
   const { status, profile } = state.session;
   if (status === 'signedOut') {
     return AuthStack;
-  }
-  if (selectIsRestoringWork(state)) {
-    return MainStack;
   }
   if (status !== 'active' || !profile) {
     return LaunchScreen;
@@ -27,7 +23,7 @@ function selectRootComponent(state: RootState) {
   return profile.orgId === null ? OnboardingScreen : MainStack;
 }
 
-export function AppNavigator() {
+export function AppNavigator({ requestedRoute }: { requestedRoute: StackRoute | null }) {
   const theme = useAppTheme();
   const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
   const containerRef = useNavigationContainerRef();
@@ -35,6 +31,7 @@ export function AppNavigator() {
 
   return (
     <NavigationContainer
+      onReady={() => requestedRoute && containerRef.dispatch(createRouteAction(requestedRoute))}
       ref={containerRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

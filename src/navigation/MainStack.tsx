@@ -1,47 +1,46 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { deferView } from '../screens/deferred/deferView';
+import { ItemScreen } from '../screens/item/ItemScreen';
+import { ItemLinkScreen } from '../screens/item/ItemLinkScreen';
+import { ItemFormScreen } from '../screens/itemForm/ItemFormScreen';
+import { ItemListScreen } from '../screens/itemList/ItemListScreen';
+import { InviteScreen } from '../screens/members/InviteScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
+import { OutboxScreen } from '../screens/outbox/OutboxScreen';
+import { ProjectScreen } from '../screens/projects/ProjectScreen';
+import { ProjectFormScreen } from '../screens/projects/ProjectFormScreen';
+import { ProjectMembersScreen } from '../screens/projects/ProjectMembersScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { WorkflowScreen } from '../screens/projects/WorkflowScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MyWeekScreen } from '../screens/time/MyWeekScreen';
 import { MainTabs } from './MainTabs';
 import { renderGuardedScreen } from './renderGuardedScreen';
 import type { StackRoutes } from './routes';
 import { useStackOptions } from './useStackOptions';
 
-const InviteScreen = deferView(views => views.InviteScreen);
-const ItemFormScreen = deferView(views => views.ItemFormScreen);
-const ItemLinkScreen = deferView(views => views.ItemLinkScreen);
-const ItemListScreen = deferView(views => views.ItemListScreen);
-const ItemScreen = deferView(views => views.ItemScreen);
-const MembersScreen = deferView(views => views.MembersScreen);
-const MyWeekScreen = deferView(views => views.MyWeekScreen);
-const OutboxScreen = deferView(views => views.OutboxScreen);
-const ProjectFormScreen = deferView(views => views.ProjectFormScreen);
-const ProjectMembersScreen = deferView(views => views.ProjectMembersScreen);
-const ProjectScreen = deferView(views => views.ProjectScreen);
-const ProjectsScreen = deferView(views => views.ProjectsScreen);
-const SearchScreen = deferView(views => views.SearchScreen);
-const SettingsScreen = deferView(views => views.SettingsScreen);
-const WorkflowScreen = deferView(views => views.WorkflowScreen);
-
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** Metro inlines imports, so `getComponent` keeps a screen's modules out of the launch. */
 export function MainStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()} screenLayout={renderGuardedScreen}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Item" component={ItemScreen} />
-      <Stack.Screen name="ItemLink" component={ItemLinkScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Outbox" component={OutboxScreen} />
-      <Stack.Screen name="MyWeek" component={MyWeekScreen} />
-      <Stack.Screen name="Projects" component={ProjectsScreen} />
-      <Stack.Screen name="Project" component={ProjectScreen} />
-      <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-      <Stack.Screen name="ProjectMembers" component={ProjectMembersScreen} />
-      <Stack.Screen name="Workflow" component={WorkflowScreen} />
-      <Stack.Screen name="ItemList" component={ItemListScreen} />
-      <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-      <Stack.Screen name="Members" component={MembersScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Item" getComponent={() => ItemScreen} />
+      <Stack.Screen name="ItemLink" getComponent={() => ItemLinkScreen} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+      <Stack.Screen name="Outbox" getComponent={() => OutboxScreen} />
+      <Stack.Screen name="MyWeek" getComponent={() => MyWeekScreen} />
+      <Stack.Screen name="Projects" getComponent={() => ProjectsScreen} />
+      <Stack.Screen name="Project" getComponent={() => ProjectScreen} />
+      <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
+      <Stack.Screen name="ProjectMembers" getComponent={() => ProjectMembersScreen} />
+      <Stack.Screen name="Workflow" getComponent={() => WorkflowScreen} />
+      <Stack.Screen name="ItemList" getComponent={() => ItemListScreen} />
+      <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+      <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+      <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Stack.Navigator>
   );
 }

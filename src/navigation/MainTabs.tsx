@@ -1,14 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { deferView } from '../screens/deferred/deferView';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { DashboardsScreen } from '../screens/dashboards/DashboardsScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { renderGuardedScreen } from './renderGuardedScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-
-const ChatsScreen = deferView(views => views.ChatsScreen);
-const DashboardsScreen = deferView(views => views.DashboardsScreen);
-const MoreScreen = deferView(views => views.MoreScreen);
-const NotificationsScreen = deferView(views => views.NotificationsScreen);
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -22,10 +20,10 @@ export function MainTabs() {
       screenLayout={renderGuardedScreen}
     >
       <Tab.Screen name="Inbox" component={InboxScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} />
-      <Tab.Screen name="Notifications" component={NotificationsScreen} />
-      <Tab.Screen name="Dashboards" component={DashboardsScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="Chats" getComponent={() => ChatsScreen} />
+      <Tab.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+      <Tab.Screen name="Dashboards" getComponent={() => DashboardsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
     </Tab.Navigator>
   );
 }

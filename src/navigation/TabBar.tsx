@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   CountBadge,
@@ -37,6 +38,8 @@ const TABS: Record<keyof TabRoutes, TabAppearance> = {
   More: { icon: 'grid-outline', activeIcon: 'grid' },
 };
 
+const TAB_NAMES = Object.keys(TABS) as (keyof TabRoutes)[];
+
 interface TabButtonProps {
   name: keyof TabRoutes;
   isActive: boolean;
@@ -71,26 +74,38 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
   );
 }
 
+interface TabButtonsProps {
+  activeName: string | undefined;
+  onSelect(name: keyof TabRoutes): void;
+}
+
 /** In a narrow layout each tab is sized to its label, so that all five labels fit at 320 px. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabButtons({ activeName, onSelect }: TabButtonsProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label="Main" style={styles.tabs}>
-        {state.routes.map((route, index) => (
+        {TAB_NAMES.map(name => (
           <TabButton
-            key={route.key}
-            name={route.name as keyof TabRoutes}
-            isActive={index === state.index}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name);
-            }}
+            key={name}
+            name={name}
+            isActive={name === activeName}
+            onPress={() => onSelect(name)}
           />
         ))}
       </View>
     </View>
   );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const selectTab = (name: keyof TabRoutes) => {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  };
+  return <TabButtons activeName={state.routeNames[state.index]} onSelect={selectTab} />;
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({

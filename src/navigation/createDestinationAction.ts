@@ -1,5 +1,10 @@
 import { CommonActions, StackActions, type NavigationAction } from '@react-navigation/native';
 import type { AlertDestination, Destination } from '../../domain/alerts/destination';
+import type { StackRoute } from './routes';
+
+export function createRouteAction({ name, params }: StackRoute): NavigationAction {
+  return CommonActions.navigate(name, params);
+}
 
 /** An item is pushed, so that Back returns to what the user was doing. */
 export function createDestinationAction(

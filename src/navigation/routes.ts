@@ -34,6 +34,15 @@ export type StackRoutes = {
   Settings: undefined;
 };
 
+export type StackRoute = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
+
+/** The props of a view that is also drawn before the navigator has loaded. */
+export interface NavigateProps {
+  onNavigate(route: StackRoute): void;
+}
+
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
   StackRoutes,
   Name

@@ -8,6 +8,7 @@ import { deviceSlice } from './slices/device';
 import { directorySlice } from './slices/directory';
 import { draftsSlice } from './slices/drafts';
 import { inboxPrefsSlice } from './slices/inboxPrefs';
+import { inboxViewSlice } from './slices/inboxView';
 import { itemDetailsSlice } from './slices/itemDetails';
 import { itemFormSlice } from './slices/itemForm';
 import { itemsSlice } from './slices/items';
@@ -35,6 +36,7 @@ const combinedReducer = combineSlices(
   directorySlice,
   draftsSlice,
   inboxPrefsSlice,
+  inboxViewSlice,
   itemDetailsSlice,
   itemFormSlice,
   itemsSlice,

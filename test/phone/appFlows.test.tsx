@@ -56,6 +56,20 @@ describe('the first frame of a launch from the cache', () => {
     expect(queryHeading('Order spare seals')).toBeOnTheScreen();
   });
 
+  test('a tapped tab opens once the app has loaded', async () => {
+    const finishLoading = await launchToFirstFrame();
+    await pressTexts('Chats');
+    await finishLoading();
+    expect(queryHeading('Chats')).toBeOnTheScreen();
+  });
+
+  test('a chosen segment is kept when the app loads', async () => {
+    const finishLoading = await launchToFirstFrame();
+    await pressTexts('Pinned');
+    await finishLoading();
+    expect(screen.getByRole('tab', { name: 'Pinned' })).toBeSelected();
+  });
+
   test('a touched card stays mounted while the app loads', async () => {
     const finishLoading = await launchToFirstFrame();
     const card = screen.getByText('OPS-2');

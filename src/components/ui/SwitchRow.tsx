@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { createThemedStyles, usePaperTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
@@ -12,7 +12,6 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'isDanger'> {
 /** The text extends the touch target. Screen readers and keyboards operate the switch itself. */
 export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: SwitchRowProps) {
   const styles = useStyles();
-  const paperTheme = usePaperTheme();
   const rowStyles = useRowStyles();
   return (
     <View style={styles.container}>
@@ -30,7 +29,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: Swit
         <Switch
           // `Switch` ignores `aria-label` on phones.
           accessibilityLabel={contentProps.title}
-          theme={paperTheme}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isGroupHeader, type InboxRow } from '../../../domain/inbox/rows';
 import type { WorkItem } from '../../../domain/models';
 import { ItemCard } from '../../components/ItemCard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { NavigateProps } from '../../navigation/routes';
 import { selectShownInboxRows } from '../../store/selectors/launchSnapshot';
 import { groupToggled } from '../../store/slices/inboxPrefs';
 import { GroupHeaderRow } from './GroupHeaderRow';
@@ -28,22 +28,16 @@ function takeVisibleRows(rows: InboxRow[], viewportHeight: number): InboxRow[] {
   return visibleRows;
 }
 
-/** The top of the inbox in one layout pass. `SegmentList` replaces it, and adds the gestures. */
-export function FirstRows({ onTouchChange }: { onTouchChange(isTouched: boolean): void }) {
+/** The top of the inbox in one layout pass. `AssignedList` replaces it, and adds the gestures. */
+export function FirstRows({ onNavigate }: NavigateProps) {
   const rowStyles = useRowStyles();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const rows = useAppSelector(selectShownInboxRows);
   const viewportHeight = useWindowDimensions().height - MIN_CONTROLS_HEIGHT;
-  const openItem = (item: WorkItem) => navigation.navigate('Item', { itemId: item.id });
+  const openItem = (item: WorkItem) => onNavigate({ name: 'Item', params: { itemId: item.id } });
 
   return (
-    <View
-      onTouchStart={() => onTouchChange(true)}
-      onTouchEnd={() => onTouchChange(false)}
-      onTouchCancel={() => onTouchChange(false)}
-      style={styles.viewport}
-    >
+    <View style={styles.viewport}>
       {takeVisibleRows(rows, viewportHeight).map(row =>
         isGroupHeader(row) ? (
           <GroupHeaderRow

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { LIMITS } from '../../../domain/limits';
 import { formatCount } from '../../../domain/text';
-import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { ConnectionStatusStrip } from '../../components/ConnectionStatusStrip';
 import { IconButton, TitleHeader } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { NavigateProps } from '../../navigation/routes';
 import type { RootState } from '../../store/rootReducer';
 import {
   selectFilterChips,
@@ -13,12 +12,9 @@ import {
 } from '../../store/selectors/inbox';
 import { selectShownInboxSummary } from '../../store/selectors/launchSnapshot';
 import { selectPinnedItemIds } from '../../store/selectors/pins';
-import { deferView } from '../deferred/deferView';
-import type { Segment } from './segments';
+import { inboxViewChanged, type InboxSegment } from '../../store/slices/inboxView';
 
-const FilterSheet = deferView(views => views.FilterSheet);
-
-function selectSubtitle(state: RootState, segment: Segment): string {
+function selectSubtitle(state: RootState, segment: InboxSegment): string {
   switch (segment) {
     case 'assigned':
       return selectShownInboxSummary(state);
@@ -29,33 +25,32 @@ function selectSubtitle(state: RootState, segment: Segment): string {
   }
 }
 
-export function InboxHeader({ segment }: { segment: Segment }) {
-  const navigation = useNavigation();
+export function InboxHeader({ segment, onNavigate }: { segment: InboxSegment } & NavigateProps) {
+  const dispatch = useAppDispatch();
   const subtitle = useAppSelector(state => selectSubtitle(state, segment));
   const filterCount = useAppSelector(state => selectFilterChips(state).length);
   const canCreateItems = useAppSelector(state => selectWritableProjects(state).length > 0);
-  const [isFiltering, setIsFiltering] = useState(false);
 
   const actions = (
     <>
       <IconButton
         icon="search-outline"
         label="Search"
-        onPress={() => navigation.navigate('Search')}
+        onPress={() => onNavigate({ name: 'Search' })}
       />
       {segment === 'assigned' && (
         <IconButton
           icon="options-outline"
           label={filterCount > 0 ? `Filter and sort, ${filterCount} active` : 'Filter and sort'}
           count={filterCount}
-          onPress={() => setIsFiltering(true)}
+          onPress={() => dispatch(inboxViewChanged({ isFilterSheetOpen: true }))}
         />
       )}
       {canCreateItems && (
         <IconButton
           icon="add"
           label="New item"
-          onPress={() => navigation.navigate('ItemForm', {})}
+          onPress={() => onNavigate({ name: 'ItemForm', params: {} })}
         />
       )}
     </>
@@ -64,8 +59,7 @@ export function InboxHeader({ segment }: { segment: Segment }) {
   return (
     <>
       <TitleHeader title="Inbox" subtitle={subtitle} actions={actions} />
-      <ConnectionStrip />
-      <FilterSheet isVisible={isFiltering} onClose={() => setIsFiltering(false)} />
+      <ConnectionStatusStrip onPress={() => onNavigate({ name: 'Outbox' })} />
     </>
   );
 }

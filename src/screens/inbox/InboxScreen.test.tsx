@@ -13,10 +13,7 @@ import { networkChanged } from '../../store/slices/device';
 import { inboxPrefsChanged } from '../../store/slices/inboxPrefs';
 import { assignedItemsReceived } from '../../store/slices/items';
 import { dismissShare } from '../../usecases/dismissShare';
-import { DeferredViewsContext } from '../deferred/deferView';
-import { FilterSheet } from './FilterSheet';
 import { InboxScreen } from './InboxScreen';
-import { SegmentList } from './SegmentList';
 
 const Stack = createNativeStackNavigator();
 const EMPTY_TITLE = 'No items assigned to you';
@@ -24,13 +21,11 @@ const EMPTY_TITLE = 'No items assigned to you';
 async function renderInbox(store) {
   renderWithTheme(
     <Provider store={store}>
-      <DeferredViewsContext value={{ FilterSheet, SegmentList }}>
-        <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Inbox" component={InboxScreen} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </DeferredViewsContext>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
     </Provider>,
   );
   await finishAnimations();

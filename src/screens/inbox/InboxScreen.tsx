@@ -1,47 +1,30 @@
-import { useContext, useState } from 'react';
-import { Screen, SegmentedControl } from '../../components/ui';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectConnectionStatus } from '../../store/selectors/connectionStatus';
-import { createThemedStyles } from '../../theme';
-import { DeferredViewsContext } from '../deferred/deferView';
-import { FirstRows } from './FirstRows';
-import { InboxHeader } from './InboxHeader';
-import { SEGMENTS, type Segment } from './segments';
-import { ViewChips } from './ViewChips';
+import { useNavigation } from '@react-navigation/native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { createRouteAction } from '../../navigation/createDestinationAction';
+import { inboxViewChanged } from '../../store/slices/inboxView';
+import { AssignedList } from './AssignedList';
+import { FilterSheet } from './FilterSheet';
+import { InboxLayout } from './InboxLayout';
+import { ItemActionsProvider } from './ItemActionsProvider';
+import { PinnedList } from './PinnedList';
+import { SharedList } from './SharedList';
 
 export function InboxScreen() {
-  const styles = useStyles();
-  const hasStrip = useAppSelector(state => selectConnectionStatus(state) !== null);
-  const [segment, setSegment] = useState<Segment>('assigned');
-  const deferredViews = useContext(DeferredViewsContext);
-  // Replacing a card under a finger would lose the tap.
-  const [areFirstRowsTouched, setAreFirstRowsTouched] = useState(false);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { segment, isFilterSheetOpen } = useAppSelector(state => state.inboxView);
 
   return (
-    <Screen hasBottomBar header={<InboxHeader segment={segment} />}>
-      <SegmentedControl<Segment>
-        label="Inbox lists"
-        options={SEGMENTS}
-        value={segment}
-        onChange={setSegment}
-        style={[
-          styles.segments,
-          hasStrip && styles.belowStrip,
-          segment === 'pinned' && styles.aboveCards,
-        ]}
+    <InboxLayout onNavigate={route => navigation.dispatch(createRouteAction(route))}>
+      <ItemActionsProvider>
+        {segment === 'assigned' && <AssignedList />}
+        {segment === 'shared' && <SharedList />}
+        {segment === 'pinned' && <PinnedList />}
+      </ItemActionsProvider>
+      <FilterSheet
+        isVisible={isFilterSheetOpen}
+        onClose={() => dispatch(inboxViewChanged({ isFilterSheetOpen: false }))}
       />
-      {segment === 'assigned' && <ViewChips />}
-      {deferredViews && !areFirstRowsTouched ? (
-        <deferredViews.SegmentList segment={segment} />
-      ) : (
-        segment === 'assigned' && <FirstRows onTouchChange={setAreFirstRowsTouched} />
-      )}
-    </Screen>
+    </InboxLayout>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  segments: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  belowStrip: { marginTop: spacing.md },
-  aboveCards: { marginBottom: spacing.md },
-}));

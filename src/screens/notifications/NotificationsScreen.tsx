@@ -1,7 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createNotificationEvent, getEventDestination } from '../../../domain/alerts/alertEvents';
 import type { ItemNotification } from '../../../domain/models';
 import { PermissionNotice } from '../../components/PermissionNotice';
@@ -98,29 +97,24 @@ export function NotificationsScreen() {
       header={<NotificationsHeader filter={filter} onChangeFilter={setFilter} />}
     >
       {rows.length > 0 ? (
-        <GestureHandlerRootView>
-          {' '}
-          <FlashList
-            key={filter}
-            ref={listRef}
-            data={rows}
-            renderItem={renderRow}
-            keyExtractor={getRowId}
-            getItemType={getRowType}
-            ListHeaderComponent={
-              canAskPermission ? <PermissionNotice style={styles.notice} /> : null
-            }
-            ListFooterComponent={
-              loadOlderAction && (
-                <Button {...loadOlderAction} variant="text" isBusy={isLoadingOlder} />
-              )
-            }
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
-            onEndReached={isPagedByScrolling ? loadOlderAction?.onPress : undefined}
-            onEndReachedThreshold={2}
-            contentContainerStyle={styles.list}
-          />
-        </GestureHandlerRootView>
+        <FlashList
+          key={filter}
+          ref={listRef}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowId}
+          getItemType={getRowType}
+          ListHeaderComponent={canAskPermission ? <PermissionNotice style={styles.notice} /> : null}
+          ListFooterComponent={
+            loadOlderAction && (
+              <Button {...loadOlderAction} variant="text" isBusy={isLoadingOlder} />
+            )
+          }
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          onEndReached={isPagedByScrolling ? loadOlderAction?.onPress : undefined}
+          onEndReachedThreshold={2}
+          contentContainerStyle={styles.list}
+        />
       ) : (
         <>
           {canAskPermission && <PermissionNotice style={styles.notice} />}

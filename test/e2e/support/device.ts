@@ -47,7 +47,9 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
       });
     }
     await page.goto(`/${formatLaunchOptions({ frame: false, ...launchOptions, ...overrides })}`);
-    await page.waitForFunction(() => window.intray);
+    await page.waitForFunction(
+      () => window.intray && !document.querySelector('[data-testid=first-frame]'),
+    );
     // One press or link launches the app once.
     launchOptions.launchPayload = undefined;
     launchOptions.launchUrl = undefined;

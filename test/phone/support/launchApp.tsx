@@ -2,8 +2,8 @@ import './datePickerNativeModule';
 import '@shopify/flash-list/jestSetup';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../../src/App';
+import { FullApp } from '../../../src/FullApp';
 import { PhoneDatePicker } from '../../../src/native/PhoneDatePicker';
-import * as deferredViews from '../../../src/screens/deferred/views';
 import { signedIn } from '../../../src/store/slices/session';
 import { startLaunch } from '../../../src/sync/startLaunch';
 import { startSync } from '../../../src/sync/startSync';
@@ -81,7 +81,7 @@ export async function launchApp({
   async function finishLaunch() {
     await Promise.all([snapshotRestoration, deferredLoading]);
     ({ rootTask } = startSync(services, server.repositories, store));
-    return deferredViews;
+    return FullApp;
   }
   render(<App services={services} store={store} finishLaunch={finishLaunch} />);
   await finishAnimations();

@@ -1,7 +1,18 @@
-import { memoize } from 'es-toolkit';
-import { DefaultTheme as DefaultPaperTheme, type MD3Theme } from 'react-native-paper';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { useMemo, type ComponentProps, type PropsWithChildren } from 'react';
+import {
+  DefaultTheme as DefaultPaperTheme,
+  PaperProvider,
+  type MD3Theme,
+} from 'react-native-paper';
 import { useAppTheme } from './AppThemeProvider';
 import type { AppTheme } from './tokens';
+
+const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => (
+    <Ionicons aria-hidden name={name as IoniconsIconName} color={color} size={size} />
+  ),
+};
 
 /** Both schemes extend the default theme: importing `MD3DarkTheme` bundles all of Paper. */
 function createPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
@@ -33,9 +44,12 @@ function createPaperTheme({ scheme, colors, tones }: AppTheme): MD3Theme {
   };
 }
 
-const getPaperTheme = memoize(createPaperTheme);
-
-/** The `theme` prop of a Paper component. A provider would load Paper before the first frame. */
-export function usePaperTheme(): MD3Theme {
-  return getPaperTheme(useAppTheme());
+export function PaperThemeProvider({ children }: PropsWithChildren) {
+  const theme = useAppTheme();
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  return (
+    <PaperProvider theme={paperTheme} settings={paperSettings}>
+      {children}
+    </PaperProvider>
+  );
 }
