@@ -1,0 +1,66 @@
+import { waitForStoredText } from './support/deviceStorage';
+import { expect, test } from './support/fixtures';
+import { getCard } from './support/inbox';
+
+/** Launches from the cache, and holds the app at its first frame until the result is called. */
+async function launchToFirstFrame({ page, launch }) {
+  await waitForStoredText(page, 'outboxCounts');
+  let releaseRequest;
+  const requestRelease = new Promise(resolve => (releaseRequest = resolve));
+  await page.route('**/deferredApp-*.js', route => requestRelease.then(() => route.continue()));
+  const deferredRequest = page.waitForRequest('**/deferredApp-*.js');
+  const launchCompletion = launch();
+  await deferredRequest;
+  await page.evaluate(() => document.fonts.ready);
+  return () => {
+    releaseRequest();
+    return launchCompletion;
+  };
+}
+
+function listControlBoxes(page) {
+  return getCard(page)
+    .or(page.getByRole('tab'))
+    .or(page.getByRole('radio'))
+    .evaluateAll(elements => elements.map(element => element.getBoundingClientRect().toJSON()));
+}
+
+test('nothing on the first frame moves when the app has loaded', async ({ team, openDevice }) => {
+  await team.createItem();
+  await team.createItem();
+  const device = await openDevice(team.member);
+  const finishLoading = await launchToFirstFrame(device);
+  await expect(getCard(device.page)).toHaveCount(2);
+  const firstBoxes = await listControlBoxes(device.page);
+
+  await finishLoading();
+
+  expect(await listControlBoxes(device.page)).toEqual(firstBoxes);
+});
+
+test('a card that is tapped on the first frame opens its item', async ({ team, openDevice }) => {
+  const item = await team.createItem();
+  const device = await openDevice(team.member, { contextOptions: { hasTouch: true } });
+  const finishLoading = await launchToFirstFrame(device);
+
+  await getCard(device.page, item.key).tap();
+  await finishLoading();
+
+  await expect(device.page.getByRole('heading', { name: item.title })).toBeVisible();
+});
+
+test("the first frame's script has none of the deferred libraries", async ({ request }) => {
+  const markersByLibrary = {
+    Animated: 'useNativeDriver',
+    Firebase: 'FirebaseError',
+    FlashList: 'drawDistance',
+    'React Navigation': 'NavigationContainer',
+    zod: 'ZodError',
+  };
+  const [scriptPath] = /\/assets\/[\w-]+\.js/.exec(await (await request.get('/')).text());
+  const script = await (await request.get(scriptPath)).text();
+
+  expect(Object.entries(markersByLibrary).filter(([, marker]) => script.includes(marker))).toEqual(
+    [],
+  );
+});
