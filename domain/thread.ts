@@ -75,6 +75,12 @@ export function mergeChangedMessages(
   };
 }
 
+/** Whether `latestChanges`, ordered by `updatedAt` descending, ends before reaching `thread`. */
+export function mayMissChanges(thread: Thread, latestChanges: Page<ChatMessage>): boolean {
+  const oldestChangeAt = latestChanges.records.at(-1)?.updatedAt ?? 0;
+  return latestChanges.hasMore && oldestChangeAt > thread.syncedThroughAt;
+}
+
 /** Keeps the newest page or, in a backfilled thread, up to `BACKFILL_LIMIT` messages. */
 export function trimThread(thread: Thread): Thread {
   const maxLength = thread.isBackfilled ? BACKFILL_LIMIT : PAGE_SIZE;

@@ -2,6 +2,7 @@ import {
   collection,
   doc,
   documentId,
+  endBefore,
   orderBy,
   query,
   serverTimestamp,
@@ -43,6 +44,14 @@ export function createChatRepository({ firestore, trackRequest }: RepositoryCont
 
     watchEditedMessages: (itemId: string, afterMs: number) =>
       watchQuery(queryAfter(itemId, 'editedAt', afterMs), chatMessageSchema),
+
+    /** A `where` filter would drop a message with a pending write, and a full page would look short. */
+    watchChangedMessages: (itemId: string, afterMs: number) =>
+      watchPage(
+        query(getCollection(itemId), orderBy('updatedAt', 'desc'), endBefore(new Date(afterMs))),
+        PAGE_SIZE,
+        chatMessageSchema,
+      ),
 
     fetchNewestMessages: (itemId: string) =>
       trackRequest(fetchPage(queryNewestFirst(itemId), PAGE_SIZE, chatMessageSchema)),

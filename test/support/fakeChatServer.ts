@@ -1,9 +1,10 @@
+import { sortBy } from 'es-toolkit';
 import { createNewestPage } from './chatStore';
 
 /** In-memory chat and read mark repositories that serve one chat. */
 export function createFakeChatServer(initialMessages = []) {
   let messages = initialMessages;
-  const pageListeners = new Set();
+  const messageListeners = new Set();
   const markListeners = new Set();
 
   const createSubscription = (listeners, getValue) => onValue => {
@@ -12,13 +13,20 @@ export function createFakeChatServer(initialMessages = []) {
     return () => listeners.delete(onValue);
   };
 
+  const watchMessages = getPage => onValue =>
+    createSubscription(messageListeners, getPage)(() => onValue(getPage()));
+
+  const getChangePage = afterMs =>
+    createNewestPage(
+      sortBy(messages, ['updatedAt']).filter(({ updatedAt }) => updatedAt > afterMs),
+    );
+
   const chat = {
-    watchNewestMessages: () => createSubscription(pageListeners, () => createNewestPage(messages)),
+    watchNewestMessages: () => watchMessages(() => createNewestPage(messages)),
+    watchChangedMessages: (_itemId, afterMs) => watchMessages(() => getChangePage(afterMs)),
     watchEditedMessages: () => createSubscription(new Set(), () => []),
     fetchNewestMessages: jest.fn(async () => createNewestPage(messages)),
-    fetchChangedMessages: jest.fn(async (_itemId, afterMs) =>
-      createNewestPage(messages.filter(message => message.updatedAt > afterMs)),
-    ),
+    fetchChangedMessages: jest.fn(async (_itemId, afterMs) => getChangePage(afterMs)),
     fetchMessagesBefore: jest.fn(async ({ sentAt }, pageSize) =>
       createNewestPage(
         messages.filter(message => message.sentAt < sentAt),
@@ -37,7 +45,7 @@ export function createFakeChatServer(initialMessages = []) {
     readMarks,
     setMessages(nextMessages) {
       messages = nextMessages;
-      pageListeners.forEach(onValue => onValue(createNewestPage(messages)));
+      messageListeners.forEach(reportPage => reportPage());
     },
     setMarks: marks => markListeners.forEach(onValue => onValue(createNewestPage(marks))),
   };

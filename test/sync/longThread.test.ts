@@ -77,3 +77,17 @@ test('older pages neither skip nor repeat messages with equal times', async () =
   await store.dispatch(loadOlderMessages(ITEM_ADDRESS.itemId));
   expect(getMessages()).toEqual(MESSAGES.slice(-150));
 });
+
+test('a pending write does not make a full page of changes look complete', async () => {
+  const { chat } = connectRepositories(environment);
+  const pages = [];
+  const unsubscribe = chat.watchChangedMessages(ITEM_ADDRESS.itemId, 0)(page => pages.push(page));
+  await waitUntil(() => pages.length > 0);
+
+  // The rules refuse an empty body, so the edit is pending for one round trip and changes nothing.
+  const edit = chat.editMessage(ITEM_ADDRESS.itemId, 'm4999', { body: '', mentions: [] });
+  await expect(edit).rejects.toMatchObject({ reason: 'noAccess' });
+  await waitUntil(() => pages.length > 1);
+  unsubscribe();
+  expect(pages.filter(page => !page.hasMore)).toEqual([]);
+});

@@ -1,6 +1,6 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReadMark } from '../../../domain/models';
-import { newestMessagesReceived, threadClosed } from './threads';
+import { latestChangesReceived, newestMessagesReceived, threadClosed } from './threads';
 
 interface ChatPresence {
   /** Whether the server has reported the newest messages since the chat was opened. */
@@ -23,6 +23,8 @@ const initialState: PresenceState = { chats: {}, readingItemId: null };
 function getChat(state: PresenceState, itemId: string): ChatPresence {
   return (state.chats[itemId] ??= { isCaughtUp: false, marks: null, typingAtByUserId: {} });
 }
+
+const isLiveReport = isAnyOf(newestMessagesReceived, latestChangesReceived);
 
 /** The user typed in the composer of this item id. */
 export const messageTyped = createAction<string>('presence/messageTyped');
@@ -62,8 +64,11 @@ export const presenceSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(threadClosed, (state, { payload }) => {
+        delete state.chats[payload.itemId];
+      })
       // A message ends its author's typing, so sending needs no second write.
-      .addCase(newestMessagesReceived, (state, { payload: { itemId, page } }) => {
+      .addMatcher(isLiveReport, (state, { payload: { itemId, page } }) => {
         const chat = getChat(state, itemId);
         chat.isCaughtUp = true;
         for (const [userId, typingAt] of Object.entries(chat.typingAtByUserId)) {
@@ -73,9 +78,6 @@ export const presenceSlice = createSlice({
             delete chat.typingAtByUserId[userId];
           }
         }
-      })
-      .addCase(threadClosed, (state, { payload }) => {
-        delete state.chats[payload.itemId];
       }),
 });
 

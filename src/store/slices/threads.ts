@@ -39,6 +39,14 @@ export const threadsSlice = createSlice({
     newestMessagesReceived(state, { payload }: ThreadAction<{ page: Page<ChatMessage> }>) {
       updateThread(state, payload.itemId, thread => mergeNewestPage(thread, payload.page));
     },
+    /** `page` must hold every change since the thread's `syncedThroughAt`. */
+    latestChangesReceived(state, { payload }: ThreadAction<{ page: Page<ChatMessage> }>) {
+      const { records } = payload.page;
+      const latestChangeAt = Math.max(0, ...records.map(message => message.updatedAt));
+      updateThread(state, payload.itemId, thread =>
+        mergeChangedMessages(thread, records, latestChangeAt),
+      );
+    },
     /** Discards the cached messages, whose edits up to `syncedThroughAt` were not all fetched. */
     threadReloaded(
       state,
@@ -91,6 +99,7 @@ export const threadsSlice = createSlice({
 
 export const {
   newestMessagesReceived,
+  latestChangesReceived,
   threadReloaded,
   olderMessagesReceived,
   threadBackfilled,

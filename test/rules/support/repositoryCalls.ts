@@ -31,6 +31,7 @@ const POST = { ...ITEM_ADDRESS, id: 'new-post', authorId: OWNER_ID, body: 'On my
 export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'chat.watchNewestMessages': ['item-1'],
   'chat.watchEditedMessages': ['item-1', PAST],
+  'chat.watchChangedMessages': ['item-1', PAST],
   'chat.fetchNewestMessages': ['item-1'],
   'chat.fetchChangedMessages': ['item-1', PAST],
   'chat.fetchMessagesBefore': [createMessage(), PAGE_SIZE],
