@@ -11,6 +11,7 @@ import { catchUpChats } from './listeners/catchUpChats';
 import { listenToDirectory } from './listeners/directoryListeners';
 import { listenToInbox } from './listeners/inboxListeners';
 import { listenToOpenItems } from './listeners/itemListeners';
+import { listenToNotifications } from './listeners/notificationListeners';
 import { listenToPersonalData } from './listeners/personalListeners';
 import { CONNECT_TIMEOUT_MS, monitorConnection } from './monitorConnection';
 import { drainOutbox } from './outbox/drainOutbox';
@@ -53,6 +54,8 @@ function* runServerTasks(userId: string, saveTables: StateSaver) {
   // The profile arrives alone first. It names the readable projects, and on a slow network it
   // proves the connection sooner than a large inbox would.
   yield* waitUntil(selectIsLive);
+  // The SDK reports a commit to its listeners in this order, so a banner precedes the inbox's render.
+  yield* fork(listenToNotifications, userId);
   yield* fork(listenToDirectory);
   yield* fork(listenToOpenItems);
   yield* fork(listenToInbox, userId);

@@ -3,10 +3,6 @@ import { select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentWeek } from '../../store/selectors/device';
 import { selectProjectScopes } from '../../store/selectors/session';
-import {
-  recentNotificationsReceived,
-  unreadNotificationsReceived,
-} from '../../store/slices/notifications';
 import { ownTimeEntriesReceived } from '../../store/slices/ownTimeEntries';
 import { ownMarksReceived } from '../../store/slices/readMarks';
 import { settingsReceived } from '../../store/slices/settings';
@@ -34,18 +30,12 @@ function* listenToNewMarks(userId: string) {
   yield* forkListener(readMarks.watchOwnMarks(userId, rewindCursor(cursor)), ownMarksReceived);
 }
 
-/** The user's settings, read marks, notifications and time entries. */
+/** The user's settings, read marks and time entries. */
 export function* listenToPersonalData(userId: string) {
-  const { history, notifications, settings } = yield* getRepositories();
+  const { history, settings } = yield* getRepositories();
 
   yield* forkListener(settings.watchSettings(userId), settingsReceived);
   yield* forkForEach(selectMarkBatchIndexes, () => listenToNewMarks(userId));
-  yield* forkListener(notifications.watchUnread(userId), unreadNotificationsReceived);
-  yield* forkForEach(
-    state => [state.notifications.pageSize],
-    pageSize =>
-      forkListener(notifications.watchRecent(userId, pageSize), recentNotificationsReceived),
-  );
   yield* forkForEach(selectOwnTimeQueries, ({ scope, firstDay }) =>
     forkListener(history.watchOwnTimeEntries(userId, scope, firstDay), entries =>
       ownTimeEntriesReceived({ projectIds: scope.projectIds, entries }),
