@@ -4,7 +4,7 @@ import { defineConfig, type Rolldown } from 'vite';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-const APP_MODULE_PATH = /^(?!.*node_modules).*\/(components\/ui|theme|domain\/models)\//;
+const APP_MODULE_PATH = /^(?!.*node_modules).*\/(components\/ui|theme)\//;
 
 const PACKAGE_NAME = /.*node_modules\/([^/]+)/;
 

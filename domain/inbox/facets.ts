@@ -1,7 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { CalendarDay, Week } from '../calendar';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../labels';
-import { ITEM_TYPES, PRIORITIES, STATE_CATEGORIES, type Project, type WorkItem } from '../models';
+import type { Project, WorkItem } from '../models';
+import { ITEM_TYPES, PRIORITIES, STATE_CATEGORIES } from '../models/enums';
 import { foldText } from '../text';
 import type { FilterFacet } from './prefs';
 

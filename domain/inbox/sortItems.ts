@@ -1,4 +1,5 @@
-import { PRIORITIES, type WorkItem } from '../models';
+import type { WorkItem } from '../models';
+import { PRIORITIES } from '../models/enums';
 import type { Sort } from './prefs';
 
 type Comparator = (left: WorkItem, right: WorkItem) => number;

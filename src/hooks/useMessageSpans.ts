@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { parseMessageText, type MessageContent } from '../../domain/messageText';
+import { createSelector } from '../store/createSelector';
 import { selectProjectsById } from '../store/selectors/directory';
 import { useAppSelector } from './useStore';
 

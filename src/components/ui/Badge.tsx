@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, useAppTheme, type Tone } from '../../theme';
+import { createKeyedStyle, createThemedStyles, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,9 +12,9 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
   const styles = useStyles();
-  const { tones } = useAppTheme();
+  const tintStyle = useTintStyle(tone);
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }, style]}>
+    <View style={[styles.badge, tintStyle, style]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <AppText
         variant="metaStrong"
@@ -28,6 +28,10 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
     </View>
   );
 }
+
+const useTintStyle = createKeyedStyle(({ tones }, tone: Tone) => ({
+  backgroundColor: tones[tone].tint,
+}));
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   badge: {

@@ -1,9 +1,10 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { countBy, mapValues } from 'es-toolkit';
 import { describeActivity, mergeActivityPages } from '../../../domain/activity';
 import type { StateCategory } from '../../../domain/models';
 import type { Page } from '../../../domain/page';
 import { FORMER_MEMBER_NAME, getFirstName } from '../../../domain/people';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectToday } from './device';
 import { selectUsersById } from './directory';

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { isEqual, keyBy } from 'es-toolkit';
 import { describeEvents } from '../../../domain/alerts/alertContent';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../../domain/alerts/alertEvents';
 import { isSilenced } from '../../../domain/notificationText';
 import { isUnread } from '../../../domain/unreadMessages';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectUsersById } from './directory';
 import { selectNotifications, selectUnreadNotifications } from './notifications';

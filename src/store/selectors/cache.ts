@@ -1,5 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { difference, isEqual, orderBy, uniq } from 'es-toolkit';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { getDraftItemId } from '../slices/drafts';
 import { selectPinnedItemIds } from './pins';

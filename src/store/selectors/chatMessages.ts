@@ -1,6 +1,7 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ChatMessage } from '../../../domain/models';
 import { EMPTY_THREAD } from '../../../domain/thread';
+import { createSelector } from '../createSelector';
 import type { OutboxEntry } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
 import { createEntrySelector, type OutboxEntryOf } from './outbox';

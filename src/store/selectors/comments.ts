@@ -1,5 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { CommentKind, ItemComment } from '../../../domain/models';
+import { createSelector } from '../createSelector';
 import { getDocumentId } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
 import { createEntrySelector, type OutboxEntryOf } from './outbox';

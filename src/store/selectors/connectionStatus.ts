@@ -1,6 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit';
 import { formatRecentTime } from '../../../domain/timeText';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectIsOnline, selectToday } from './device';
 import { selectIsInboxLoaded } from './inbox';

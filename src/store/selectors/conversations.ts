@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, orderBy } from 'es-toolkit';
 import type { WorkItem } from '../../../domain/models';
 import { createPreview } from '../../../domain/text';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { getDraftKey } from '../slices/drafts';
 import {

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { getWeek } from '../../../domain/calendar';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 
 export const selectIsOnline = ({ device, connection }: RootState) =>

@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { User } from '../../../domain/models';
 import { FORMER_MEMBER_NAME } from '../../../domain/people';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectUserId } from './session';
 

@@ -1,10 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { createFacets } from '../../../domain/inbox/facets';
 import { filterItems, listFilterChips, removeStaleFilters } from '../../../domain/inbox/filters';
 import { buildInboxRows } from '../../../domain/inbox/rows';
 import { sortItems } from '../../../domain/inbox/sortItems';
 import { formatFilteredSummary, formatInboxSummary } from '../../../domain/inbox/summary';
 import { canManageProject } from '../../../domain/rights';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectCurrentWeek, selectToday } from './device';
 import { selectOwnProjects, selectProjects } from './directory';

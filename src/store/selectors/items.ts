@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { uniq } from 'es-toolkit';
 import type { ItemDenial } from '../../../domain/itemDenial';
 import { applyItemEdit } from '../../../domain/itemEdits';
 import { canReadProject } from '../../../domain/rights';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectProjectsById } from './directory';
 import { createEntrySelector } from './outbox';

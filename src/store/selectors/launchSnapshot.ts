@@ -1,5 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { isEqual, keyBy } from 'es-toolkit';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { LAUNCH_SNAPSHOT_FORMAT } from '../slices/launchSnapshot';
 import type { LaunchSnapshot } from '../storedState';

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 
 /** Every loaded notification by id, with unsent read changes applied. */

@@ -1,7 +1,8 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { sortBy } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import type { QueuedWrite } from '../../../domain/queuedWrites';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import type { OutboxEntry } from '../outboxEntry';
 

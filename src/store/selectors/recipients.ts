@@ -1,6 +1,6 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { WorkItem } from '../../../domain/models';
 import { canReceiveItem, isActiveMember } from '../../../domain/rights';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectProject, selectProjectMembers } from './directory';
 import { selectUserId } from './session';

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { WorkItem } from '../../../domain/models';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectProjectsById } from './directory';
 import { selectItemsById } from './items';

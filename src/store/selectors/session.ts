@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { chunk } from 'es-toolkit';
 import { IN_FILTER_SIZE } from '../../../domain/limits';
 import type { ProjectScope } from '../../../domain/models';
 import { isAdmin } from '../../../domain/rights';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 
 /** Empty while nobody is signed in. */

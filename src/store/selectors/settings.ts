@@ -1,4 +1,5 @@
-import { createNextState, createSelector } from '@reduxjs/toolkit';
+import { createNextState } from '@reduxjs/toolkit';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 
 /** The user's settings with unsent changes applied. */

@@ -1,7 +1,8 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { mapValues } from 'es-toolkit';
 import { PAGE_SIZE, type Page } from '../../../domain/page';
 import { trimThread } from '../../../domain/thread';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import type { ItemDetails } from '../slices/itemDetails';
 

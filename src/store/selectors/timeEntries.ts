@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { orderBy, pick } from 'es-toolkit';
 import type { TimeEntry } from '../../../domain/models';
 import { sumHours } from '../../../domain/timeEntries';
+import { createSelector } from '../createSelector';
 import { getDocumentId } from '../outboxEntry';
 import type { RootState } from '../rootReducer';
 import { selectCurrentWeek } from './device';

@@ -1,6 +1,7 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 import { summarizeUnread, type UnreadChat } from '../../../domain/unreadMessages';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectUserId } from './session';
 

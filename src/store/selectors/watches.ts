@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import type { WatchTopic } from '../slices/watches';
 

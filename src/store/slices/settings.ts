@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, type Settings } from '../../../domain/models';
+import type { Settings } from '../../../domain/models';
+import { DEFAULT_SETTINGS } from '../../../domain/models/defaultSettings';
 import { stateRestored } from '../events';
 
 export const settingsSlice = createSlice({

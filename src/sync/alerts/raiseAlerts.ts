@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { put, select } from 'typed-redux-saga';
 import { isEventInView, type AlertEvent } from '../../../domain/alerts/alertEvents';
 import { isLogged, type LogEntry } from '../../../domain/alerts/alertLog';
+import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
 import {
   selectActiveEvents,

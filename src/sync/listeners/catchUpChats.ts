@@ -1,9 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { difference } from 'es-toolkit';
 import { all, call, put, select } from 'typed-redux-saga';
 import type { ChatMessage } from '../../../domain/models';
 import { EMPTY_THREAD } from '../../../domain/thread';
 import { needsBackfill } from '../../../domain/unreadMessages';
+import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
 import { selectCachedChatIds } from '../../store/selectors/cache';
 import { selectThread } from '../../store/selectors/chatMessages';

@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { chunk, compact, difference } from 'es-toolkit';
 import { fork } from 'typed-redux-saga';
 import { IN_FILTER_SIZE } from '../../../domain/limits';
+import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnProjects } from '../../store/selectors/directory';
 import { selectOrgId, selectProjectScopes } from '../../store/selectors/session';

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { select } from 'typed-redux-saga';
+import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
 import { selectCurrentWeek } from '../../store/selectors/device';
 import { selectProjectScopes } from '../../store/selectors/session';

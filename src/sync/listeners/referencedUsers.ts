@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { compact, difference, uniq } from 'es-toolkit';
 import { put } from 'typed-redux-saga';
 import type { WorkItem } from '../../../domain/models';
 import type { Thread } from '../../../domain/thread';
+import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
 import { selectOwnProjects } from '../../store/selectors/directory';
 import { createTopicSelector, selectOpenItemIds } from '../../store/selectors/watches';

@@ -1,5 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { call, delay, put, race } from 'typed-redux-saga';
+import { createSelector } from '../../store/createSelector';
 import type { OutboxEntry } from '../../store/outboxEntry';
 import type { RootState } from '../../store/rootReducer';
 import { selectOutboxEntries } from '../../store/selectors/outbox';

@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { call, delay, fork, put, race } from 'typed-redux-saga';
 import { AppError, isRetryable, toFailure } from '../../../domain/errors';
 import { isDocumentWrite } from '../../../domain/queuedWrites';
+import { createSelector } from '../../store/createSelector';
 import type { OutboxEntry } from '../../store/outboxEntry';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectWaitingEntries } from '../../store/selectors/outbox';
