@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import moment from 'moment';
 
 /** A date without a time zone, as `YYYY-MM-DD`. Days compare correctly as strings. */
@@ -55,13 +56,15 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
+// Memoized, because selectors ask for the week once per time entry on every action.
+const getWeekFrom = memoize((firstDay: CalendarDay): Week => ({
+  firstDay,
+  lastDay: addDays(firstDay, 6),
+  days: Array.from({ length: 7 }, (_, index) => addDays(firstDay, index)),
+}));
+
 /** The week that contains `day`. */
 export function getWeek(day: CalendarDay, weekStart: WeekStart): Week {
   const firstWeekday = weekStart === 'mon' ? 1 : 0;
-  const firstDay = addDays(day, -((parseDay(day).day() - firstWeekday + 7) % 7));
-  return {
-    firstDay,
-    lastDay: addDays(firstDay, 6),
-    days: Array.from({ length: 7 }, (_, index) => addDays(firstDay, index)),
-  };
+  return getWeekFrom(addDays(day, -((parseDay(day).day() - firstWeekday + 7) % 7)));
 }

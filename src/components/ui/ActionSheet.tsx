@@ -8,6 +8,8 @@ import type { LabelledAction } from './types';
 export interface SheetAction extends LabelledAction {
   icon?: IconName;
   isDanger?: boolean;
+  /** Runs the action at once, so that its screen opens while the menu closes. */
+  opensScreen?: boolean;
   /** Disables the action, and is shown under its label. */
   disabledReason?: string;
 }
@@ -19,13 +21,17 @@ interface ActionSheetProps extends Pick<
   actions: readonly SheetAction[];
 }
 
-/** A menu. The chosen action runs after the menu has gone, so it may open another modal. */
+/** A menu. By default an action runs after the menu has gone, so it may open another modal. */
 export function ActionSheet({ actions, onHidden, ...sheetProps }: ActionSheetProps) {
   const chosenActionRef = useRef<SheetAction | null>(null);
 
   const chooseAction = (action: SheetAction) => {
-    chosenActionRef.current = action;
     sheetProps.onClose();
+    if (action.opensScreen) {
+      action.onPress();
+    } else {
+      chosenActionRef.current = action;
+    }
   };
 
   const runChosenAction = () => {

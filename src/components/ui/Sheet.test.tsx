@@ -94,6 +94,15 @@ describe('ActionSheet', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
+  test('runs an action that opens a screen at once, and only once', async () => {
+    const onPress = jest.fn();
+    await renderOpened(<Menu actions={[{ label: 'Edit', opensScreen: true, onPress }]} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
+    expect(onPress).toHaveBeenCalled();
+    await finishAnimations();
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
   test('disables an action and shows its reason', async () => {
     await renderOpened(
       <Menu actions={[{ label: 'Route', disabledReason: 'Needs a connection' }]} />,

@@ -32,6 +32,7 @@ export function ConversationMenu({ conversation, onClose }: ConversationMenuProp
       {
         label: 'Open the item',
         icon: 'document-text-outline',
+        opensScreen: true,
         onPress: () => navigation.navigate('Item', { itemId: item.id }),
       },
     ]);

@@ -56,6 +56,7 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
       label: 'Edit',
       icon: 'create-outline',
       disabledReason: editBlocker ?? undefined,
+      opensScreen: true,
       onPress: () => navigation.navigate('ItemForm', { itemId: item.id }),
     },
     {

@@ -38,12 +38,14 @@ function ProjectItems({ project }: { project: Project }) {
     {
       label: 'Edit project',
       icon: 'create-outline',
+      opensScreen: true,
       onPress: () => navigation.navigate('ProjectForm', { projectId }),
     },
-    { label: 'Members', icon: 'people-outline', onPress: openMembers },
+    { label: 'Members', icon: 'people-outline', opensScreen: true, onPress: openMembers },
     {
       label: 'Workflow',
       icon: 'git-branch-outline',
+      opensScreen: true,
       onPress: () => navigation.navigate('Workflow', { projectId }),
     },
     {

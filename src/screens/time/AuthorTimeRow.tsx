@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatDayHeading } from '../../../domain/timeText';
 import { AppText, Avatar } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -7,7 +8,9 @@ import { selectUserId } from '../../store/selectors/session';
 import { TimeEntryRow, type TimeEntryRowProps } from './TimeEntryRow';
 
 /** An entry in an item's Time tab, titled by its author and day. */
-export function AuthorTimeRow(props: Pick<TimeEntryRowProps, 'row' | 'onRequestSheet'>) {
+export const AuthorTimeRow = memo(function AuthorTimeRowView(
+  props: Pick<TimeEntryRowProps, 'row' | 'onRequestSheet'>,
+) {
   const { userId, date } = props.row;
   const today = useAppSelector(selectToday);
   const authorName = useAppSelector(state => selectUserName(state, userId));
@@ -26,4 +29,4 @@ export function AuthorTimeRow(props: Pick<TimeEntryRowProps, 'row' | 'onRequestS
       }
     />
   );
-}
+});
