@@ -1,6 +1,7 @@
 import { addDays, getLocalDay, getLocalTimeZone, getWeek } from '../../domain/calendar';
 import type { Account } from '../client/accounts';
 import { addComment, readItem, sendMessage } from '../client/documents';
+import { waitUntil } from '../waitUntil';
 import { markItemSeen } from './markItemSeen';
 import type { SampleAction } from './types';
 import type { SampleUserName } from './users';
@@ -29,7 +30,11 @@ export async function performAction(
       const mentions = Object.values(accounts)
         .filter(account => action.text.includes(`@${account.displayName}`))
         .map(account => account.id);
-      return sendMessage(actor, item, action.text, { mentions });
+      const messageId = await sendMessage(actor, item, action.text, { mentions });
+      // A chat summary that is written after a user signs in would raise an alert.
+      return waitUntil(
+        async () => (await readItem(actor, itemId)).chat?.lastMessageId === messageId,
+      );
     }
     case 'comment':
     case 'status':
