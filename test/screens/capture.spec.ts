@@ -3,8 +3,9 @@ import path from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import { kebabCase } from 'es-toolkit';
 import { PHONE_VIEWPORT } from '../support/chromium';
-import { SCENARIOS } from './scenarios';
+import { SCREENSHOT_SCENARIOS } from './scenarios';
 import { SCENARIO_TIMEOUT_MS, scenarioTest } from './support/fixtures';
+import { emulateFontScale } from './support/fontScale';
 import {
   getColorScheme,
   revealElement,
@@ -16,6 +17,8 @@ import {
   OUTPUT_DIRECTORY,
   SMALL_PHONE_VIEWPORT,
 } from './support/screenshotFiles';
+
+const FONT_SCALE = Number(process.env.SCREENS_FONT_SCALE ?? 1);
 
 async function saveScreenshot(page: Page, directory: string) {
   const fileName = getScreenshotName(await getColorScheme(page), page.viewportSize()!.width);
@@ -39,6 +42,12 @@ async function captureScene(subject: Locator, directory: string) {
 }
 
 const test = scenarioTest.extend({
+  openDevice: async ({ openDevice }, provide) => {
+    const beforeLaunch =
+      FONT_SCALE === 1 ? undefined : (page: Page) => emulateFontScale(page, FONT_SCALE);
+    await provide((account, options) => openDevice(account, { beforeLaunch, ...options }));
+  },
+
   inspectScene: async ({}, provide, { title }) => {
     const scenarioDirectory = path.join(OUTPUT_DIRECTORY, kebabCase(title));
     await rm(scenarioDirectory, { recursive: true, force: true });
@@ -52,6 +61,6 @@ const test = scenarioTest.extend({
 
 test.describe.configure({ timeout: SCENARIO_TIMEOUT_MS });
 
-for (const [title, scenario] of Object.entries(SCENARIOS)) {
+for (const [title, scenario] of Object.entries(SCREENSHOT_SCENARIOS)) {
   test(title, scenario);
 }

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { kebabCase, lowerCase } from 'es-toolkit';
-import { SCENARIOS } from './scenarios';
+import { SCREENSHOT_SCENARIOS } from './scenarios';
 import {
   COLOR_SCHEMES,
   getScreenshotName,
@@ -35,7 +35,7 @@ function renderScenario(title: string): string {
 
 /** Lists every screenshot in `OUTPUT_DIRECTORY`, including those of scenarios that were skipped. */
 export default function writeIndexPage(): void {
-  const titles = Object.keys(SCENARIOS).filter(title =>
+  const titles = Object.keys(SCREENSHOT_SCENARIOS).filter(title =>
     existsSync(path.join(OUTPUT_DIRECTORY, kebabCase(title))),
   );
   const indexPath = path.join(OUTPUT_DIRECTORY, 'index.html');

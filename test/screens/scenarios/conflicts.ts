@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
+import { readItem } from '../../../dev/client/documents';
 import { getStateDrafts } from '../../../domain/workflow';
 import { getButton } from '../../e2e/support/accountScreens';
 import { getCard } from '../../e2e/support/inbox';
 import { chooseItemOption } from '../../e2e/support/item';
 import { getBanner, getBannerOpenButton } from '../../e2e/support/notifications';
 import { chooseProjectOption, openProject } from '../../e2e/support/projects';
-import { fillField, pressButton } from '../support/actions';
+import { closeDialog, fillField, getDialog, getHeading, pressButton } from '../support/actions';
 import { disableLongTimers } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 
@@ -28,6 +29,18 @@ export const visitConflicts: Scenario = async ({ team, openDevice, recordScene }
   await pressButton(page, 'Save changes');
   await recordScene('Edit conflict', page.getByRole('group', { name: 'Their changes' }));
   await pressButton(page, 'Apply my changes');
+  await expect(getHeading(page, 'Renew the wildcard certificate')).toBeVisible();
+
+  await pressButton(page, 'Route');
+  await getDialog(page).getByRole('radio', { name: 'Leo Costa' }).click();
+  await admin.callOperation('updateItem', {
+    itemId,
+    version: (await readItem(admin, itemId)).version,
+    edit: { stateId: 'inProgress' },
+  });
+  await pressButton(page, 'Route to Leo');
+  await recordScene('Route conflict', page.getByText(/^OPS-1 is now In Progress/));
+  await closeDialog(page);
 
   await fillField(page, 'New comment', 'The old certificate is in the vault.');
   await pressButton(page, 'Dismiss');

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getButton } from '../../e2e/support/accountScreens';
 import {
   getCard,
@@ -29,7 +30,9 @@ export const visitInbox: Scenario = async ({ sampleAdmin, openDevice, recordScen
   await openFilterSheet(page);
   await dialog.getByRole('checkbox', { name: 'Year-end Close' }).click();
   await dialog.getByRole('checkbox', { name: 'Choose dates' }).click();
-  await recordScene('Filter by dates', dialog.getByRole('button', { name: 'Due until' }));
+  const lastDayField = dialog.getByRole('button', { name: 'Due until' });
+  await expect(lastDayField).toBeInViewport({ ratio: 1 });
+  await recordScene('Filter by dates', lastDayField);
   await closeDialog(page);
   await recordScene('No filter match', getHeading(page, 'No items match your filters'));
 

@@ -1,10 +1,12 @@
 import type { Scenario } from '../support/fixtures';
+import { visitAdministrationVariants } from './administrationVariants';
 import { visitChat } from './chat';
 import { visitConflicts } from './conflicts';
 import { visitFirstSync, visitLaunch } from './firstSync';
 import { visitInbox } from './inbox';
 import { visitItem } from './item';
 import { visitItemForm } from './itemForm';
+import { visitChatVariants, visitItemVariants, visitUncachedChat } from './itemVariants';
 import { visitLongText } from './longText';
 import { visitMore } from './more';
 import { visitNewOrganization } from './newOrganization';
@@ -32,3 +34,13 @@ export const SCENARIOS: Record<string, Scenario> = {
   Conflicts: visitConflicts,
   'Long text': visitLongText,
 };
+
+/** Further states of the same screens, sheets and dialogs. Only the screenshots run these. */
+const VARIANT_SCENARIOS: Record<string, Scenario> = {
+  'Item variants': visitItemVariants,
+  'Chat variants': visitChatVariants,
+  'Uncached chat': visitUncachedChat,
+  'Administration variants': visitAdministrationVariants,
+};
+
+export const SCREENSHOT_SCENARIOS = { ...SCENARIOS, ...VARIANT_SCENARIOS };

@@ -19,6 +19,7 @@ import { createLongTextTeam } from '../support/createLongTextTeam';
 import { disableLongTimers } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 import { LONG_TEXTS } from '../support/longTexts';
+import { sendTypingSignal } from '../support/sendTypingSignal';
 
 export const visitLongText: Scenario = async ({ openDevice, recordScene }) => {
   const { admin, member, item } = await createLongTextTeam();
@@ -66,9 +67,16 @@ export const visitLongText: Scenario = async ({ openDevice, recordScene }) => {
   await selectTab(page, 'Chat');
   await expect(page.getByRole('article').first()).toBeVisible();
   await recordScene('Thread', getComposer(page));
+  await disableLongTimers(page);
+  const typingLine = page.getByText(/is typing/);
+  // The app ignores a signal that is already in its first snapshot of the read marks.
+  await expect(async () => {
+    await sendTypingSignal(member, item);
+    expect(await typingLine.isVisible()).toBe(true);
+  }).toPass();
+  await recordScene('Typing', typingLine);
   await goBack(page);
 
-  await disableLongTimers(page);
   await sendMessage(member, item, `@${admin.displayName} ${LONG_TEXTS.note}`, {
     mentions: [admin.id],
   });

@@ -29,6 +29,10 @@ export const visitMore: Scenario = async ({ sampleAdmin, openDevice, recordScene
   await recordScene('Members', page.getByRole('button', { name: 'Ravi Shah' }));
   await pressButton(page, /Ravi Shah/);
   await recordScene('Member menu', dialog);
+  await pressButton(dialog, 'Make admin');
+  await recordScene('Change role', getDialog(page, /^Make/));
+  await closeDialog(page);
+  await pressButton(page, /Ravi Shah/);
   await pressButton(dialog, 'Deactivate');
   await recordScene('Deactivate member', getDialog(page, /^Deactivate/));
   await closeDialog(page);
@@ -45,6 +49,8 @@ export const visitMore: Scenario = async ({ sampleAdmin, openDevice, recordScene
   await recordScene('Invitations', invitation);
   await invitation.click();
   await recordScene('Invitation menu', dialog);
+  await pressButton(dialog, 'Revoke');
+  await recordScene('Revoke invitation', getDialog(page, /^Revoke/));
   await closeDialog(page);
   await goBack(page);
 

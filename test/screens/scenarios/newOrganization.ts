@@ -54,6 +54,9 @@ export const visitNewOrganization: Scenario = async ({ sampleAdmin, openDevice, 
     await goBack(page);
   }
   await recordScene('More with an invitation', page.getByRole('button', { name: /^Join/ }));
+  await pressButton(page, /^Join/);
+  await recordScene('Join another organization', getDialog(page));
+  await closeDialog(page);
 
   await openMoreRow(page, 'Members');
   await selectTab(page, 'Invitations');

@@ -1,19 +1,31 @@
+import { expect } from '@playwright/test';
 import { confirmDialog, getButton, openMoreRow } from '../../e2e/support/accountScreens';
 import { getCard } from '../../e2e/support/inbox';
 import { chooseProjectOption, goBack } from '../../e2e/support/projects';
 import { closeDialog, getDialog, getHeading, pressButton, selectTab } from '../support/actions';
+import { crashDashboard, INJECTED_ERROR_MESSAGE } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 
 export const visitProjects: Scenario = async ({ sampleAdmin, openDevice, recordScene }) => {
-  const { page } = await openDevice(sampleAdmin);
+  const { page, allowErrors } = await openDevice(sampleAdmin);
   const dialog = getDialog(page);
   await selectTab(page, 'Dashboards');
   await recordScene('Project dashboard', getHeading(page, 'Items by state'));
+  await recordScene('Trend chart', page.getByRole('img', { name: /^Week of/ }));
+  // The first week's count is zero, so its point is on the axis.
+  await expect(page.locator('svg circle').first()).toBeInViewport({ ratio: 0.99 });
   await selectTab(page, 'Organization');
   await recordScene('Organization dashboard', getHeading(page, 'Items by state'));
   await pressButton(page, /^Overdue:/);
   await recordScene('Overdue items', getCard(page, 'OPS-4'));
+  await pressButton(page, /^Filter by assignee/);
+  await recordScene('Assignee filter', dialog.getByRole('radio', { name: 'Lena Berg' }));
+  await closeDialog(page);
   await goBack(page);
+  allowErrors(new RegExp(INJECTED_ERROR_MESSAGE));
+  await crashDashboard(page);
+  await selectTab(page, 'Project');
+  await recordScene('Crashed screen', page.getByText(/^This screen could not be shown/));
 
   await openMoreRow(page, 'Projects');
   await recordScene('Projects', getHeading(page, 'Projects'));

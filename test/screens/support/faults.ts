@@ -34,3 +34,14 @@ export async function failCalls(page: Page, callableName: CallableName) {
     route.fulfill({ status: 500, json: { error: { status: 'INTERNAL', message: 'INTERNAL' } } }),
   );
 }
+
+export const INJECTED_ERROR_MESSAGE = 'Injected render error';
+
+/** Makes the dashboard throw while it renders, when its line chart computes an axis. */
+export async function crashDashboard(page: Page) {
+  await page.evaluate(message => {
+    Math.log10 = () => {
+      throw new Error(message);
+    };
+  }, INJECTED_ERROR_MESSAGE);
+}
