@@ -6,7 +6,7 @@ import { createThemedStyles, DarkThemeScope } from '../theme';
 import { MessageDockContext } from './MessageDock';
 
 /** Clears the tab bar, an item's action bar and a form's button. */
-const BOTTOM_BAR_CLEARANCE = 76;
+const BOTTOM_BAR_CLEARANCE = 72;
 
 function MessageStack({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   const styles = useStyles();

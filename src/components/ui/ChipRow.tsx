@@ -48,6 +48,8 @@ function ChipScrollView({ children }: { children: ReactNode }) {
 
   return (
     <ScrollView
+      // A new width lays the chips out again, which reveals the selected one.
+      key={rowWidth}
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}

@@ -94,7 +94,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    marginVertical: spacing.xs,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
   },

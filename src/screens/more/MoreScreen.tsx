@@ -20,7 +20,7 @@ export function MoreScreen() {
   const header = (
     <>
       <TitleHeader title="More" />
-      <ConnectionStrip />
+      <ConnectionStrip hasGapBelow />
     </>
   );
   return (

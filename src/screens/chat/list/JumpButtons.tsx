@@ -47,10 +47,11 @@ export function JumpToEndButton({ itemId, onPress }: { itemId: string; onPress()
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing, tones }) => ({
   floating: {
     position: 'absolute',
     alignSelf: 'center',
+    borderColor: tones.brand.text,
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
     boxShadow: shadows.raised,
