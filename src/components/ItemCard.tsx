@@ -62,9 +62,12 @@ export const ItemCard = memo(function ItemCardView({
       style={[styles.card, isSelected && styles.selected]}
     >
       <View style={[styles.heading, hasPinButton && styles.besidePinButton]}>
-        <View role="img" aria-label={ITEM_TYPE_LABELS[item.type]}>
-          <Icon name={ITEM_TYPE_ICONS[item.type]} size={15} color="faint" />
-        </View>
+        <Icon
+          name={ITEM_TYPE_ICONS[item.type]}
+          size={15}
+          color="faint"
+          label={ITEM_TYPE_LABELS[item.type]}
+        />
         <AppText variant="identifier" color="brand">
           {itemKey}
         </AppText>
@@ -81,9 +84,7 @@ export const ItemCard = memo(function ItemCardView({
         )}
         {isNarrow && <UnreadChatBadge itemId={item.id} style={styles.headingBadge} />}
         {isPinned && !hasPinButton && (
-          <View role="img" aria-label="Pinned">
-            <Icon name="bookmark" size={15} color="brand" />
-          </View>
+          <Icon name="bookmark" size={15} color="brand" label="Pinned" />
         )}
         {isSelectable && (
           <Icon

@@ -63,9 +63,11 @@ function TabButton({ name, isActive, onPress }: TabButtonProps) {
     >
       <View>
         <Icon name={isActive ? activeIcon : icon} size={24} color={color} />
-        <View style={styles.badge}>
-          <CountBadge count={unreadCount} tone="red" />
-        </View>
+        {unreadCount > 0 && (
+          <View style={styles.badge}>
+            <CountBadge count={unreadCount} tone="red" />
+          </View>
+        )}
       </View>
       <AppText variant="tiny" color={color} numberOfLines={1} allowFontScaling={false}>
         {name}

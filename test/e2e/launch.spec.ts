@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
@@ -36,6 +37,20 @@ test('nothing on the first frame moves when the app has loaded', async ({ team, 
   await finishLoading();
 
   expect(await listControlBoxes(device.page)).toEqual(firstBoxes);
+});
+
+test('the first frame has cards down to the tab bar', async ({ team, openDevice }) => {
+  for (const number of range(7)) {
+    await team.createItem({ title: `Item ${number}` });
+  }
+  const device = await openDevice(team.member);
+  const finishLoading = await launchToFirstFrame(device);
+
+  const lastCard = await getCard(device.page).last().boundingBox();
+  const tabBar = await device.page.getByRole('tablist', { name: 'Main' }).boundingBox();
+  await finishLoading();
+
+  expect(lastCard.y + lastCard.height).toBeGreaterThan(tabBar.y);
 });
 
 test('a card that is tapped on the first frame opens its item', async ({ team, openDevice }) => {

@@ -8,11 +8,18 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ContentColor;
+  /** The accessible name of an icon that has no adjacent text. */
+  label?: string;
   style?: StyleProp<TextStyle>;
 }
 
-/** Hidden from screen readers: adjacent text or the parent's label carries the meaning. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps) {
+/** Without `label`, hidden from screen readers: text or the parent's label carries the meaning. */
+export function Icon({ name, size = 20, color = 'text', label, style }: IconProps) {
   const iconColor = useContentColor(color);
-  return <Ionicons aria-hidden name={name} size={size} color={iconColor} style={style} />;
+  const accessibilityProps = label
+    ? ({ role: 'img', 'aria-label': label } as const)
+    : { 'aria-hidden': true };
+  return (
+    <Ionicons {...accessibilityProps} name={name} size={size} color={iconColor} style={style} />
+  );
 }
