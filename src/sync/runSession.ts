@@ -40,7 +40,8 @@ export function* runSession(userId: string) {
   if (hasSnapshot) {
     yield* put(sessionRestored());
   }
-  const remainingState = yield* restoreTables(userId, getTableNames('cache'));
+  // The profile is read again, because it names the projects that the cached inbox covers.
+  const remainingState = yield* restoreTables(userId, [...getTableNames('cache'), 'profile']);
   yield* put(hasSnapshot ? cacheRestored() : sessionRestored());
   const saveTables = createStateSaver(storage, userId, { ...launchState, ...remainingState });
 

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { launchDisconnectedApp } from '../../../test/support/disconnectedApp';
 import { createItem } from '../../../test/support/factories';
+import { selectIsInboxLoaded } from '../../store/selectors/inbox';
 import {
   SNAPSHOT_ROW_COUNT,
   selectShownInboxRows,
@@ -35,6 +36,12 @@ it('restores the inbox while Auth is still refreshing an expired token', async (
 
   expect(store.getState().session.status).toBe('active');
   expect(selectAssignedItems(store.getState())).toEqual([item]);
+});
+
+it('counts the restored inbox as loaded before the server answers', async () => {
+  const { store } = await relaunchApp(await launchWithInbox());
+
+  expect(selectIsInboxLoaded(store.getState())).toBe(true);
 });
 
 describe('a launch with a long inbox', () => {
