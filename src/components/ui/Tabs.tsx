@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, useReducedMotion } from '../../theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
@@ -29,6 +29,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const isStacked = useIsStackedLayout();
+  const windowWidth = useWindowDimensions().width;
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
   const selectedOffset = offsetsByValue[value] ?? 0;
@@ -38,7 +39,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
       x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
       animated: !isMotionReduced,
     });
-  }, [selectedOffset, isMotionReduced]);
+  }, [selectedOffset, isMotionReduced, windowWidth]);
 
   return (
     <ScrollView
