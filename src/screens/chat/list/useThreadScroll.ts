@@ -48,6 +48,10 @@ export function useThreadScroll(initialRowKey: string | null, onApproachStart: (
       const offset = nativeEvent.contentOffset.y;
       const contentHeight = nativeEvent.contentSize.height;
       const listHeight = nativeEvent.layoutMeasurement.height;
+      // A list that `showRow` replaced can still report the end of its last scroll.
+      if (listHeight === 0) {
+        return;
+      }
       const previous = previousScrollRef.current;
       previousScrollRef.current = { offset, contentHeight };
       // The list also lowers the offset itself, by as much as the rows above have shrunk.
