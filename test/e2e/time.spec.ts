@@ -77,7 +77,7 @@ test('an entry that is refused after reconnecting keeps its note and can be corr
   await sheet.getByRole('button', { name: '1 h', exact: true }).click();
   await sheet.getByRole('button', { name: 'Log 1 hour' }).click();
 
-  await expect(page.getByRole('button', { name: /Fitted the sensor 1 h/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: / 1 h Fitted the sensor/ })).toBeVisible();
   await expect(page.getByText('Not logged')).toBeHidden();
 });
 

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { Account } from '../../../dev/client/accounts';
 import { closeClients, createTeam, type Team } from '../../support/team';
+import { clearFirestore } from './clearFirestore';
 import { createDevice, type Device, type DeviceOptions } from './device';
 
 interface Fixtures {
@@ -11,6 +12,7 @@ interface Fixtures {
    * or an uncaught exception on any device fails the test.
    */
   openDevice(account: Account | null, options?: DeviceOptions): Promise<Device>;
+  emptyFirestore: void;
   clientCleanup: void;
 }
 
@@ -34,6 +36,8 @@ export const test = baseTest.extend<Fixtures>({
     await Promise.all(devices.map(device => device.close()));
     expect(errors, 'console errors and uncaught exceptions').toEqual([]);
   },
+
+  emptyFirestore: [async ({}, provide) => provide(await clearFirestore()), { auto: true }],
 
   clientCleanup: [
     async ({}, provide) => {

@@ -4,6 +4,7 @@ import { mapValues } from 'es-toolkit';
 import { signIn, type Account } from '../../../dev/client/accounts';
 import { seedOrganization } from '../../../dev/sample/seedOrganization';
 import { SAMPLE_USERS } from '../../../dev/sample/users';
+import { clearFirestore } from '../../e2e/support/clearFirestore';
 import { test as e2eTest, expect } from '../../e2e/support/fixtures';
 import { testBackend } from '../../support/backend';
 import { revealElement } from './rendering';
@@ -20,10 +21,18 @@ interface SceneFixtures {
 interface WorkerFixtures {
   /** The admin of a sample organization. Scenarios share it, so they leave its items unchanged. */
   sampleAdmin: Account;
+  emptyWorkerFirestore: void;
 }
 
 export const scenarioTest = e2eTest.extend<SceneFixtures, WorkerFixtures>({
   contextOptions: { reducedMotion: 'reduce' },
+
+  // The sample organization outlives a test, so Firestore is cleared once per worker.
+  emptyFirestore: ({}, provide) => provide(),
+  emptyWorkerFirestore: [
+    async ({}, provide) => provide(await clearFirestore()),
+    { scope: 'worker', auto: true },
+  ],
 
   inspectScene: undefined,
 
