@@ -25,8 +25,13 @@ export function LaunchSequence({ finishLaunch }: LaunchSequenceProps) {
   const [isTouched, setIsTouched] = useState(false);
   const [FullApp, setFullApp] = useState<ComponentType<FullAppProps> | null>(null);
   const [requestedRoute, setRequestedRoute] = useState<StackRoute | null>(null);
+  const [isFullAppMounted, setIsFullAppMounted] = useState(false);
   const [isFullAppDrawn, setIsFullAppDrawn] = useState(false);
-  const isFullAppMounted = FullApp !== null && !isRestoringWork && !isTouched;
+
+  // Never reset: a touch that starts while the full app renders is delivered after it has mounted.
+  if (!isFullAppMounted && FullApp && !isRestoringWork && !isTouched) {
+    setIsFullAppMounted(true);
+  }
 
   useEffect(() => {
     void finishLaunch().then(component => setFullApp(() => component));
@@ -41,7 +46,7 @@ export function LaunchSequence({ finishLaunch }: LaunchSequenceProps) {
 
   return (
     <>
-      {isFullAppMounted && <FullApp requestedRoute={requestedRoute} />}
+      {isFullAppMounted && FullApp && <FullApp requestedRoute={requestedRoute} />}
       {!isFullAppDrawn && (
         <View
           testID="first-frame"

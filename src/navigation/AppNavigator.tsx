@@ -1,5 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { MessageDockProvider } from '../components/MessageDock';
 import { useAppSelector } from '../hooks/useStore';
 import { AuthStack } from '../screens/auth/AuthStack';
@@ -29,9 +29,14 @@ export function AppNavigator({ requestedRoute }: { requestedRoute: StackRoute | 
   const containerRef = useNavigationContainerRef();
   const RootComponent = useAppSelector(selectRootComponent);
 
+  useEffect(() => {
+    if (requestedRoute && containerRef.isReady()) {
+      containerRef.dispatch(createRouteAction(requestedRoute));
+    }
+  }, [containerRef, requestedRoute]);
+
   return (
     <NavigationContainer
-      onReady={() => requestedRoute && containerRef.dispatch(createRouteAction(requestedRoute))}
       ref={containerRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
