@@ -16,10 +16,15 @@ jest.mock('@react-native-community/netinfo', () =>
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
-async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
+function emitLink(url) {
+  Linking.addEventListener.mock.calls.forEach(([, handler]) => handler({ url }));
+}
+
+async function renderNavigator({ isSignedIn = true, launchUrl = null, firstFrameUrls = [] } = {}) {
   Linking.getInitialURL.mockResolvedValue(launchUrl);
   const { tray, controls } = createBrowserTray({ permission: 'granted' }, jest.fn());
   const services = { tray, device: createDeviceMonitor() };
+  firstFrameUrls.forEach(emitLink);
   const store = createInboxStore();
   const containerRef = createNavigationContainerRef();
 
@@ -49,10 +54,7 @@ async function renderNavigator({ isSignedIn = true, launchUrl = null } = {}) {
     store,
     signIn: () => act(async () => rerender(<Navigator canNavigate />)),
     pressPayload: payload => act(async () => controls.pressPayload(payload)),
-    openLink: url =>
-      act(async () =>
-        Linking.addEventListener.mock.calls.forEach(([, handler]) => handler({ url })),
-      ),
+    openLink: url => act(async () => emitLink(url)),
     getRoutes: () => containerRef.getRootState().routes,
   };
 }
@@ -62,6 +64,11 @@ beforeEach(() => Linking.addEventListener.mockClear());
 test('a link opens its item while the app is running', async () => {
   const { openLink, getRoutes } = await renderNavigator();
   await openLink('intray://item/OPS-14');
+  expect(getRoutes()).toMatchObject([{ name: 'Tabs' }, { params: { itemKey: 'OPS-14' } }]);
+});
+
+test('a link that arrives before the navigator mounts opens its item', async () => {
+  const { getRoutes } = await renderNavigator({ firstFrameUrls: ['intray://item/OPS-14'] });
   expect(getRoutes()).toMatchObject([{ name: 'Tabs' }, { params: { itemKey: 'OPS-14' } }]);
 });
 

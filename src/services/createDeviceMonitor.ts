@@ -2,6 +2,28 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 import type { DeviceMonitor } from './DeviceMonitor';
 
+/** Keeps the latest link that had no handler, because the navigator mounts after the first frame. */
+function createLinkMonitor(): DeviceMonitor['onLinkOpen'] {
+  const handlers = new Set<(url: string) => void>();
+  let pendingUrl: string | null = null;
+
+  Linking.addEventListener('url', ({ url }) => {
+    pendingUrl = handlers.size === 0 ? url : null;
+    handlers.forEach(handler => handler(url));
+  });
+
+  return handler => {
+    handlers.add(handler);
+    if (pendingUrl) {
+      handler(pendingUrl);
+      pendingUrl = null;
+    } else {
+      void Linking.getInitialURL().then(url => url && handler(url));
+    }
+    return () => handlers.delete(handler);
+  };
+}
+
 export function createDeviceMonitor(): DeviceMonitor {
   // NetInfo would probe a third-party host. The app probes its own backend instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -23,10 +45,6 @@ export function createDeviceMonitor(): DeviceMonitor {
       return () => subscription.remove();
     },
 
-    onLinkOpen(handler) {
-      void Linking.getInitialURL().then(url => url && handler(url));
-      const subscription = Linking.addEventListener('url', ({ url }) => handler(url));
-      return () => subscription.remove();
-    },
+    onLinkOpen: createLinkMonitor(),
   };
 }
