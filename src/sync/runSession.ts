@@ -35,14 +35,18 @@ export function* runSession(userId: string) {
   const { storage } = yield* getServices();
   const { auth } = yield* getRepositories();
 
-  const hasSnapshot = yield* select(selectIsRestoringCache);
   const launchState = yield* restoreTables(userId, getTableNames('work', 'launchCache'));
-  if (hasSnapshot) {
+  // The full app shows the snapshot's rows only if they passed validation.
+  const hasValidSnapshot = launchState.launchSnapshot && (yield* select(selectIsRestoringCache));
+  if (hasValidSnapshot) {
     yield* put(sessionRestored());
   }
   // The profile is read again, because it names the projects that the cached inbox covers.
   const remainingState = yield* restoreTables(userId, [...getTableNames('cache'), 'profile']);
-  yield* put(hasSnapshot ? cacheRestored() : sessionRestored());
+  yield* put(cacheRestored());
+  if (!hasValidSnapshot) {
+    yield* put(sessionRestored());
+  }
   const saveTables = createStateSaver(storage, userId, { ...launchState, ...remainingState });
 
   const tasks = yield* fork(runSessionTasks, userId, saveTables);

@@ -84,6 +84,23 @@ describe.each([
   });
 });
 
+it('withholds the rows of an invalid snapshot from the full app', async () => {
+  const values = await createStoredValues();
+  const snapshot = { ...JSON.parse(values.get(LAUNCH_SNAPSHOT_KEY)), rows: [null] };
+  values.set(LAUNCH_SNAPSHOT_KEY, JSON.stringify(snapshot));
+  const { states } = await launchDisconnectedApp(values);
+  const firstActiveState = states.find(state => state.session.status === 'active');
+
+  expect(selectShownInboxRows(firstActiveState)).toContainEqual(item);
+});
+
+it("keeps the first frame's profile while the session is restored", async () => {
+  const { states } = await launchDisconnectedApp(await createStoredValues());
+  const firstFrameStates = states.filter(state => state.launchSnapshot);
+
+  expect(firstFrameStates.map(state => state.session.profile)).not.toContain(null);
+});
+
 it('keeps a grouping that was chosen before the stored one had been read', async () => {
   const { store } = await launchDisconnectedApp(await createStoredValues(), {
     firstFrameActions: [inboxPrefsChanged({ groupBy: 'priority' })],

@@ -1,5 +1,6 @@
 import { call, put, select } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
+import { selectUserId } from '../../store/selectors/session';
 import { parseThemeChoice, themeChosen } from '../../store/slices/device';
 import { sessionEnded, signedIn } from '../../store/slices/session';
 import { getServices, waitForChange } from '../effects';
@@ -20,7 +21,12 @@ export function* restoreDeviceState() {
     const stored = yield* call(() => storage.getMany([SIGNED_IN_USER_KEY, THEME_CHOICE_KEY]));
     const userId = stored[SIGNED_IN_USER_KEY];
     yield* put(themeChosen(parseThemeChoice(stored[THEME_CHOICE_KEY])));
-    yield* put(userId ? signedIn(userId) : sessionEnded(null));
+    if (!userId) {
+      yield* put(sessionEnded(null));
+    } else if (userId !== (yield* select(selectUserId))) {
+      // A repeated `signedIn` would clear the profile that the first frame shows.
+      yield* put(signedIn(userId));
+    }
   } catch {
     yield* put(sessionEnded(null));
     yield* put(READ_FAILURE_TOAST);
