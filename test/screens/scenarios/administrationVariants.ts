@@ -79,4 +79,9 @@ export const visitAdministrationVariants: Scenario = async ({ team, openDevice, 
   await recordScene('No active projects', getHeading(page, 'No active projects'));
   await selectTab(page, 'Archived');
   await recordScene('Archived projects', page.getByRole('button', { name: 'Operations' }));
+
+  for (const key of ['WEB', 'APP', 'FIN', 'HR', 'LAB', 'MKT', 'SEC']) {
+    await team.createProject(`Project ${key}`, key, []);
+  }
+  await recordEmptySearch('No project match', 'No projects match');
 };

@@ -15,6 +15,7 @@ import { visitOffline } from './offline';
 import { visitProjects } from './projects';
 import { visitServerFaults } from './serverFaults';
 import { visitSignIn } from './signIn';
+import { visitVerificationVariants } from './verificationVariants';
 
 /** Every screen, sheet and dialog. The screenshots and the accessibility test both run these. */
 export const SCENARIOS: Record<string, Scenario> = {
@@ -41,6 +42,7 @@ const VARIANT_SCENARIOS: Record<string, Scenario> = {
   'Chat variants': visitChatVariants,
   'Uncached chat': visitUncachedChat,
   'Administration variants': visitAdministrationVariants,
+  'Verification variants': visitVerificationVariants,
 };
 
 export const SCREENSHOT_SCENARIOS = { ...SCENARIOS, ...VARIANT_SCENARIOS };
