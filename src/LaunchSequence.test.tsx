@@ -25,3 +25,11 @@ describe('a first frame that still covers the mounted app', () => {
     expect(queryHeading('Outbox')).toBeOnTheScreen();
   });
 });
+
+test('a failure to load the rest of the app is thrown', async () => {
+  const { restart } = await launchSignedInApp();
+  let rejectLoading;
+  await restart({ deferredLoading: new Promise((_resolve, reject) => (rejectLoading = reject)) });
+  const failLoading = async () => act(async () => rejectLoading(new Error('Loading failed')));
+  await expect(failLoading()).rejects.toThrow('Loading failed');
+});

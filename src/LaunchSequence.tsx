@@ -27,6 +27,7 @@ export function LaunchSequence({ finishLaunch }: LaunchSequenceProps) {
   const [requestedRoute, setRequestedRoute] = useState<StackRoute | null>(null);
   const [isFullAppMounted, setIsFullAppMounted] = useState(false);
   const [isFullAppDrawn, setIsFullAppDrawn] = useState(false);
+  const [launchError, setLaunchError] = useState<unknown>(null);
 
   // Never reset: a touch that starts while the full app renders is delivered after it has mounted.
   if (!isFullAppMounted && FullApp && !isRestoringWork && !isTouched) {
@@ -34,7 +35,7 @@ export function LaunchSequence({ finishLaunch }: LaunchSequenceProps) {
   }
 
   useEffect(() => {
-    void finishLaunch().then(component => setFullApp(() => component));
+    void finishLaunch().then(component => setFullApp(() => component), setLaunchError);
   }, [finishLaunch]);
 
   // A native stack can attach its first screen one frame late, so the first frame covers that one.
@@ -43,6 +44,11 @@ export function LaunchSequence({ finishLaunch }: LaunchSequenceProps) {
       void waitForNextFrame().then(() => setIsFullAppDrawn(true));
     }
   }, [isFullAppMounted]);
+
+  // Otherwise the first frame would remain, as an inbox that never syncs or responds.
+  if (launchError) {
+    throw launchError;
+  }
 
   return (
     <>
