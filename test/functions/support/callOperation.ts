@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countBy } from 'es-toolkit';
+import { countBy, Mutex, retry } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { toFailure } from '../../../domain/errors';
 import type { User } from '../../../domain/models';
@@ -24,10 +24,30 @@ function isLockContention(error: unknown): boolean {
   return code === GrpcStatus.ABORTED || message.includes('Transaction is invalid or closed');
 }
 
+const MAX_RETRY_COUNT = 5;
+const retryMutex = new Mutex();
+
 /**
- * Returns a function that runs an operation of `handlers` in this process, as `user` or signed
- * out. Like the outbox, it repeats a request whose transaction was aborted by lock contention.
+ * Repeats a request that lock contention aborted, one request at a time like the outbox. The
+ * emulator ends a deadlock only by timing out, so simultaneous repeats could starve each other.
  */
+async function retryOnContention<Result>(request: () => Promise<Result>): Promise<Result> {
+  try {
+    return await request();
+  } catch (error) {
+    if (!isLockContention(error)) {
+      throw error;
+    }
+  }
+  await retryMutex.acquire();
+  try {
+    return await retry(request, { retries: MAX_RETRY_COUNT, shouldRetry: isLockContention });
+  } finally {
+    retryMutex.release();
+  }
+}
+
+/** Returns a function that runs an operation of `handlers` in this process, as `user` or signed out. */
 export function createOperationCaller(handlers: Parameters<typeof dispatchOperation>[0]) {
   return async function callOperation<Name extends OperationName>(
     user: Pick<User, 'id'> | null,
@@ -38,19 +58,9 @@ export function createOperationCaller(handlers: Parameters<typeof dispatchOperat
     const { now = NOW, clientId = randomUUID(), clientIp = null } = options;
     const claims = { provider: 'custom', authTime: Math.floor(now / 1000), validAfter: 0 };
     const signIn = user && { uid: user.id, ...claims, ...options.signIn };
-    try {
-      const body = { operation, clientId, input };
-      return (await dispatchOperation(handlers, body, {
-        signIn,
-        clientIp,
-        now,
-      })) as OperationResult<Name>;
-    } catch (error) {
-      if (!isLockContention(error)) {
-        throw error;
-      }
-      return callOperation(user, operation, input, { ...options, clientId });
-    }
+    const body = { operation, clientId, input };
+    const request = () => dispatchOperation(handlers, body, { signIn, clientIp, now });
+    return (await retryOnContention(request)) as OperationResult<Name>;
   };
 }
 
