@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import net, { type AddressInfo } from 'node:net';
 import { testBackend } from '../../support/backend';
+import { createFramingParser } from './grpcFraming';
 
 /**
  * - `refuse`: connections fail at once.
@@ -19,6 +20,27 @@ interface LinkState {
 }
 
 const { host, ports } = testBackend;
+
+const INCOMPLETE_MESSAGE_TIMEOUT_MS = 5000;
+
+/**
+ * When a commit overlaps a listener's first result, the emulator can interleave the bytes of two
+ * messages. The SDK then backs off for a minute, or waits forever for the rest of a message.
+ */
+function cutCorruptConnection(link: LinkState, client: net.Socket, server: net.Socket): void {
+  const parseChunk = createFramingParser();
+  const cutConnection = () => link.mode === 'pass' && client.destroy();
+  let timer: NodeJS.Timeout | undefined;
+  server.on('data', chunk => {
+    clearTimeout(timer);
+    const framing = client.destroyed ? 'complete' : parseChunk(chunk);
+    if (framing === 'corrupt') {
+      cutConnection();
+    } else if (framing === 'incomplete') {
+      timer = setTimeout(cutConnection, INCOMPLETE_MESSAGE_TIMEOUT_MS).unref();
+    }
+  });
+}
 
 function createFirestoreProxy(link: LinkState, releaseUpstream: (socket: net.Socket) => void) {
   function forwardData(source: net.Socket, target: net.Socket, passingModes: LinkMode[]) {
@@ -42,6 +64,7 @@ function createFirestoreProxy(link: LinkState, releaseUpstream: (socket: net.Soc
       return;
     }
     const server = net.connect({ host, port: ports.firestore, noDelay: true });
+    cutCorruptConnection(link, client, server);
     forwardData(client, server, ['pass', 'dropResponses']);
     forwardData(server, client, ['pass']);
     client.on('close', () => releaseUpstream(server));
@@ -80,8 +103,7 @@ function createFunctionsProxy(link: LinkState) {
  * Starts loopback proxies between one client and the Firestore and Functions emulators.
  *
  * Unless `reportsCuts` is set, Firestore learns of a cut only when the proxy closes. The emulator
- * fails every commit in the project while a stream is being cancelled, which is also why the sync
- * tests run in one process.
+ * fails every commit in the project while a stream is being cancelled.
  */
 export async function startFaultProxy({ reportsCuts = false } = {}) {
   const link: LinkState = {
