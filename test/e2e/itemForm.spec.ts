@@ -23,6 +23,17 @@ test('acceptance 2: the first item of a new project is OPS-1, in state Open', as
   await expect(getCard(page, 'OPS-1').getByText('Open', { exact: true })).toBeVisible();
 });
 
+test("a new item's title keeps the focus while it is typed", async ({ team, openDevice }) => {
+  const { page } = await openDevice(team.admin);
+  await page.getByRole('button', { name: 'New item' }).click();
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  await expect(titleField).toBeFocused();
+
+  await page.keyboard.type('Fix the footer');
+
+  await expect(titleField).toHaveValue('Fix the footer');
+});
+
 test('a second item defaults to the project of the first, and opens from its toast', async ({
   team,
   openDevice,

@@ -1,3 +1,4 @@
+import { memo, useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import type { ItemFields, ItemFormValues } from '../../../domain/itemForm';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../../../domain/labels';
@@ -25,8 +26,13 @@ interface ItemFormFieldsProps {
   projectId: string;
 }
 
-export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
+export const ItemFormFields = memo(function ItemFormFieldsView({
+  form,
+  projectId,
+}: ItemFormFieldsProps) {
   const { control } = form;
+  // A change of `autoFocus` remounts the input, which would take the focus from the user.
+  const [startsEmpty] = useState(form.getValues('title') === '');
   return (
     <>
       <FormTextField
@@ -35,7 +41,7 @@ export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
         label="Title"
         placeholder="What needs to be done?"
         limit={LIMITS.titleLength}
-        autoFocus={form.getValues('title') === ''}
+        autoFocus={startsEmpty}
         multiline
         minLines={1}
         enterKeyHint="next"
@@ -100,4 +106,4 @@ export function ItemFormFields({ form, projectId }: ItemFormFieldsProps) {
       />
     </>
   );
-}
+});
