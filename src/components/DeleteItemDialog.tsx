@@ -28,7 +28,7 @@ export function DeleteItemDialog({ item, onClose, onDeleted }: DeleteItemDialogP
     if (outcome.isSuccess || outcome.failure?.reason === 'notFound') {
       closeDialog();
       onDeleted(id);
-      dispatch(itemDenied(id));
+      dispatch(itemDenied({ itemId: id, denial: 'deleted' }));
       dispatch(toastShown({ message: `${key} deleted` }));
     }
   };

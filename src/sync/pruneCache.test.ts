@@ -9,6 +9,7 @@ import { RECENT_ITEM_LIMIT, watchStarted, watchStopped } from '../store/slices/w
 import { queueWrite } from '../usecases/queueWrite';
 
 const item = createItem();
+const itemDeletion = itemDenied({ itemId: item.id, denial: 'deleted' });
 
 /** Opens 150 other items after `actions`, and returns the ids that stay cached. */
 async function listCachedIdsAfter(inboxItems, ...actions) {
@@ -54,7 +55,7 @@ it('moves the draft of a deleted item to the outbox once its screen closes', asy
   await app.dispatchAndSave(
     watchStarted({ watcherId: 'screen', topic: { name: 'item', itemId: item.id } }),
     draftChanged({ key: getDraftKey('chat', item.id), draft: { text: 'Half' } }),
-    itemDenied(item.id),
+    itemDeletion,
   );
   expect(selectRefusedEntries(app.store.getState())).toEqual([]);
 
@@ -78,7 +79,7 @@ describe('the drafts of an unreadable item', () => {
   it('include an unfinished message edit', async () => {
     const draft = saveDraft(getEditDraftKey('message-1', item.id));
 
-    expect(await listRefusedEntriesAfter([item], draft, itemDenied(item.id))).toMatchObject([
+    expect(await listRefusedEntriesAfter([item], draft, itemDeletion)).toMatchObject([
       { write: { kind: 'editMessage', messageId: 'message-1', body: 'Half' } },
     ]);
   });
@@ -86,7 +87,7 @@ describe('the drafts of an unreadable item', () => {
   it('reach the outbox although the item is not cached', async () => {
     const draft = saveDraft(getDraftKey('status', item.id));
 
-    expect(await listRefusedEntriesAfter([], draft, itemDenied(item.id))).toMatchObject([
+    expect(await listRefusedEntriesAfter([], draft, itemDeletion)).toMatchObject([
       { write: { commentKind: 'status', body: 'Half' }, failure: { reason: 'notFound' } },
     ]);
   });

@@ -5,7 +5,6 @@ import { itemsEvicted, projectsRevoked } from '../store/events';
 import type { RootState } from '../store/rootReducer';
 import { selectCachedChatIds, selectEvictableItemIds } from '../store/selectors/cache';
 import { selectItemDrafts } from '../store/selectors/drafts';
-import { selectItemDenial } from '../store/selectors/items';
 import { selectProjectIds } from '../store/selectors/session';
 import { selectOpenChatIds, selectOpenItemIds } from '../store/selectors/watches';
 import { syncConfirmed } from '../store/slices/connection';
@@ -31,11 +30,11 @@ function* evictUnusedData() {
   }
 }
 
-function* evictDeniedItem({ payload: itemId }: ReturnType<typeof itemDenied>) {
+function* evictDeniedItem({ payload: { itemId, denial } }: ReturnType<typeof itemDenied>) {
   const state = yield* select(selectState);
   const item = state.items.byId[itemId];
   if (item) {
-    yield* fork(() => parkDrafts(item, selectItemDenial(state, itemId) ?? 'unknown'));
+    yield* fork(() => parkDrafts(item, denial));
   } else if (!selectOpenItemIds(state).includes(itemId)) {
     // Drafts outlive the cache, which signing out clears.
     const unknownItem = { id: itemId, projectId: '', key: 'Unknown item', title: '' };
@@ -49,7 +48,7 @@ function* evictProjects(projectIds: string[]) {
   const items = Object.values(state.items.byId).filter(item => projectIds.includes(item.projectId));
   for (const item of items) {
     if (selectOpenItemIds(state).includes(item.id)) {
-      yield* put(itemDenied(item.id));
+      yield* put(itemDenied({ itemId: item.id, denial: 'noAccess' }));
     } else if (selectItemDrafts(state, item.id).length > 0) {
       yield* parkDrafts(item, 'noAccess');
     }

@@ -122,7 +122,10 @@ describe('the Route, Reject and Share sheets', () => {
 
   test.each([
     ['You need a connection to reject this item.', [networkChanged(false)]],
-    ['This item was deleted.', [itemDenied(ITEM.id), itemsEvicted([ITEM.id])]],
+    [
+      'This item was deleted.',
+      [itemDenied({ itemId: ITEM.id, denial: 'deleted' }), itemsEvicted([ITEM.id])],
+    ],
   ])('typed text stays under the notice "%s"', async (expectedNotice, events) => {
     const { dispatchEvents } = await renderSheet({ kind: 'reject' });
     await typeText('Reason', 'Missing spec');

@@ -37,6 +37,9 @@ test.each([
 });
 
 test('a deleted item gives its deletion as the reason', () => {
-  const state = createState([itemDenied('item-1'), itemsEvicted(['item-1'])]);
+  const state = createState([
+    itemDenied({ itemId: 'item-1', denial: 'deleted' }),
+    itemsEvicted(['item-1']),
+  ]);
   expect(selectItemActionBlocker(state, 'item-1', 'share')).toBe('This item was deleted.');
 });

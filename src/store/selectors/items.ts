@@ -1,7 +1,6 @@
 import { uniq } from 'es-toolkit';
 import type { ItemDenial } from '../../../domain/itemDenial';
 import { applyItemEdit } from '../../../domain/itemEdits';
-import { canReadProject } from '../../../domain/rights';
 import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectProjectsById } from './directory';
@@ -54,17 +53,7 @@ export const selectAssignedItems = createSelector(
       ),
 );
 
-/**
- * Why the server refuses to read an item, or null if it does not. The rules answer alike for a
- * deleted item and a foreign one, so the cause is `unknown` for an item that was never cached.
- */
-export function selectItemDenial({ items, session }: RootState, itemId: string): ItemDenial | null {
-  const denial = items.deniedItems[itemId];
-  if (!denial) {
-    return null;
-  }
-  if (denial.projectId === null || !session.profile) {
-    return 'unknown';
-  }
-  return canReadProject(session.profile, denial.projectId) ? 'deleted' : 'noAccess';
+/** Why the server refuses to read an item, or null if it does not. */
+export function selectItemDenial(state: RootState, itemId: string): ItemDenial | null {
+  return state.items.deniedItems[itemId]?.denial ?? null;
 }

@@ -1,5 +1,6 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import { difference, intersection, isEqual } from 'es-toolkit';
+import type { ItemDenial } from '../../../domain/itemDenial';
 import type { WorkItem } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
 import { itemsEvicted, stateRestored } from '../events';
@@ -15,7 +16,7 @@ interface ItemsState {
   /** The limit of each conversation query. */
   conversationPageSize: number;
   /** Items that the server refused to read, each with its project id if that was known. */
-  deniedItems: Record<string, { projectId: string | null }>;
+  deniedItems: Record<string, { denial: ItemDenial; projectId: string | null }>;
 }
 
 const initialState: ItemsState = {
@@ -85,8 +86,9 @@ export const itemsSlice = createSlice({
         state.byId[payload.id] ??= payload;
       }
     },
-    itemDenied(state, { payload: itemId }: PayloadAction<string>) {
-      state.deniedItems[itemId] ??= { projectId: state.byId[itemId]?.projectId ?? null };
+    itemDenied(state, { payload }: PayloadAction<{ itemId: string; denial: ItemDenial }>) {
+      const { itemId, denial } = payload;
+      state.deniedItems[itemId] ??= { denial, projectId: state.byId[itemId]?.projectId ?? null };
     },
     /** The user can now read these project ids, so earlier denials may no longer hold. */
     projectsGranted(state, { payload: projectIds }: PayloadAction<string[]>) {

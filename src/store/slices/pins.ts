@@ -22,7 +22,7 @@ export const pinsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(itemDenied, (state, { payload: itemId }) => {
+      .addCase(itemDenied, (state, { payload: { itemId } }) => {
         delete state[itemId];
       })
       .addCase(stateRestored, (state, { payload }) => payload.pins ?? state),

@@ -9,11 +9,11 @@ import { selectCachedChatIds } from '../../store/selectors/cache';
 import { selectThread } from '../../store/selectors/chatMessages';
 import { selectUserId } from '../../store/selectors/session';
 import { selectOpenChatIds } from '../../store/selectors/watches';
-import { itemDenied } from '../../store/slices/items';
 import { messagesChanged, threadBackfilled, threadReloaded } from '../../store/slices/threads';
 import { getRepositories, waitUntil } from '../effects';
 import { requestWithRetry } from '../requestWithRetry';
 import { rewindCursor } from './cursor';
+import { reportItemDenial } from './reportItemDenial';
 
 const CONCURRENT_FETCH_COUNT = 4;
 
@@ -60,7 +60,7 @@ function* fetchChanges(itemId: string, changedAt: number) {
       : yield* requestWithRetry(() => chat.fetchNewestMessages(itemId));
 
   if (!page) {
-    yield* put(itemDenied(itemId));
+    yield* reportItemDenial(itemId);
   } else if (thread === (yield* select(selectThread, itemId))) {
     // Otherwise the chat was opened or evicted meanwhile, and `page` no longer continues it.
     yield* put(
@@ -75,7 +75,11 @@ function* fetchBackfill(oldestMessage: ChatMessage) {
   const { chat } = yield* getRepositories();
   const { itemId, id: beforeId } = oldestMessage;
   const page = yield* requestWithRetry(() => chat.fetchMessagesBefore(oldestMessage));
-  yield* put(page ? threadBackfilled({ itemId, beforeId, page }) : itemDenied(itemId));
+  if (page) {
+    yield* put(threadBackfilled({ itemId, beforeId, page }));
+  } else {
+    yield* reportItemDenial(itemId);
+  }
 }
 
 /** Fetches what closed chats lack, so that unread counts are exact and the chats open offline. */

@@ -6,7 +6,6 @@ import { syncRequested } from '../../store/slices/connection';
 import {
   assignedItemsReceived,
   conversationsReceived,
-  itemDenied,
   itemReceived,
 } from '../../store/slices/items';
 import { pinsReceived } from '../../store/slices/pins';
@@ -14,6 +13,7 @@ import { sharesReceived } from '../../store/slices/shares';
 import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
 import { requestWithRetry } from '../requestWithRetry';
+import { reportItemDenial } from './reportItemDenial';
 
 function selectConversationQueries(state: RootState) {
   const pageSize = state.items.conversationPageSize;
@@ -24,7 +24,11 @@ function* fetchItemOnEachSync(itemId: string) {
   const { items } = yield* getRepositories();
   while (true) {
     const item = yield* requestWithRetry(() => items.fetchItem(itemId));
-    yield* put(item ? itemReceived(item) : itemDenied(itemId));
+    if (item) {
+      yield* put(itemReceived(item));
+    } else {
+      yield* reportItemDenial(itemId);
+    }
     yield* take(syncRequested.match);
   }
 }

@@ -1,10 +1,15 @@
+import { createAction } from '@reduxjs/toolkit';
+import { takeEvery } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectOpenItemIds, selectWatchedTopics } from '../../store/selectors/watches';
 import { itemDetailsReceived } from '../../store/slices/itemDetails';
-import { itemDenied, itemReceived } from '../../store/slices/items';
+import { itemReceived } from '../../store/slices/items';
 import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
 import { listenToChat } from './chatListeners';
+import { reportItemDenial } from './reportItemDenial';
+
+const itemReadRefused = createAction<string>('items/itemReadRefused');
 
 /** The watched parts of cached items, each with the project id that its query needs. */
 function selectItemPartTopics(state: RootState) {
@@ -47,11 +52,12 @@ function* listenToItemPart(topic: ReturnType<typeof selectItemPartTopics>[number
 
 export function* listenToOpenItems() {
   const { items } = yield* getRepositories();
+  yield* takeEvery(itemReadRefused.match, ({ payload: itemId }) => reportItemDenial(itemId));
   yield* forkForEach(selectOpenItemIds, itemId =>
     forkListener(
       items.watchItem(itemId),
-      item => (item ? itemReceived(item) : itemDenied(itemId)),
-      itemDenied(itemId),
+      item => (item ? itemReceived(item) : itemReadRefused(itemId)),
+      itemReadRefused(itemId),
     ),
   );
   yield* forkForEach(selectItemPartTopics, listenToItemPart);
