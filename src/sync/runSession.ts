@@ -13,8 +13,32 @@ import { syncWithServer } from './syncWithServer';
 
 const PUSH_TOKEN_TIMEOUT_MS = 2000;
 
+/** Loads the user's stored data, and returns the function that saves it. */
+function* restoreSession(userId: string) {
+  const { storage } = yield* getServices();
+  const storedState = yield* restoreTables(userId, getTableNames('work', 'launchCache'));
+  // The full app shows the snapshot's rows only if they passed validation.
+  const hasValidSnapshot = storedState.launchSnapshot && (yield* select(selectIsRestoringCache));
+  if (hasValidSnapshot) {
+    yield* put(sessionRestored());
+  }
+
+  // The user can already type while the cache is read.
+  const saveTables = createStateSaver(storage, userId, storedState);
+  const workSaving = yield* fork(saveChanges, saveTables, getTableNames('work'));
+  // The profile is read again, because it names the projects that the cached inbox covers.
+  Object.assign(storedState, yield* restoreTables(userId, [...getTableNames('cache'), 'profile']));
+  yield* cancel(workSaving);
+
+  yield* put(cacheRestored());
+  if (!hasValidSnapshot) {
+    yield* put(sessionRestored());
+  }
+  return saveTables;
+}
+
 function* runSessionTasks(userId: string, saveTables: StateSaver) {
-  yield* fork(saveChanges, saveTables);
+  yield* fork(saveChanges, saveTables, TABLE_NAMES);
   yield* fork(syncWithServer, userId, saveTables);
 }
 
@@ -32,23 +56,9 @@ function* clearPushToken(userId: string) {
 
 /** Runs one user's session, from restoring their data until it is cleared after signing out. */
 export function* runSession(userId: string) {
-  const { storage } = yield* getServices();
   const { auth } = yield* getRepositories();
 
-  const launchState = yield* restoreTables(userId, getTableNames('work', 'launchCache'));
-  // The full app shows the snapshot's rows only if they passed validation.
-  const hasValidSnapshot = launchState.launchSnapshot && (yield* select(selectIsRestoringCache));
-  if (hasValidSnapshot) {
-    yield* put(sessionRestored());
-  }
-  // The profile is read again, because it names the projects that the cached inbox covers.
-  const remainingState = yield* restoreTables(userId, [...getTableNames('cache'), 'profile']);
-  yield* put(cacheRestored());
-  if (!hasValidSnapshot) {
-    yield* put(sessionRestored());
-  }
-  const saveTables = createStateSaver(storage, userId, { ...launchState, ...remainingState });
-
+  const saveTables = yield* restoreSession(userId);
   const tasks = yield* fork(runSessionTasks, userId, saveTables);
   const { endReason } = yield* waitUntil(({ session }) => session.status === 'ending' && session);
   yield* cancel(tasks);

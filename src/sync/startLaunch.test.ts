@@ -4,11 +4,13 @@ import { createMemoryStorage } from '../../test/support/memoryStorage';
 import { selectConnectionStatus } from '../store/selectors/connectionStatus';
 import { selectShownInboxRows } from '../store/selectors/launchSnapshot';
 import { themeChosen } from '../store/slices/device';
+import { draftChanged, getDraftKey } from '../store/slices/drafts';
 import { inboxPrefsChanged } from '../store/slices/inboxPrefs';
 import { sessionEnded } from '../store/slices/session';
 import { queueWrite } from '../usecases/queueWrite';
 import { startLaunch } from './startLaunch';
 import { LAUNCH_SNAPSHOT_KEY, SIGNED_IN_USER_KEY } from './storage/deviceKeys';
+import { getTableKey } from './storage/storageKeys';
 
 const item = createItem();
 
@@ -107,6 +109,21 @@ it('keeps a grouping that was chosen before the stored one had been read', async
   });
 
   expect(store.getState().inboxPrefs.groupBy).toBe('priority');
+});
+
+it('saves a draft that is typed while the cache is being read', async () => {
+  const values = await createStoredValues();
+  const getMany = keys =>
+    keys.includes(getTableKey('user-1', 'assignedIds'))
+      ? new Promise(() => {})
+      : createMemoryStorage(values).getMany(keys);
+  const key = getDraftKey('chat', item.id);
+
+  const app = await launchDisconnectedApp(values, { storageMethods: { getMany } });
+  await app.dispatchAndSave(draftChanged({ key, draft: { text: 'Half' } }));
+  const { store } = await launchDisconnectedApp(values);
+
+  expect(store.getState().drafts[key]).toEqual({ text: 'Half' });
 });
 
 it('removes the snapshot on signing out', async () => {

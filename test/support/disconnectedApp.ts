@@ -40,11 +40,12 @@ export async function launchDisconnectedApp(
     getCapacity = () => Infinity,
     isStreamOpen = false,
     repositoryMethods = {},
+    storageMethods = {},
     firstFrameActions = [],
   } = {},
 ) {
   const services = {
-    storage: createMemoryStorage(values, getCapacity),
+    storage: { ...createMemoryStorage(values, getCapacity), ...storageMethods },
     device: { onConnectivityChange: reportOnce(true), onForegroundChange: reportOnce(true) },
     tray: createBrowserTray({ permission: 'granted' }, () => {}).tray,
   };

@@ -38,15 +38,14 @@ function diffTable(
 
 /**
  * Returns a function that writes the keys that changed since its last success, and resolves to
- * whether it succeeded. `restored` is what storage holds at first. Calls run one at a time.
+ * whether it succeeded. It keeps `saved` equal to what storage holds. Calls run one at a time.
  */
 export function createStateSaver(
   storage: KeyValueStorage,
   userId: string,
-  restored: Partial<StoredState>,
+  saved: Partial<StoredState>,
 ) {
   const mutex = new Mutex();
-  const saved = { ...restored };
 
   return async function saveTables(state: RootState, names: TableName[]): Promise<boolean> {
     await mutex.acquire();

@@ -8,7 +8,7 @@ import { getServices, waitUntil } from '../effects';
 import type { StateSaver } from './createStateSaver';
 import { listTableKeys, loadTables, repairEntries } from './loadTables';
 import { READ_FAILURE_TOAST, WRITE_FAILURE_TOAST } from './storageToasts';
-import { getTableNames, TABLE_NAMES, TABLES, type TableName } from './tables';
+import { getTableNames, TABLES, type TableName } from './tables';
 
 const CACHE_SAVE_DELAY_MS = 500;
 const WORK_TABLE_NAMES = getTableNames('work');
@@ -43,11 +43,11 @@ export function* saveWork(saveTables: StateSaver) {
 }
 
 /** Saves the user's work at once, and the cache after a delay or when the app leaves the screen. */
-export function* saveChanges(saveTables: StateSaver) {
+export function* saveChanges(saveTables: StateSaver, names: TableName[]) {
   let wasSaved = true;
   while (true) {
     const savedState = yield* select(selectState);
-    const isSaved = yield* call(saveTables, savedState, TABLE_NAMES);
+    const isSaved = yield* call(saveTables, savedState, names);
     if (!isSaved) {
       // The work alone may still fit on a full disk.
       yield* saveWork(saveTables);
@@ -59,7 +59,7 @@ export function* saveChanges(saveTables: StateSaver) {
 
     const selectIsUrgent = (state: RootState) =>
       !state.device.isForeground || hasChanged(WORK_TABLE_NAMES, savedState, state);
-    yield* waitUntil(state => hasChanged(TABLE_NAMES, savedState, state));
+    yield* waitUntil(state => hasChanged(names, savedState, state));
     yield* race([call(waitUntil, selectIsUrgent), delay(CACHE_SAVE_DELAY_MS)]);
   }
 }
