@@ -1,4 +1,4 @@
-import { createContext, useContext, type Ref } from 'react';
+import { createContext, useContext, useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useAppTheme } from '../../theme';
 
@@ -14,7 +14,9 @@ export interface BaseInputProps extends TextInputProps {
 export function BaseInput({ autoFocus, style, ...inputProps }: BaseInputProps) {
   const styles = useStyles();
   const { colors, scheme, tones } = useAppTheme();
-  const shouldFocus = useContext(CanAutoFocusContext) && autoFocus === true;
+  // A later change of `autoFocus` must not remount the input while the user types.
+  const [hadAutoFocusOnMount] = useState(autoFocus === true);
+  const shouldFocus = useContext(CanAutoFocusContext) && hadAutoFocusOnMount;
   return (
     <TextInput
       // `autoFocus` acts on mount only.
