@@ -1,8 +1,17 @@
 import { addComment, readItem } from '../../dev/client/documents';
+import { emulateFontScale } from '../screens/support/fontScale';
+import { disableLongTimers } from '../screens/support/faults';
 import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
-import { getAction, getChooser, getComments, openItem, postComment } from './support/item';
+import {
+  chooseItemOption,
+  getAction,
+  getChooser,
+  getComments,
+  openItem,
+  postComment,
+} from './support/item';
 
 test('acceptance 7: offline, Route is disabled and cached comments stay visible', async ({
   team,
@@ -24,6 +33,25 @@ test('acceptance 7: offline, Route is disabled and cached comments stay visible'
   await expect(getComments(page)).toContainText(['The old one expires on Friday.']);
   await page.getByRole('tab', { name: 'Status Comments' }).click();
   await expect(getComments(page)).toContainText(['Request sent to the issuer.']);
+});
+
+test('with large text, a toast does not cover why Route is disabled', async ({
+  team,
+  openDevice,
+}) => {
+  await team.createItem();
+  const { page, setOffline } = await openDevice(team.member, {
+    beforeLaunch: newPage => emulateFontScale(newPage, 2),
+  });
+  await openItem(page, 'OPS-1');
+  await disableLongTimers(page);
+  await setOffline(true);
+
+  await chooseItemOption(page, 'Mute');
+
+  const reason = await page.getByText(/^You need a connection to route/).boundingBox();
+  const toast = await page.getByRole('status').filter({ hasText: 'Alerts for' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(reason.y);
 });
 
 test('acceptance 9: the second of two priority edits conflicts and shows the first', async ({
@@ -118,7 +146,7 @@ test('a draft can be copied after its item is deleted', async ({ team, openDevic
   await page.getByRole('textbox', { name: 'New comment' }).fill('The serial is 7731-B');
 
   await team.admin.callOperation('deleteItem', { itemId: item.id });
-  await page.getByRole('button', { name: 'Copy text and go Home' }).click();
+  await page.getByRole('button', { name: 'Copy and go to Inbox' }).click();
 
   await expect(page.getByText('No items assigned to you')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('The serial is 7731-B');

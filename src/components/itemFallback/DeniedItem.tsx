@@ -67,7 +67,7 @@ export function DeniedItem({ itemId, itemKey, denial, hasOpenModal }: DeniedItem
 
   const recoveryProps = {
     message: 'You had not sent this yet.',
-    action: { label: 'Copy text and go Home', onPress: copyDraftsAndReturn },
+    action: { label: 'Copy and go to Inbox', onPress: copyDraftsAndReturn },
     secondaryAction: { label: 'Discard text', onPress: discardDraftsAndReturn },
     children: (
       <Card style={styles.draft}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { Project, WorkItem } from '../../../domain/models';
+import { DockedMessages } from '../../components/FloatingMessages';
 import {
   AppText,
   Icon,
@@ -73,41 +74,45 @@ export function ItemActionBar({ item, project, onOpenSheet }: ItemActionBarProps
   const blockerSummary = useAppSelector(state => selectBlockerSummary(state, item.id, project));
 
   return (
-    <StickyFooter style={styles.footer}>
-      {blockerSummary !== null && (
-        <AppText variant="meta" color="faint" align="center" maxFontSizeMultiplier={1.5}>
-          {blockerSummary}
-        </AppText>
-      )}
-      <View role="toolbar" aria-label="Item actions" style={styles.row}>
-        <ActionButton
-          label="Route"
-          icon="arrow-redo-outline"
-          color="brand"
-          blocker={routeBlocker}
-          onPress={() => onOpenSheet('route')}
-        />
-        <ActionButton
-          label="Reject"
-          icon="arrow-undo-outline"
-          color="red"
-          blocker={rejectBlocker}
-          onPress={() => onOpenSheet('reject')}
-        />
-        <ActionButton
-          label="Share"
-          icon="share-social-outline"
-          blocker={shareBlocker}
-          onPress={() => onOpenSheet('share')}
-        />
-        <ActionButton
-          label={isPinned ? 'Unpin' : 'Pin'}
-          icon={isPinned ? 'bookmark' : 'bookmark-outline'}
-          blocker={project.archived && !isPinned ? blockerSummary : null}
-          onPress={() => dispatch(setPinned(item, !isPinned))}
-        />
-      </View>
-    </StickyFooter>
+    <>
+      {/* The summary makes the bar taller than the clearance of a floating toast. */}
+      {blockerSummary !== null && <DockedMessages />}
+      <StickyFooter style={styles.footer}>
+        {blockerSummary !== null && (
+          <AppText variant="meta" color="faint" align="center" maxFontSizeMultiplier={1.5}>
+            {blockerSummary}
+          </AppText>
+        )}
+        <View role="toolbar" aria-label="Item actions" style={styles.row}>
+          <ActionButton
+            label="Route"
+            icon="arrow-redo-outline"
+            color="brand"
+            blocker={routeBlocker}
+            onPress={() => onOpenSheet('route')}
+          />
+          <ActionButton
+            label="Reject"
+            icon="arrow-undo-outline"
+            color="red"
+            blocker={rejectBlocker}
+            onPress={() => onOpenSheet('reject')}
+          />
+          <ActionButton
+            label="Share"
+            icon="share-social-outline"
+            blocker={shareBlocker}
+            onPress={() => onOpenSheet('share')}
+          />
+          <ActionButton
+            label={isPinned ? 'Unpin' : 'Pin'}
+            icon={isPinned ? 'bookmark' : 'bookmark-outline'}
+            blocker={project.archived && !isPinned ? blockerSummary : null}
+            onPress={() => dispatch(setPinned(item, !isPinned))}
+          />
+        </View>
+      </StickyFooter>
+    </>
   );
 }
 
