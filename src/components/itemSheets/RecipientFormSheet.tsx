@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { isRetryable, type Failure } from '../../../domain/errors';
 import { findState } from '../../../domain/itemEdits';
-import { canManageProject } from '../../../domain/rights';
 import { useProfile } from '../../hooks/useProfile';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RootState } from '../../store/rootReducer';
@@ -11,7 +10,8 @@ import { selectUnsentEditEntries } from '../../store/selectors/items';
 import { FailureNotice } from '../FailureNotice';
 import { ItemLabel } from '../ItemLabel';
 import { ListPlaceholder } from '../ListPlaceholder';
-import { Button, EmptyState, Notice, Sheet } from '../ui';
+import { Button, Notice, Sheet } from '../ui';
+import { NoRecipients } from './NoRecipients';
 import type { ItemSheetProps } from './types';
 
 const TEXTS = {
@@ -101,14 +101,10 @@ export function RecipientFormSheet({
       {hasRecipients && children}
       {!hasRecipients && isLoadingMembers && <ListPlaceholder listName="members" />}
       {hasNobody && (
-        <EmptyState
-          icon="people-outline"
+        <NoRecipients
           title={TEXTS[action].emptyTitle}
-          message={`${project.name} has no other active member. ${
-            canManageProject(profile, project)
-              ? 'Add someone under More, Projects.'
-              : 'Ask a project lead to add someone.'
-          }`}
+          project={project}
+          onCloseSheet={sheetProps.onClose}
         />
       )}
     </Sheet>

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { openMoreRow } from '../../e2e/support/accountScreens';
 import { getCard } from '../../e2e/support/inbox';
 import { openItem } from '../../e2e/support/item';
@@ -84,4 +85,9 @@ export const visitNewOrganization: Scenario = async ({ sampleAdmin, openDevice, 
   await recordScene('Item without comments', page.getByText(/^No comments yet/));
   await pressButton(page, 'Route');
   await recordScene('Nobody to route to', getHeading(page, 'Nobody to route to'));
+  await pressButton(page, 'Manage members');
+  await pressButton(page, 'Add members');
+  await recordScene('Nobody to add', getHeading(page, /^Everyone is already/));
+  await pressButton(page, 'Invite people');
+  await expect(page.getByRole('checkbox', { name: 'Operations' })).toBeChecked();
 };

@@ -3,12 +3,13 @@ import type { Project } from '../../../../domain/models';
 import { formatCount } from '../../../../domain/text';
 import { MemberPicker } from '../../../components/MemberPicker';
 import { SubmitControls } from '../../../components/SubmitControls';
-import { Notice, Sheet } from '../../../components/ui';
+import { Sheet } from '../../../components/ui';
 import { useOperation } from '../../../hooks/useOperation';
 import type { SheetControls } from '../../../hooks/useSheet';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { selectUsers } from '../../../store/selectors/directory';
 import { toastShown } from '../../../store/slices/toast';
+import { NoCandidates } from './NoCandidates';
 
 export function AddMembersSheet({
   project,
@@ -37,6 +38,7 @@ export function AddMembersSheet({
       {...sheetControls}
       title="Add members"
       subtitle={project.name}
+      isScrollable={!hasEveryone}
       footer={
         (!hasEveryone || userIds.length > 0) && (
           <SubmitControls
@@ -50,7 +52,7 @@ export function AddMembersSheet({
       }
     >
       {hasEveryone ? (
-        <Notice message="Everyone is already in this project. An admin can invite more people under More, Members." />
+        <NoCandidates projectId={project.id} onCloseSheet={sheetControls.onClose} />
       ) : (
         <MemberPicker
           isMultiple
