@@ -65,6 +65,7 @@ export function MemberPicker({
   );
   const hiddenCount = matches.length - visibleUsers.length;
   const isSearchable = isPartial || users.length > INITIAL_ROW_COUNT || searchText !== '';
+  const canSelectAll = isMultiple && isSearchable;
   const matchIds = matches.map(user => user.id);
   const bulkAction = isSubset(selectedIds, matchIds)
     ? { label: 'Deselect all', onPress: () => onChange(difference(selectedIds, matchIds)) }
@@ -75,11 +76,9 @@ export function MemberPicker({
 
   return (
     <View style={[styles.picker, isSearchable && styles.searchable]}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, canSelectAll && styles.headingWithButton]}>
         <FieldLabel label={label} />
-        {isMultiple && isSearchable && matches.length > 1 && (
-          <Button variant="text" isCompact {...bulkAction} />
-        )}
+        {canSelectAll && matches.length > 1 && <Button variant="text" isCompact {...bulkAction} />}
       </View>
       {isSearchable && (
         <SearchField label="Search people" value={searchText} onChangeText={setSearchText} />
@@ -124,9 +123,11 @@ export function MemberPicker({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
   picker: { gap: 6 },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // The search field must not move when a search hides the button.
+  headingWithButton: { minHeight: sizes.touchTarget },
   // The unfiltered height, so that a sheet does not shrink under the search field while typing.
   searchable: { minHeight: 392 },
   empty: { paddingVertical: spacing.lg },

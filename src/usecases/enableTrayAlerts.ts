@@ -14,7 +14,7 @@ export function enableTrayAlerts(): AppThunk<Promise<void>> {
       dispatch(trayPermissionRead(await tray.getPermission()));
     } catch {
       dispatch(
-        toastShown({ message: "Turn on notifications for Intray in your phone's settings." }),
+        toastShown({ message: 'Turn on notifications for Intray in your phone’s settings.' }),
       );
     }
   };

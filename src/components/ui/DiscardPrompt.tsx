@@ -21,8 +21,8 @@ export function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps) {
         {QUESTION}
       </AppText>
       <ButtonRow>
-        <Button variant="secondary" tone="red" label="Discard" onPress={onDiscard} />
-        <Button label="Keep editing" onPress={onKeep} />
+        <Button variant="secondary" tone="neutral" label="Keep editing" onPress={onKeep} />
+        <Button variant="danger" label="Discard" onPress={onDiscard} />
       </ButtonRow>
     </View>
   );

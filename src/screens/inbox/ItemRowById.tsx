@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Notice, Skeleton, SkeletonGroup } from '../../components/ui';
+import { OfflineNotice } from '../../components/OfflineNotice';
+import { Skeleton, SkeletonGroup } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectItem } from '../../store/selectors/items';
@@ -25,7 +26,7 @@ export function ItemRowById({ itemId }: { itemId: string }) {
           <Skeleton height={CARD_HEIGHT} radius={radii.card} />
         </SkeletonGroup>
       ) : (
-        <Notice icon="cloud-offline-outline" message="This item loads when you are back online." />
+        <OfflineNotice message="This item loads when you are back online." />
       )}
     </View>
   );

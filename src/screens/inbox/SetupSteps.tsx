@@ -50,7 +50,7 @@ export function SetupSteps({ projectIds }: { projectIds: string[] }) {
         <SetupStep
           icon="folder-outline"
           title="Create a project"
-          hint="It holds a team's items"
+          hint="It holds a team’s items"
           isDone={hasProject}
           onPress={() => navigation.navigate('ProjectForm', {})}
         />

@@ -45,7 +45,7 @@ const EMPTY_STATES: Record<
   unread: {
     icon: 'checkmark-done-outline',
     subject: 'unread notifications',
-    message: "You're all caught up.",
+    message: 'You are all caught up.',
   },
 };
 
@@ -72,8 +72,8 @@ export function NoNotifications({ filter, loadOlderAction, onShowAll }: NoNotifi
     <EmptyState
       {...emptyState}
       title={loadOlderAction ? `No recent ${subject}` : `No ${subject}`}
-      action={loadOlderAction}
-      secondaryAction={filter === 'all' ? undefined : { label: 'Show all', onPress: onShowAll }}
+      action={filter === 'all' ? undefined : { label: 'Show all', onPress: onShowAll }}
+      secondaryAction={loadOlderAction}
     />
   );
 }

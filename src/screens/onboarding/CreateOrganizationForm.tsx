@@ -32,7 +32,7 @@ export function CreateOrganizationForm({ onEdit }: { onEdit(): void }) {
         onChangeText={onEdit}
         onSubmitEditing={() => submitForm()}
       />
-      <FailureNotice failure={failure} onRetry={submitForm} />
+      {isOnline && <FailureNotice failure={failure} onRetry={submitForm} />}
       <Button
         label="Create organization"
         isBusy={isBusy}

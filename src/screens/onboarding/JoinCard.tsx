@@ -13,7 +13,7 @@ export function JoinCard({ invitation }: { invitation: Invitation }) {
 
   return (
     <InvitationCard invitation={invitation}>
-      <FailureNotice failure={failure} onRetry={acceptInvitation} />
+      {isOnline && <FailureNotice failure={failure} onRetry={acceptInvitation} />}
       <Button
         label={`Join ${invitation.orgName}`}
         isBusy={isBusy}

@@ -186,5 +186,3 @@ export async function createSyncClient(user: Credentials, options: SyncClientOpt
   await client.signIn(user);
   return client;
 }
-
-export type SyncClient = Awaited<ReturnType<typeof createSyncClient>>;

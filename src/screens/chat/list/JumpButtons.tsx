@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 import { formatNewMessages } from '../../../../domain/unreadMessages';
 import { Button, IconButton } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/useStore';
+import { selectIsOnline } from '../../../store/selectors/device';
 import { selectUnreadChat } from '../../../store/selectors/unreadChat';
 import { createThemedStyles } from '../../../theme';
 
@@ -11,8 +12,13 @@ interface JumpToUnreadButtonProps {
   onPress(): void;
 }
 
+/** Hidden while offline, because its target is older than the cached messages. */
 export function JumpToUnreadButton(buttonProps: JumpToUnreadButtonProps) {
   const styles = useStyles();
+  const isOnline = useAppSelector(selectIsOnline);
+  if (!isOnline) {
+    return null;
+  }
   return (
     <Button
       {...buttonProps}
