@@ -1,23 +1,7 @@
 import { range } from 'es-toolkit';
-import { waitForStoredText } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { getCard } from './support/inbox';
-
-/** Launches from the cache, and holds the app at its first frame until the result is called. */
-async function launchToFirstFrame({ page, launch }) {
-  await waitForStoredText(page, 'outboxCounts');
-  let releaseRequest;
-  const requestRelease = new Promise(resolve => (releaseRequest = resolve));
-  await page.route('**/deferredApp-*.js', route => requestRelease.then(() => route.continue()));
-  const deferredRequest = page.waitForRequest('**/deferredApp-*.js');
-  const launchCompletion = launch();
-  await deferredRequest;
-  await page.evaluate(() => document.fonts.ready);
-  return () => {
-    releaseRequest();
-    return launchCompletion;
-  };
-}
+import { launchToFirstFrame } from './support/launchToFirstFrame';
 
 function listControlBoxes(page) {
   return getCard(page)

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { sendMessage } from '../../../dev/client/documents';
 import { buildItemLink } from '../../../domain/itemLinks';
-import { getButton } from '../../e2e/support/accountScreens';
+import { confirmDialog, getButton } from '../../e2e/support/accountScreens';
 import {
   chooseMessageAction,
   getBubble,
@@ -8,6 +9,7 @@ import {
   getConversation,
   openConversation,
 } from '../../e2e/support/chatPage';
+import { goBack } from '../../e2e/support/projects';
 import {
   closeDialog,
   getDialog,
@@ -51,4 +53,27 @@ export const visitChat: Scenario = async ({ sampleAdmin, openDevice, recordScene
 
   await openLink(buildItemLink('OPS-3', 'chat'));
   await recordScene('Empty thread', getHeading(page, 'No messages yet'));
+};
+
+export const visitMessageVariants: Scenario = async ({ team, openDevice, recordScene }) => {
+  const item = await team.createItem();
+  await sendMessage(team.member, item, 'Wrong chat, sorry.');
+  await sendMessage(team.member, item, 'It expires on Thursday.');
+  const { page } = await openDevice(team.member);
+  await openConversation(page, item.key);
+  await chooseMessageAction(page, 'Wrong chat, sorry.', 'Delete');
+  await confirmDialog(page, 'Delete this message?', 'Delete');
+  await chooseMessageAction(page, 'It expires on Thursday.', 'Edit');
+  await page.getByRole('textbox').fill('It expires on Friday.');
+  await pressButton(page, /^Save/);
+  const adminDevice = await openDevice(team.admin);
+  await openConversation(adminDevice.page, item.key);
+  await recordScene('Deleted, edited and seen', page.getByText(/^Seen by/));
+
+  await getComposer(page).fill('The new one is');
+  await goBack(page);
+  await openContextMenu(getConversation(page, item.key));
+  await pressButton(getDialog(page), 'Mute');
+  await expect(getDialog(page)).toBeHidden();
+  await recordScene('Muted chat with a draft', getConversation(page, item.key));
 };

@@ -3,7 +3,7 @@ import { readItem } from '../../../dev/client/documents';
 import { getStateDrafts } from '../../../domain/workflow';
 import { getButton } from '../../e2e/support/accountScreens';
 import { getCard } from '../../e2e/support/inbox';
-import { chooseItemOption } from '../../e2e/support/item';
+import { chooseItemOption, getChooser, openItem } from '../../e2e/support/item';
 import { getBanner, getBannerOpenButton } from '../../e2e/support/notifications';
 import { chooseProjectOption, openProject } from '../../e2e/support/projects';
 import { closeDialog, fillField, getDialog, getHeading, pressButton } from '../support/actions';
@@ -62,4 +62,23 @@ export const visitConflicts: Scenario = async ({ team, openDevice, recordScene }
 
   await admin.callOperation('setUserActive', { userId: lead.id, active: false });
   await recordScene('Deactivated', page.getByText(/^You were signed out/));
+};
+
+/** An in-line edit that was queued offline conflicts with a colleague's. */
+export const visitQueuedEditConflict: Scenario = async ({ team, openDevice, recordScene }) => {
+  const { id: itemId, version } = await team.createItem();
+  const { page, setOffline, allowFailedRequests } = await openDevice(team.member);
+  allowFailedRequests();
+  await disableLongTimers(page);
+  await openItem(page, 'OPS-1');
+  await expect(page.getByText(/^No comments yet/)).toBeVisible();
+  await setOffline(true);
+  await getChooser(page, 'Priority').selectOption({ label: 'Critical' });
+  await recordScene('Queued edit', page.getByText(/1 waiting to send/));
+  await team.admin.callOperation('updateItem', { itemId, version, edit: { priority: 'low' } });
+  await setOffline(false);
+  await recordScene('Refused edit', getButton(page, 'Apply mine'));
+  await pressButton(page, 'Dismiss');
+  await pressButton(page, '1 could not be sent');
+  await recordScene('Refused edit in the Outbox', getHeading(page, 'Outbox'));
 };

@@ -1,20 +1,32 @@
 import type { Scenario } from '../support/fixtures';
+import { visitOnboardingVariants, visitPasswordVariants } from './accountVariants';
 import { visitAdministrationVariants } from './administrationVariants';
-import { visitChat } from './chat';
-import { visitConflicts } from './conflicts';
+import { visitChat, visitMessageVariants } from './chat';
+import { visitConflicts, visitQueuedEditConflict } from './conflicts';
 import { visitFirstSync, visitLaunch } from './firstSync';
+import { visitItemFormVariants, visitProjectFormVariants } from './formVariants';
 import { visitInbox } from './inbox';
+import { visitInvitationVariants } from './invitationVariants';
 import { visitItem } from './item';
 import { visitItemForm } from './itemForm';
 import { visitChatVariants, visitItemVariants, visitUncachedChat } from './itemVariants';
+import { visitFirstFrame, visitStalledLaunch } from './launchVariants';
+import { visitLongLists } from './longLists';
 import { visitLongText } from './longText';
 import { visitMore } from './more';
+import { visitNewMember } from './newMember';
 import { visitNewOrganization } from './newOrganization';
 import { visitNotifications } from './notifications';
 import { visitOffline } from './offline';
 import { visitProjects } from './projects';
-import { visitServerFaults } from './serverFaults';
+import { visitRefreshFaults, visitServerFaults } from './serverFaults';
 import { visitSignIn } from './signIn';
+import {
+  visitItemLinkError,
+  visitUncachedMembers,
+  visitUncachedProject,
+  visitUncachedShare,
+} from './uncachedData';
 import { visitVerificationVariants } from './verificationVariants';
 
 /** Every screen, sheet and dialog. The screenshots and the accessibility test both run these. */
@@ -38,11 +50,27 @@ export const SCENARIOS: Record<string, Scenario> = {
 
 /** Further states of the same screens, sheets and dialogs. Only the screenshots run these. */
 const VARIANT_SCENARIOS: Record<string, Scenario> = {
+  'First frame': visitFirstFrame,
+  'Stalled launch': visitStalledLaunch,
+  'New member': visitNewMember,
   'Item variants': visitItemVariants,
+  'Item form variants': visitItemFormVariants,
+  'Item link error': visitItemLinkError,
+  'Queued edit conflict': visitQueuedEditConflict,
   'Chat variants': visitChatVariants,
+  'Message variants': visitMessageVariants,
   'Uncached chat': visitUncachedChat,
+  'Uncached share': visitUncachedShare,
+  'Uncached project': visitUncachedProject,
+  'Uncached members': visitUncachedMembers,
+  'Long lists': visitLongLists,
+  'Refresh faults': visitRefreshFaults,
+  'Project form variants': visitProjectFormVariants,
+  'Invitation variants': visitInvitationVariants,
   'Administration variants': visitAdministrationVariants,
   'Verification variants': visitVerificationVariants,
+  'Password variants': visitPasswordVariants,
+  'Onboarding variants': visitOnboardingVariants,
 };
 
 export const SCREENSHOT_SCENARIOS = { ...SCENARIOS, ...VARIANT_SCENARIOS };

@@ -55,17 +55,14 @@ export const visitChatVariants: Scenario = async ({ team, openDevice, recordScen
   for (const serverNumber of range(1, PAGE_SIZE + 6)) {
     await sendMessage(team.admin, item, `Server ${serverNumber} has the new certificate.`);
   }
-  const { page } = await openDevice(team.member);
+  const { page, setOffline } = await openDevice(team.member);
   await disableLongTimers(page);
   await openItem(page, 'OPS-1');
   await selectTab(page, 'Chat');
   // A thread with an older page has a spinner above its first message.
   const options = { isLoading: true };
-  await recordScene(
-    'Many unread messages',
-    page.getByRole('button', { name: /^Jump to the first/ }),
-    options,
-  );
+  const jumpButton = page.getByRole('button', { name: /^Jump to the first/ });
+  await recordScene('Many unread messages', jumpButton, options);
 
   await team.createItem({ title: 'Rotate the signing keys' });
   await expect(getBanner(page, 'OPS-2')).toBeVisible();
@@ -79,6 +76,10 @@ export const visitChatVariants: Scenario = async ({ team, openDevice, recordScen
 
   await sendFromComposer(page, 'All done. '.repeat(LIMITS.messageLength / 9));
   await recordScene('Message too long', getButton(page, 'Send'), options);
+  await getComposer(page).clear();
+  await setOffline(true);
+  await expect(jumpButton).toBeHidden();
+  await recordScene('Earlier messages offline', page.getByText(/^Earlier messages need/));
 };
 
 /** The item is cached, and its messages are not. */

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
+import type { OperationArea } from '../../../domain/operations';
 
 const LONG_TIMER_MS = 5000;
 
-type CallableName = 'items' | 'queries';
+const GRPC_CODES = { permissionDenied: 7, internal: 13 };
 
 /** Keeps toasts, banners and pending requests from timing out, until the next launch. */
 export async function disableLongTimers(page: Page) {
@@ -25,11 +26,30 @@ export async function stallListeners(page: Page, bodyPattern: RegExp) {
   });
 }
 
-export async function stallCalls(page: Page, callableName: CallableName) {
+/**
+ * Makes new Firestore queries of `workItems` fail with INTERNAL. A streamed response cannot be
+ * intercepted, so the query goes to a collection that the rules deny, and the page swaps the code.
+ */
+export async function failItemQueries(page: Page) {
+  await page.route('**/Listen/channel*', route =>
+    route.fallback({
+      postData: route.request().postData()?.replaceAll('workItems', 'deniedItems'),
+    }),
+  );
+  await page.evaluate(({ permissionDenied, internal }) => {
+    const parseJson = JSON.parse;
+    JSON.parse = text =>
+      parseJson(text, (key, value) =>
+        key === 'code' && value === permissionDenied ? internal : value,
+      );
+  }, GRPC_CODES);
+}
+
+export async function stallCalls(page: Page, callableName: OperationArea) {
   await page.route(`**/${callableName}`, noop);
 }
 
-export async function failCalls(page: Page, callableName: CallableName) {
+export async function failCalls(page: Page, callableName: OperationArea) {
   await page.route(`**/${callableName}`, route =>
     route.fulfill({ status: 500, json: { error: { status: 'INTERNAL', message: 'INTERNAL' } } }),
   );
