@@ -1,8 +1,10 @@
+import type { Action } from '@reduxjs/toolkit';
 import { put, take } from 'typed-redux-saga';
 import type { RootState } from '../../store/rootReducer';
 import { selectFetchedItemIds } from '../../store/selectors/cache';
 import { selectProjectScopes } from '../../store/selectors/session';
 import { syncRequested } from '../../store/slices/connection';
+import { inboxViewChanged } from '../../store/slices/inboxView';
 import {
   assignedItemsReceived,
   conversationsReceived,
@@ -20,7 +22,13 @@ function selectConversationQueries(state: RootState) {
   return selectProjectScopes(state).map(scope => ({ scope, pageSize }));
 }
 
-function* fetchItemOnEachSync(itemId: string) {
+/** True for a sync, and for the opening of a segment that lists items without a listener. */
+function isRefreshAction(action: Action): boolean {
+  const segment = inboxViewChanged.match(action) && action.payload.segment;
+  return syncRequested.match(action) || segment === 'shared' || segment === 'pinned';
+}
+
+function* fetchItemOnEachRefresh(itemId: string) {
   const { items } = yield* getRepositories();
   while (true) {
     const item = yield* requestWithRetry(() => items.fetchItem(itemId));
@@ -29,7 +37,7 @@ function* fetchItemOnEachSync(itemId: string) {
     } else {
       yield* reportItemDenial(itemId);
     }
-    yield* take(syncRequested.match);
+    yield* take(isRefreshAction);
   }
 }
 
@@ -51,5 +59,5 @@ export function* listenToInbox(userId: string) {
     state => [state.shares.pageSize],
     pageSize => forkListener(repository.watchShares(userId, pageSize), sharesReceived),
   );
-  yield* forkForEach(selectFetchedItemIds, fetchItemOnEachSync);
+  yield* forkForEach(selectFetchedItemIds, fetchItemOnEachRefresh);
 }
