@@ -8,6 +8,7 @@ import { signedIn } from '../../src/store/slices/session';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserLinks } from './browserLinks';
 import { createBrowserTray } from './browserTray';
+import { keepInputFocus } from './keepInputFocus';
 import type { LaunchOptions } from './launchOptions';
 import { renderTray } from './phoneFrame';
 
@@ -41,6 +42,7 @@ export function startApp(root: HTMLElement, options: LaunchOptions): void {
     };
     return { firebase, push: options.push ? push : undefined };
   });
+  document.addEventListener('mousedown', keepInputFocus, { capture: true });
   AppRegistry.registerComponent('Intray', () => Root);
   AppRegistry.runApplication('Intray', { rootTag: root });
 }
