@@ -76,6 +76,22 @@ describe('Sheet', () => {
     expect(screen.getByText('Save')).toBeOnTheScreen();
   });
 
+  test('absorbs a second tap as it opens', () => {
+    renderWithTheme(<NoteSheet />);
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
+  test('accepts taps once it is open', async () => {
+    await renderOpened(<NoteSheet />);
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
+  });
+
+  test('stays open while its request is running', async () => {
+    await renderOpened(<NoteSheet isBusy />);
+    await pressButton('Close');
+    expect(screen.getByText('Fitted')).toBeOnTheScreen();
+  });
+
   test('closes on Discard', async () => {
     await renderOpened(<NoteSheet isDirty />);
     await pressButton('Close');

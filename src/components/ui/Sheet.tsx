@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { DiscardPrompt } from './DiscardPrompt';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FormScrollView } from './FormScrollView';
 import { ModalFrame } from './ModalFrame';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -12,6 +13,8 @@ export interface SheetProps extends SheetPanelProps {
   onHidden?(): void;
   /** Asks before the user closes the sheet and loses typed text. */
   isDirty?: boolean;
+  /** Keeps the sheet open until its request settles, so that a failure is shown. */
+  isBusy?: boolean;
   /** Pass `false` when `children` bring their own list. They then have no padding. */
   isScrollable?: boolean;
   /** Stays in view under the body and above the keyboard. */
@@ -24,6 +27,7 @@ export function Sheet({
   onClose,
   onHidden,
   isDirty,
+  isBusy,
   isScrollable = true,
   footer,
   contentStyle,
@@ -36,7 +40,16 @@ export function Sheet({
     setIsConfirmingDiscard(false);
   }
 
-  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const requestClose = () => {
+    if (isBusy) {
+      return;
+    }
+    if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  };
   const footerContent = isConfirmingDiscard ? (
     <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
   ) : (
@@ -65,6 +78,7 @@ export function Sheet({
         )}
         {!!footerContent && <View style={styles.footer}>{footerContent}</View>}
       </SheetPanel>
+      <DoubleTapGuard key={String(isConfirmingDiscard)} />
     </ModalFrame>
   );
 }

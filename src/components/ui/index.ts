@@ -15,6 +15,7 @@ export { ChooserButton } from './ChooserButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { CountBadge } from './CountBadge';
 export { Divider } from './Divider';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';

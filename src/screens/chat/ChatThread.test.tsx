@@ -208,6 +208,19 @@ test('a draft survives the edit of another message', async () => {
   expect(getInput()).toHaveDisplayValue('Half typed');
 });
 
+test('the composer takes over the focus when an edit ends', async () => {
+  await renderThread(createMessages(1, 1, { authorId: MAYA.id }));
+  await startEdit();
+
+  pressButton('Save');
+  expect(getInput()).toHaveProp('autoFocus', true);
+});
+
+test('the composer does not take the focus when the chat opens', async () => {
+  await renderThread(createMessages(1, 1));
+  expect(getInput()).toHaveProp('autoFocus', false);
+});
+
 test('an unfinished edit resumes when the chat is opened again', async () => {
   const messages = createMessages(1, 1, { authorId: MAYA.id });
   await renderThread(messages);

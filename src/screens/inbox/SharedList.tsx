@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Share } from '../../../domain/models';
-import { Button, EmptyState } from '../../components/ui';
+import { Button, DoubleTapGuard, EmptyState } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsOnline } from '../../store/selectors/device';
 import { selectReadableShares } from '../../store/selectors/inbox';
@@ -56,14 +57,21 @@ export function SharedList() {
   }, [dispatch, isEmpty, page]);
 
   return (
-    <InboxList
-      data={shares}
-      renderItem={renderShare}
-      keyExtractor={getShareKey}
-      getItemId={getItemId}
-      onEndReached={() => page.hasMore && dispatch(moreSharesRequested())}
-      ListEmptyComponent={page.hasMore ? null : NoShares}
-      ListFooterComponent={page.hasMore ? OlderSharesButton : RefreshFooter}
-    />
+    <View style={styles.container}>
+      <InboxList
+        data={shares}
+        renderItem={renderShare}
+        keyExtractor={getShareKey}
+        getItemId={getItemId}
+        onEndReached={() => page.hasMore && dispatch(moreSharesRequested())}
+        ListEmptyComponent={page.hasMore ? null : NoShares}
+        ListFooterComponent={page.hasMore ? OlderSharesButton : RefreshFooter}
+      />
+      <DoubleTapGuard key={shares.length} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

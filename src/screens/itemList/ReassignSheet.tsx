@@ -65,6 +65,7 @@ export function ReassignSheet({
       {...sheetControls}
       title="Reassign"
       subtitle={items.map(item => item.key).join(', ')}
+      isBusy={isBusy}
       footer={
         <SubmitControls
           label={`Reassign ${formatCount(items.length, 'item')}`}

@@ -2,7 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { getWriteTitle } from '../../../domain/queuedWriteText';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
-import { ConfirmDialog, Screen, SectionHeader, StackHeader } from '../../components/ui';
+import {
+  ConfirmDialog,
+  DoubleTapGuard,
+  Screen,
+  SectionHeader,
+  StackHeader,
+} from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { OutboxEntry } from '../../store/outboxEntry';
@@ -74,6 +80,7 @@ export function OutboxScreen({ navigation }: StackScreenProps<'Outbox'>) {
           }
         />
       )}
+      <DoubleTapGuard key={refusedEntries.length} />
       <EditTextSheet entry={entryToEdit} onClose={() => setEntryToEdit(null)} />
       <ItemSheets request={sheetRequest} onClose={() => setSheetRequest(null)} />
       <ConfirmDialog

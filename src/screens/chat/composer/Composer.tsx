@@ -41,6 +41,11 @@ export function Composer({ ref, item, onSent }: ComposerProps) {
   const editedMessage = useAppSelector(state =>
     editedId === null ? undefined : selectMessage(state, item.id, editedId),
   );
+  const isEditing = editedMessage !== undefined && !editedMessage.deleted;
+  const [hasShownEditor, setHasShownEditor] = useState(false);
+  if (isEditing && !hasShownEditor) {
+    setHasShownEditor(true);
+  }
 
   const changeReply = (replyToId?: string) => changeDraft({ ...draftRef.current, replyToId });
 
@@ -66,7 +71,7 @@ export function Composer({ ref, item, onSent }: ComposerProps) {
     return dispatch(queueWrite(item, { kind: 'sendMessage', ...content, replyToId }));
   };
 
-  if (editedMessage && !editedMessage.deleted) {
+  if (isEditing) {
     return (
       <MessageEditor
         key={editedMessage.id}
@@ -79,6 +84,7 @@ export function Composer({ ref, item, onSent }: ComposerProps) {
   return (
     <MessageForm
       mode="send"
+      replacesEditor={hasShownEditor}
       projectId={item.projectId}
       inputRef={inputRef}
       draftControls={draftControls}

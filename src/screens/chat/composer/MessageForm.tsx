@@ -6,6 +6,7 @@ import { messageContentSchema, type MessageContent } from '../../../../domain/me
 import {
   AutoGrowInput,
   CharacterCounter,
+  DoubleTapGuard,
   FieldError,
   IconButton,
   StickyFooter,
@@ -25,6 +26,8 @@ const SUBMIT_BUTTONS = {
 
 interface MessageFormProps {
   mode: keyof typeof SUBMIT_BUTTONS;
+  /** True when this form takes the place of an edit form, whose focus it takes over. */
+  replacesEditor?: boolean;
   projectId: string;
   inputRef: RefObject<TextInput | null>;
   draftControls: DraftControls;
@@ -37,6 +40,7 @@ interface MessageFormProps {
 
 export function MessageForm({
   mode,
+  replacesEditor = false,
   projectId,
   inputRef,
   draftControls,
@@ -97,7 +101,7 @@ export function MessageForm({
               ref={inputRef}
               aria-label="Message"
               placeholder="Message"
-              autoFocus={mode === 'edit'}
+              autoFocus={mode === 'edit' || replacesEditor}
               maxLines={Math.max(2, Math.floor(height / fontScale / WINDOW_HEIGHT_PER_LINE))}
               value={draft.text}
               onChangeText={changeText}
@@ -110,6 +114,7 @@ export function MessageForm({
             isDisabled={bodyLength === 0}
             onPress={submitDraft}
           />
+          {replacesEditor && <DoubleTapGuard />}
         </View>
       </StickyFooter>
     </>

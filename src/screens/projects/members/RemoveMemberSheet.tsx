@@ -52,6 +52,7 @@ export function RemoveMemberSheet({ project, member, ...sheetControls }: RemoveM
       {...sheetControls}
       title={`Remove ${member.displayName}?`}
       subtitle={project.name}
+      isBusy={isBusy}
       footer={
         <SubmitControls
           label={openCount > 0 ? 'Remove and hand over' : 'Remove'}
