@@ -5,6 +5,7 @@ import type { DeviceServices } from '../services/AppServices';
 import { createDeviceMonitor } from '../services/createDeviceMonitor';
 import { installationStorage } from './persistence';
 import { PhoneDatePicker } from './PhoneDatePicker';
+import { registerBackgroundTimerTask } from './registerBackgroundTimerTask';
 import { createNotifeeTray } from './tray/createNotifeeTray';
 
 /**
@@ -12,6 +13,7 @@ import { createNotifeeTray } from './tray/createNotifeeTray';
  * component mounts, and notifee keeps only one background handler.
  */
 export function createPhoneServices(): DeviceServices {
+  registerBackgroundTimerTask();
   return {
     storage: createKeyValueStorage(),
     device: createDeviceMonitor(),

@@ -5,6 +5,7 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { createApp } from '../../src/createApp';
 import { installationStorage } from '../../src/native/persistence';
+import { readProjectFile } from '../native/support/projectFiles';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -23,6 +24,7 @@ jest.mock('../../src/config/releaseSettings', () => ({
 
 const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
 const getStoredItem = jest.spyOn(installationStorage, 'getItem');
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 let backend;
 
 beforeAll(async () => {
@@ -42,6 +44,12 @@ test('injects no PushService', () => {
 
 test('registers one background notification handler before any component mounts', () => {
   expect(onBackgroundEvent).toHaveBeenCalledTimes(1);
+});
+
+test("registers the headless task that Android's activity starts when it pauses", () => {
+  const activity = readProjectFile('android/app/src/main/java/app/intray/MainActivity.kt');
+  const [, taskKey] = /taskKey = "(\w+)"/.exec(activity);
+  expect(registerHeadlessTask).toHaveBeenCalledWith(taskKey, expect.any(Function));
 });
 
 test('Auth restores its session from AsyncStorage', () => {
