@@ -82,6 +82,7 @@ export function RecipientFormSheet({
       {...sheetProps}
       title={TEXTS[action].title}
       subtitle={<ItemLabel itemKey={item.key} title={item.title} />}
+      isBusy={isBusy}
       isScrollable={!hasNobody}
       footer={
         hasRecipients && (

@@ -38,6 +38,7 @@ export function AddMembersSheet({
       {...sheetControls}
       title="Add members"
       subtitle={project.name}
+      isBusy={isBusy}
       isScrollable={!hasEveryone}
       footer={
         (!hasEveryone || userIds.length > 0) && (
