@@ -82,7 +82,7 @@ const selectUnfilteredSummary = createSelector(
 export function selectInboxSummary(state: RootState): string {
   const itemCount = selectAssignedItems(state).length;
   if (itemCount === 0) {
-    return selectIsInboxLoaded(state) ? 'Nothing open' : 'Not synced yet';
+    return selectIsInboxLoaded(state) ? 'Nothing open' : 'Not loaded yet';
   }
   return selectFilterChips(state).length > 0
     ? formatFilteredSummary(selectMatchingItems(state).length, itemCount)
