@@ -4,6 +4,8 @@ import { findVerificationCode } from '../../../domain/verificationCode';
 import { TextField } from '../../components/ui';
 import { createThemedStyles } from '../../theme';
 
+const LEADING_CODE_PATTERN = /^\d{6}/;
+
 interface CodeFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
@@ -24,7 +26,9 @@ export function CodeField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
 
   const changeText = (text: string) => {
-    const code = findVerificationCode(text);
+    // A refused code stays in the field, and a code that is entered after it replaces it.
+    const code =
+      findVerificationCode(text.replace(LEADING_CODE_PATTERN, '')) ?? findVerificationCode(text);
     field.onChange(code ?? text);
     onEdit();
     if (code !== null && code !== field.value) {
