@@ -8,6 +8,7 @@ const getId = ({ id }: { id: string }) => id;
 
 interface RowListProps<Row> {
   rows: Row[];
+  /** Memoize it: a new function renders every row again. */
   renderRow: ListRenderItem<Row>;
   onEndReached?(): void;
 }

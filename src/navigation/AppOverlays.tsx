@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { AlertBanner } from '../components/AlertBanner';
 import { FloatingMessages } from '../components/FloatingMessages';
 import { ToastHost } from '../components/ToastHost';
@@ -11,10 +12,15 @@ interface AppOverlaysProps {
 /** Shows the alert banner and the toast, and opens what an alert, a toast or a link leads to. */
 export function AppOverlays({ containerRef, canNavigate }: AppOverlaysProps) {
   const openDestination = useDestinations(containerRef, canNavigate);
-  return (
-    <FloatingMessages>
-      <AlertBanner onOpen={openDestination} />
-      <ToastHost onOpen={openDestination} />
-    </FloatingMessages>
+  // A new element would update the message dock's context, above every screen.
+  const messages = useMemo(
+    () => (
+      <>
+        <AlertBanner onOpen={openDestination} />
+        <ToastHost onOpen={openDestination} />
+      </>
+    ),
+    [openDestination],
   );
+  return <FloatingMessages>{messages}</FloatingMessages>;
 }

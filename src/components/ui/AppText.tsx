@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { createKeyedStyle, type TextVariant } from '../../theme';
 import { getContentColor, type ContentColor } from './useContentColor';
@@ -8,7 +9,7 @@ export interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({
+export const AppText = memo(function AppTextView({
   variant = 'body',
   color = 'text',
   align,
@@ -28,7 +29,7 @@ export function AppText({
       style={[variantStyle, fittedStyle, colorStyle, align && { textAlign: align }, style]}
     />
   );
-}
+});
 
 const useVariantStyle = createKeyedStyle(
   (theme, variant: TextVariant) => theme.typography[variant],

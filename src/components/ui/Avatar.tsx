@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { memo } from 'react';
 import type { Tone } from '../../theme';
 import { AppText } from './AppText';
 import { getInitials } from './getInitials';
@@ -19,7 +20,7 @@ interface AvatarProps {
   size?: keyof typeof SIZES;
 }
 
-export function Avatar({ id, name, size = 'medium' }: AvatarProps) {
+export const Avatar = memo(function AvatarView({ id, name, size = 'medium' }: AvatarProps) {
   const { diameter, variant } = SIZES[size];
   const tone = getToneForId(id);
   return (
@@ -29,7 +30,7 @@ export function Avatar({ id, name, size = 'medium' }: AvatarProps) {
       </AppText>
     </TintedCircle>
   );
-}
+});
 
 function getToneForId(id: string): Tone {
   const checksum = sumBy([...id], character => character.charCodeAt(0));

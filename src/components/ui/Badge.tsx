@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createKeyedStyle, createThemedStyles, type Tone } from '../../theme';
 import { AppText } from './AppText';
@@ -10,7 +11,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+export const Badge = memo(function BadgeView({ label, tone = 'neutral', icon, style }: BadgeProps) {
   const styles = useStyles();
   const tintStyle = useTintStyle(tone);
   return (
@@ -27,7 +28,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
       </AppText>
     </View>
   );
-}
+});
 
 const useTintStyle = createKeyedStyle(({ tones }, tone: Tone) => ({
   backgroundColor: tones[tone].tint,

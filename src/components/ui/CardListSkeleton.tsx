@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { Card } from './Card';
@@ -12,7 +13,12 @@ interface CardListSkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function CardListSkeleton({ count = 5, hasAvatar, label, style }: CardListSkeletonProps) {
+export const CardListSkeleton = memo(function CardListSkeletonView({
+  count = 5,
+  hasAvatar,
+  label,
+  style,
+}: CardListSkeletonProps) {
   const styles = useStyles();
   return (
     <SkeletonGroup label={label} style={[styles.list, style]}>
@@ -28,7 +34,7 @@ export function CardListSkeleton({ count = 5, hasAvatar, label, style }: CardLis
       ))}
     </SkeletonGroup>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   list: { flexShrink: 1, gap: spacing.md, padding: spacing.lg, overflow: 'hidden' },

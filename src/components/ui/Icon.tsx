@@ -1,4 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useContentColor, type ContentColor } from './useContentColor';
 
@@ -14,7 +15,13 @@ interface IconProps {
 }
 
 /** Without `label`, hidden from screen readers: text or the parent's label carries the meaning. */
-export function Icon({ name, size = 20, color = 'text', label, style }: IconProps) {
+export const Icon = memo(function IconView({
+  name,
+  size = 20,
+  color = 'text',
+  label,
+  style,
+}: IconProps) {
   const iconColor = useContentColor(color);
   const accessibilityProps = label
     ? ({ role: 'img', 'aria-label': label } as const)
@@ -22,4 +29,4 @@ export function Icon({ name, size = 20, color = 'text', label, style }: IconProp
   return (
     <Ionicons {...accessibilityProps} name={name} size={size} color={iconColor} style={style} />
   );
-}
+});

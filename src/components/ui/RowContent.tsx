@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { AppText } from './AppText';
@@ -17,7 +17,7 @@ export interface RowContentProps {
 }
 
 /** The icon and text that list, switch and selectable rows share. */
-export function RowContent({
+export const RowContent = memo(function RowContentView({
   title,
   subtitle,
   icon,
@@ -66,7 +66,7 @@ export function RowContent({
       </View>
     </>
   );
-}
+});
 
 export const useRowStyles = createThemedStyles(({ opacity, spacing }) => ({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Chip, ChipRow, IconButton, SearchField, TitleHeader } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
@@ -14,7 +15,7 @@ interface ChatsHeaderProps {
   onChangeSearchText(text: string | null): void;
 }
 
-export function ChatsHeader({
+export const ChatsHeader = memo(function ChatsHeaderView({
   filter,
   searchText,
   onChangeFilter,
@@ -61,7 +62,7 @@ export function ChatsHeader({
       </ChipRow>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   searchField: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { INACTIVE_ASSIGNEE_LABEL } from '../../../domain/labels';
 import type { Project } from '../../../domain/models';
@@ -17,7 +18,10 @@ interface DashboardWidgetsProps {
   dashboard: Dashboard;
 }
 
-export function DashboardWidgets({ project, dashboard }: DashboardWidgetsProps) {
+export const DashboardWidgets = memo(function DashboardWidgetsView({
+  project,
+  dashboard,
+}: DashboardWidgetsProps) {
   const navigation = useNavigation();
   const profile = useProfile();
   const isManager = project === null || canManageProject(profile, project);
@@ -62,7 +66,7 @@ export function DashboardWidgets({ project, dashboard }: DashboardWidgetsProps) 
       <TrendCard weeks={dashboard.weeks} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 10 },

@@ -17,6 +17,7 @@ import {
   selectSort,
 } from '../../store/selectors/inbox';
 import { inboxPrefsChanged } from '../../store/slices/inboxPrefs';
+import { inboxViewChanged } from '../../store/slices/inboxView';
 import { DueRangeFilter } from './DueRangeFilter';
 import { FilterSection } from './FilterSection';
 
@@ -26,20 +27,17 @@ const SORT_OPTIONS: SelectOption<Sort>[] = [
   { value: 'updated', label: 'Last updated' },
 ];
 
-interface FilterSheetProps {
-  isVisible: boolean;
-  onClose(): void;
-}
-
 /** Each choice applies at once, so closing the sheet in any way keeps it. */
-export function FilterSheet({ isVisible, onClose }: FilterSheetProps) {
+export function FilterSheet() {
   const dispatch = useAppDispatch();
+  const isVisible = useAppSelector(state => state.inboxView.isFilterSheetOpen);
   const sort = useAppSelector(selectSort);
   const facets = useAppSelector(selectFacets);
   const filters = useAppSelector(selectFilters);
   const hasFilters = useAppSelector(state => selectFilterChips(state).length > 0);
   const matchCount = useAppSelector(state => selectMatchingItems(state).length);
 
+  const closeSheet = () => dispatch(inboxViewChanged({ isFilterSheetOpen: false }));
   const changeFilters = (changes: Partial<InboxFilters>) =>
     dispatch(inboxPrefsChanged({ filters: { ...filters, ...changes } }));
 
@@ -47,7 +45,7 @@ export function FilterSheet({ isVisible, onClose }: FilterSheetProps) {
     <Sheet
       isVisible={isVisible}
       title="Filter and sort"
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <ButtonRow>
           <Button
@@ -56,7 +54,7 @@ export function FilterSheet({ isVisible, onClose }: FilterSheetProps) {
             isDisabled={!hasFilters}
             onPress={() => changeFilters(NO_FILTERS)}
           />
-          <Button label={`Show ${formatCount(matchCount, 'item')}`} onPress={onClose} />
+          <Button label={`Show ${formatCount(matchCount, 'item')}`} onPress={closeSheet} />
         </ButtonRow>
       }
     >

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { createRouteAction } from '../../navigation/createDestinationAction';
-import { inboxViewChanged } from '../../store/slices/inboxView';
 import { AssignedList } from './AssignedList';
 import { FilterSheet } from './FilterSheet';
 import { InboxLayout } from './InboxLayout';
@@ -11,8 +10,7 @@ import { SharedList } from './SharedList';
 
 export function InboxScreen() {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const { segment, isFilterSheetOpen } = useAppSelector(state => state.inboxView);
+  const segment = useAppSelector(state => state.inboxView.segment);
 
   return (
     <InboxLayout onNavigate={route => navigation.dispatch(createRouteAction(route))}>
@@ -21,10 +19,7 @@ export function InboxScreen() {
         {segment === 'shared' && <SharedList />}
         {segment === 'pinned' && <PinnedList />}
       </ItemActionsProvider>
-      <FilterSheet
-        isVisible={isFilterSheetOpen}
-        onClose={() => dispatch(inboxViewChanged({ isFilterSheetOpen: false }))}
-      />
+      <FilterSheet />
     </InboxLayout>
   );
 }

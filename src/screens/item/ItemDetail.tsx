@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import type { ItemTab } from '../../../domain/itemTabs';
 import type { Project, WorkItem } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
@@ -25,7 +26,7 @@ interface ItemDetailProps {
   onDelete(): void;
 }
 
-export function ItemDetail({
+export const ItemDetail = memo(function ItemDetailView({
   item,
   project,
   chosenTab,
@@ -41,6 +42,7 @@ export function ItemDetail({
   useWatch(tab === 'time' ? null : { name: 'timeEntries', itemId: item.id, pageSize: PAGE_SIZE });
   useMarkItemOpened(item);
 
+  const openRejectSheet = useCallback(() => onOpenSheet('reject'), [onOpenSheet]);
   const tabs = <ItemTabs itemId={item.id} tab={tab} onChange={onChangeTab} />;
   const hasActionBar = tab !== 'chat' && !isKeyboardVisible;
 
@@ -61,9 +63,7 @@ export function ItemDetail({
         </>
       ) : (
         <ItemOverview
-          summary={
-            <ItemSummary item={item} project={project} onReject={() => onOpenSheet('reject')} />
-          }
+          summary={<ItemSummary item={item} project={project} onReject={openRejectSheet} />}
           tabs={tabs}
           chosenTab={chosenTab}
           renderPanel={scrollToTabs =>
@@ -84,4 +84,4 @@ export function ItemDetail({
       )}
     </Screen>
   );
-}
+});

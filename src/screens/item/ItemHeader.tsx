@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { buildItemLink } from '../../../domain/itemLinks';
 import { ITEM_TYPE_LABELS } from '../../../domain/labels';
 import type { Project, WorkItem } from '../../../domain/models';
@@ -26,7 +26,12 @@ interface ItemHeaderProps {
   onDelete(): void;
 }
 
-export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderProps) {
+export const ItemHeader = memo(function ItemHeaderView({
+  item,
+  project,
+  isCompact,
+  onDelete,
+}: ItemHeaderProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const profile = useProfile();
@@ -97,4 +102,4 @@ export function ItemHeader({ item, project, isCompact, onDelete }: ItemHeaderPro
       />
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import type { ItemTab } from '../../../domain/itemTabs';
 import { DeleteItemDialog } from '../../components/DeleteItemDialog';
 import { DeniedItem } from '../../components/itemFallback/DeniedItem';
 import { UncachedItem } from '../../components/itemFallback/UncachedItem';
@@ -10,6 +11,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectProject } from '../../store/selectors/directory';
 import { selectItem, selectItemDenial } from '../../store/selectors/items';
 import { CommentModals, type CommentRequest } from './comments/CommentModals';
+import type { ActionBarSheet } from './ItemActionBar';
 import { ItemDetail } from './ItemDetail';
 
 /** Navigating to another item reuses the route, so the key resets all per-item state. */
@@ -30,6 +32,17 @@ function ItemScreenContent({ navigation, route }: StackScreenProps<'Item'>) {
   const [commentRequest, setCommentRequest] = useState<CommentRequest | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
+  // Stable, so that opening or closing a modal does not render the item again.
+  const changeTab = useCallback(
+    (nextTab: ItemTab) => navigation.setParams({ tab: nextTab }),
+    [navigation],
+  );
+  const openSheet = useCallback(
+    (kind: ActionBarSheet) => setSheetRequest({ kind, itemId }),
+    [itemId],
+  );
+  const requestDeletion = useCallback(() => setIsDeleting(true), []);
+
   const renderContent = () => {
     if (denial) {
       return (
@@ -49,10 +62,10 @@ function ItemScreenContent({ navigation, route }: StackScreenProps<'Item'>) {
         item={item}
         project={project}
         chosenTab={tab}
-        onChangeTab={nextTab => navigation.setParams({ tab: nextTab })}
-        onOpenSheet={kind => setSheetRequest({ kind, itemId })}
+        onChangeTab={changeTab}
+        onOpenSheet={openSheet}
         onRequestCommentModal={setCommentRequest}
-        onDelete={() => setIsDeleting(true)}
+        onDelete={requestDeletion}
       />
     );
   };

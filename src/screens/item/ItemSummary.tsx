@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Project, WorkItem } from '../../../domain/models';
 import { AppText, Notice } from '../../components/ui';
@@ -18,7 +19,11 @@ interface ItemSummaryProps {
 }
 
 /** Everything above the tabs. */
-export function ItemSummary({ item, project, onReject }: ItemSummaryProps) {
+export const ItemSummary = memo(function ItemSummaryView({
+  item,
+  project,
+  onReject,
+}: ItemSummaryProps) {
   const styles = useStyles();
   return (
     <View style={styles.summary}>
@@ -45,7 +50,7 @@ export function ItemSummary({ item, project, onReject }: ItemSummaryProps) {
       <ActivityCard item={item} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   summary: { gap: spacing.sm, padding: spacing.lg, paddingBottom: 2 },

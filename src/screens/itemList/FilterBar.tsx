@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ItemFilter } from '../../../domain/operations/queries';
 import { DEFAULT_STATES } from '../../../domain/workflow';
@@ -29,7 +30,11 @@ interface FilterBarProps {
   onChange(filter: ItemFilter): void;
 }
 
-export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
+export const FilterBar = memo(function FilterBarView({
+  filter,
+  canManage,
+  onChange,
+}: FilterBarProps) {
   const styles = useStyles();
   const project = useAppSelector(state => selectProject(state, filter.projectId ?? undefined));
 
@@ -64,7 +69,7 @@ export function FilterBar({ filter, canManage, onChange }: FilterBarProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   bar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

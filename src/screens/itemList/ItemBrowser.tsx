@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import type { WorkItem } from '../../../domain/models';
 import type { ItemFilter } from '../../../domain/operations/queries';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
@@ -61,16 +61,20 @@ export function ItemBrowser({
   );
 
   const createItem = () => navigation.navigate('ItemForm', { projectId: projectId ?? undefined });
-  const changeFilter = (nextFilter: ItemFilter) => {
-    selection.endSelection();
-    setFilter(nextFilter);
-  };
+  const { endSelection } = selection;
+  const changeFilter = useCallback(
+    (nextFilter: ItemFilter) => {
+      endSelection();
+      setFilter(nextFilter);
+    },
+    [endSelection],
+  );
 
   const header = isSelecting ? (
     <StackHeader
       title={`${selection.selectedItems.length} selected`}
-      onBack={selection.endSelection}
-      trailing={<Button label="Cancel" variant="text" isCompact onPress={selection.endSelection} />}
+      onBack={endSelection}
+      trailing={<Button label="Cancel" variant="text" isCompact onPress={endSelection} />}
     />
   ) : (
     <StackHeader

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
 import { formatCount } from '../../../domain/text';
@@ -36,10 +37,27 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
   const { refreshControl, refreshButton } = useManualRefresh(refreshList);
   const hasMore = Boolean(list?.nextCursor);
 
-  const openItem = (item: WorkItem) => {
-    dispatch(itemFound(item));
-    navigation.navigate('Item', { itemId: item.id });
-  };
+  const openItem = useCallback(
+    (item: WorkItem) => {
+      dispatch(itemFound(item));
+      navigation.navigate('Item', { itemId: item.id });
+    },
+    [dispatch, navigation],
+  );
+  const renderItem = useCallback<ListRenderItem<WorkItem>>(
+    ({ item }) => (
+      <View style={styles.row}>
+        <ItemCard
+          item={item}
+          footer={<AssigneeLine item={item} />}
+          isSelected={selection?.isActive ? selection.selectedItems.includes(item) : undefined}
+          onPress={selection?.isActive ? selection.toggleItem : openItem}
+          onLongPress={selection?.toggleItem}
+        />
+      </View>
+    ),
+    [openItem, selection, styles],
+  );
 
   const selectAction = selection?.isActive
     ? { label: hasMore ? 'Select all loaded' : 'Select all', onPress: selection.selectAll }
@@ -58,17 +76,7 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
       <FlashList
         data={items}
         keyExtractor={item => item.id}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <ItemCard
-              item={item}
-              footer={<AssigneeLine item={item} />}
-              isSelected={selection?.isActive ? selection.selectedItems.includes(item) : undefined}
-              onPress={selection?.isActive ? selection.toggleItem : openItem}
-              onLongPress={selection?.toggleItem}
-            />
-          </View>
-        )}
+        renderItem={renderItem}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         refreshControl={refreshControl}
         onEndReached={isOnline && !failure ? loadNextPage : undefined}

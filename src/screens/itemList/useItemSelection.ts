@@ -1,5 +1,5 @@
 import { union, xor } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { LIMITS } from '../../../domain/limits';
 import type { WorkItem } from '../../../domain/models';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -12,27 +12,31 @@ const ONE_PROJECT_MESSAGE = 'You can select items of one project at a time.';
 export function useItemSelection(items: WorkItem[]) {
   const dispatch = useAppDispatch();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
-  const selectedItems = items.filter(item => selectedIds?.includes(item.id));
+  const endSelection = useCallback(() => setSelectedIds(null), []);
 
-  /** Selects as many of `candidates` as the limits allow, and says why if some are left out. */
-  const selectItems = (candidates: WorkItem[]) => {
-    const projectItems = candidates.filter(item => item.projectId === candidates[0]?.projectId);
-    setSelectedIds(projectItems.slice(0, LIMITS.itemsPerBulkOperation).map(item => item.id));
-    if (projectItems.length > LIMITS.itemsPerBulkOperation) {
-      dispatch(toastShown({ message: LIMIT_MESSAGE }));
-    } else if (projectItems.length < candidates.length) {
-      dispatch(toastShown({ message: ONE_PROJECT_MESSAGE }));
-    }
-  };
+  return useMemo(() => {
+    const selectedItems = items.filter(item => selectedIds?.includes(item.id));
 
-  return {
-    isActive: selectedIds !== null,
-    selectedItems,
-    startSelection: () => setSelectedIds([]),
-    endSelection: () => setSelectedIds(null),
-    toggleItem: (item: WorkItem) => selectItems(xor(selectedItems, [item])),
-    selectAll: () => selectItems(union(selectedItems, items)),
-  };
+    /** Selects as many of `candidates` as the limits allow, and says why if some are left out. */
+    const selectItems = (candidates: WorkItem[]) => {
+      const projectItems = candidates.filter(item => item.projectId === candidates[0]?.projectId);
+      setSelectedIds(projectItems.slice(0, LIMITS.itemsPerBulkOperation).map(item => item.id));
+      if (projectItems.length > LIMITS.itemsPerBulkOperation) {
+        dispatch(toastShown({ message: LIMIT_MESSAGE }));
+      } else if (projectItems.length < candidates.length) {
+        dispatch(toastShown({ message: ONE_PROJECT_MESSAGE }));
+      }
+    };
+
+    return {
+      isActive: selectedIds !== null,
+      selectedItems,
+      startSelection: () => setSelectedIds([]),
+      endSelection,
+      toggleItem: (item: WorkItem) => selectItems(xor(selectedItems, [item])),
+      selectAll: () => selectItems(union(selectedItems, items)),
+    };
+  }, [dispatch, endSelection, items, selectedIds]);
 }
 
 export type ItemSelection = ReturnType<typeof useItemSelection>;

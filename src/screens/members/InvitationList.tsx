@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { orderBy, unionBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { formatInvitationExpiry, isInvitationExpired } from '../../../domain/invitations';
 import { ROLE_LABELS } from '../../../domain/labels';
+import type { Invitation } from '../../../domain/models';
 import { PAGE_SIZE } from '../../../domain/page';
 import { foldText } from '../../../domain/text';
 import { ROLE_PHRASES } from '../../components/roleAppearance';
@@ -51,6 +52,22 @@ export function InvitationList({ searchText, onChangePageSize }: InvitationListP
   const now = useNow();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
+  const renderInvitation = useCallback(
+    ({ item: invitation }: { item: Invitation }) => {
+      const status = isInvitationExpired(invitation, now) ? EXPIRED : PENDING;
+      return (
+        <ListRow
+          leading={<IconCircle {...status} />}
+          title={invitation.email}
+          subtitle={`${ROLE_LABELS[invitation.role]} · ${formatInvitationExpiry(invitation, now)}`}
+          style={styles.row}
+          onPress={() => setSelectedId(invitation.id)}
+        />
+      );
+    },
+    [now, styles],
+  );
+
   if (page === null) {
     return isOnline ? (
       <CardListSkeleton hasAvatar label="Loading invitations" />
@@ -87,18 +104,7 @@ export function InvitationList({ searchText, onChangePageSize }: InvitationListP
           key={query}
           rows={orderBy(matches, ['sentAt', 'email'], ['desc', 'asc'])}
           onEndReached={loadNextPage}
-          renderRow={({ item: invitation }) => {
-            const status = isInvitationExpired(invitation, now) ? EXPIRED : PENDING;
-            return (
-              <ListRow
-                leading={<IconCircle {...status} />}
-                title={invitation.email}
-                subtitle={`${ROLE_LABELS[invitation.role]} · ${formatInvitationExpiry(invitation, now)}`}
-                style={styles.row}
-                onPress={() => setSelectedId(invitation.id)}
-              />
-            );
-          }}
+          renderRow={renderInvitation}
         />
       )}
       <OperationMenu menu={menu} onClose={() => setSelectedId(null)} />

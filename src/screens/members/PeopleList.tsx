@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ROLE_LABELS } from '../../../domain/labels';
 import type { MemberFilter } from '../../../domain/memberSearch';
+import type { User } from '../../../domain/models';
 import { RoleBadge } from '../../components/RoleBadge';
 import { RowList } from '../../components/RowList';
 import {
@@ -59,6 +60,20 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
     setFilter('all');
     onClearSearch();
   };
+  const renderPerson = useCallback(
+    ({ item: { id, displayName, email, role, active } }: { item: User }) => (
+      <ListRow
+        leading={<Avatar id={id} name={displayName} />}
+        title={id === ownId ? `${displayName} (you)` : displayName}
+        subtitle={email}
+        trailing={active ? <RoleBadge role={role} /> : <Badge label="Deactivated" tone="red" />}
+        hasChevron={false}
+        style={styles.row}
+        onPress={() => setSelectedId(id)}
+      />
+    ),
+    [ownId, styles],
+  );
 
   return (
     <>
@@ -91,19 +106,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
           key={`${filter}:${searchText}`}
           rows={matches}
           onEndReached={loadNextPage}
-          renderRow={({ item: { id, displayName, email, role, active } }) => (
-            <ListRow
-              leading={<Avatar id={id} name={displayName} />}
-              title={id === ownId ? `${displayName} (you)` : displayName}
-              subtitle={email}
-              trailing={
-                active ? <RoleBadge role={role} /> : <Badge label="Deactivated" tone="red" />
-              }
-              hasChevron={false}
-              style={styles.row}
-              onPress={() => setSelectedId(id)}
-            />
-          )}
+          renderRow={renderPerson}
         />
       )}
       <OperationMenu menu={menu} onClose={() => setSelectedId(null)} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatCount } from '../../../domain/text';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Chip, ChipRow, IconButton, TitleHeader } from '../../components/ui';
@@ -14,7 +15,10 @@ interface NotificationsHeaderProps {
   onChangeFilter(filter: NotificationFilter): void;
 }
 
-export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHeaderProps) {
+export const NotificationsHeader = memo(function NotificationsHeaderView({
+  filter,
+  onChangeFilter,
+}: NotificationsHeaderProps) {
   const dispatch = useAppDispatch();
   const unreadCount = useAppSelector(selectUnreadNotificationCount);
   const hasSynced = useAppSelector(selectHasSyncedNotifications);
@@ -46,4 +50,4 @@ export function NotificationsHeader({ filter, onChangeFilter }: NotificationsHea
       </ChipRow>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { ERROR_MESSAGES } from '../../../domain/errors';
 import type { Project } from '../../../domain/models';
 import { canManageProject } from '../../../domain/rights';
@@ -22,18 +22,16 @@ export function ProjectScreen({ route }: StackScreenProps<'Project'>) {
 }
 
 function ProjectItems({ project }: { project: Project }) {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const isManager = canManageProject(useProfile(), project);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [prompt, setPrompt] = useState<OperationPrompt | null>(null);
   const { projectId } = project;
 
-  const openMembers = () => navigation.navigate('ProjectMembers', { projectId });
-  const restoreAction = {
-    label: 'Restore',
-    onPress: () => setPrompt(createRestorePrompt(project)),
-  };
+  const openMenu = useCallback(() => setIsMenuVisible(true), []);
+  const openMembers = useCallback(
+    () => navigation.navigate('ProjectMembers', { projectId }),
+    [navigation, projectId],
+  );
   const menuActions: SheetAction[] = [
     {
       label: 'Edit project',
@@ -58,37 +56,11 @@ function ProjectItems({ project }: { project: Project }) {
 
   return (
     <>
-      <ItemBrowser
-        title={project.name}
-        subtitle={`${project.key} · ${formatCount(project.memberIds.length, 'member')}`}
-        initialFilter={{ projectId }}
-        headerActions={
-          isManager && !project.archived ? (
-            <IconButton
-              variant="plain"
-              icon="ellipsis-horizontal"
-              label="Project options"
-              onPress={() => setIsMenuVisible(true)}
-            />
-          ) : (
-            <IconButton
-              variant="plain"
-              icon="people-outline"
-              label="Members"
-              onPress={openMembers}
-            />
-          )
-        }
-        notice={
-          project.archived && (
-            <Notice
-              icon="archive"
-              message={ERROR_MESSAGES.archived}
-              action={isManager ? restoreAction : undefined}
-              style={styles.notice}
-            />
-          )
-        }
+      <ProjectBrowser
+        project={project}
+        onOpenMenu={openMenu}
+        onOpenMembers={openMembers}
+        onPrompt={setPrompt}
       />
       <ActionSheet
         isVisible={isMenuVisible}
@@ -101,6 +73,62 @@ function ProjectItems({ project }: { project: Project }) {
     </>
   );
 }
+
+interface ProjectBrowserProps {
+  project: Project;
+  onOpenMenu(): void;
+  onOpenMembers(): void;
+  onPrompt(prompt: OperationPrompt): void;
+}
+
+const ProjectBrowser = memo(function ProjectBrowserView({
+  project,
+  onOpenMenu,
+  onOpenMembers,
+  onPrompt,
+}: ProjectBrowserProps) {
+  const styles = useStyles();
+  const isManager = canManageProject(useProfile(), project);
+  const restoreAction = {
+    label: 'Restore',
+    onPress: () => onPrompt(createRestorePrompt(project)),
+  };
+
+  return (
+    <ItemBrowser
+      title={project.name}
+      subtitle={`${project.key} · ${formatCount(project.memberIds.length, 'member')}`}
+      initialFilter={{ projectId: project.projectId }}
+      headerActions={
+        isManager && !project.archived ? (
+          <IconButton
+            variant="plain"
+            icon="ellipsis-horizontal"
+            label="Project options"
+            onPress={onOpenMenu}
+          />
+        ) : (
+          <IconButton
+            variant="plain"
+            icon="people-outline"
+            label="Members"
+            onPress={onOpenMembers}
+          />
+        )
+      }
+      notice={
+        project.archived && (
+          <Notice
+            icon="archive"
+            message={ERROR_MESSAGES.archived}
+            action={isManager ? restoreAction : undefined}
+            style={styles.notice}
+          />
+        )
+      }
+    />
+  );
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   notice: { marginHorizontal: spacing.lg, marginTop: spacing.md },

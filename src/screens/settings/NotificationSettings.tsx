@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { isToggleOn, type ToggleName } from '../../../domain/models';
 import { PermissionNotice } from '../../components/PermissionNotice';
@@ -41,7 +42,7 @@ const TOGGLES: { name: ToggleName; title: string; subtitle: string; icon: IconNa
   },
 ];
 
-export function NotificationSettings() {
+export const NotificationSettings = memo(function NotificationSettingsView() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
@@ -66,7 +67,7 @@ export function NotificationSettings() {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   section: { gap: spacing.xs },

@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatHours } from '../../../domain/hours';
 import { sumHours } from '../../../domain/timeEntries';
@@ -13,7 +14,11 @@ import { TimeEntryRow } from './TimeEntryRow';
 import { TimesheetItemLabel } from './TimesheetItemLabel';
 
 /** The user's entries of the week under their days, newest day first. */
-export function TimeByDay({ onRequestSheet }: { onRequestSheet(request: ItemSheetRequest): void }) {
+export const TimeByDay = memo(function TimeByDayView({
+  onRequestSheet,
+}: {
+  onRequestSheet(request: ItemSheetRequest): void;
+}) {
   const styles = useStyles();
   const today = useAppSelector(selectToday);
   const rowsByDay = groupBy(useAppSelector(selectWeekTimeRows), row => row.date);
@@ -37,7 +42,7 @@ export function TimeByDay({ onRequestSheet }: { onRequestSheet(request: ItemShee
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   days: { gap: spacing.xs, marginTop: -spacing.sm },

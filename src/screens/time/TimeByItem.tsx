@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { sumHoursByItem } from '../../../domain/timesheet';
 import type { ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
 import { useAppSelector } from '../../hooks/useStore';
@@ -5,7 +6,7 @@ import { selectCurrentWeek } from '../../store/selectors/device';
 import { selectCountedWeekRows } from '../../store/selectors/timeEntries';
 import { ItemWeekCard } from './ItemWeekCard';
 
-export function TimeByItem({
+export const TimeByItem = memo(function TimeByItemView({
   onRequestSheet,
 }: {
   onRequestSheet(request: ItemSheetRequest): void;
@@ -19,4 +20,4 @@ export function TimeByItem({
       onLogTime={() => onRequestSheet({ kind: 'logTime', itemId: total.itemId })}
     />
   ));
-}
+});

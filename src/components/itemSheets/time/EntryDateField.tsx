@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { CalendarDay } from '../../../../domain/calendar';
 import { sumHoursByDay } from '../../../../domain/timesheet';
@@ -19,7 +19,11 @@ interface EntryDateFieldProps {
 }
 
 /** The days of the current week with the user's totals, and a picker that accepts any day. */
-export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) {
+export const EntryDateField = memo(function EntryDateFieldView({
+  value,
+  error,
+  onChange,
+}: EntryDateFieldProps) {
   const styles = useStyles();
   const { DatePicker } = useServices();
   const today = useAppSelector(selectToday);
@@ -78,7 +82,7 @@ export function EntryDateField({ value, error, onChange }: EntryDateFieldProps) 
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   field: { gap: 6, marginTop: -spacing.xs },

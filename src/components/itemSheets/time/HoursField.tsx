@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatHours } from '../../../../domain/hours';
 import { stepHours } from '../../../../domain/hoursStepper';
@@ -13,7 +14,11 @@ interface HoursFieldProps {
   onChange(text: string): void;
 }
 
-export function HoursField({ value, error, onChange }: HoursFieldProps) {
+export const HoursField = memo(function HoursFieldView({
+  value,
+  error,
+  onChange,
+}: HoursFieldProps) {
   const styles = useStyles();
   const presetHours = useIsNarrowLayout() ? NARROW_PRESET_HOURS : PRESET_HOURS;
   return (
@@ -55,7 +60,7 @@ export function HoursField({ value, error, onChange }: HoursFieldProps) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ spacing, typography }) => ({
   field: { gap: 6 },

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
+import type { CalendarDay } from '../../../../domain/calendar';
 import { entryHoursTextField } from '../../../../domain/hours';
 import { LIMITS } from '../../../../domain/limits';
 import { formatCount } from '../../../../domain/text';
@@ -35,6 +36,10 @@ export function TimeSheet({
   const validHours = entryHoursTextField.safeParse(hours.field.value).data;
   const amountText = validHours ? formatCount(validHours, 'hour') : 'time';
 
+  const changeDate = useCallback(
+    (day: CalendarDay) => setValue('date', day, { shouldValidate: true }),
+    [setValue],
+  );
   const closeUnlessRefused = (message: string | null) =>
     message ? setRefusal(message) : visibility.onClose();
 
@@ -79,7 +84,7 @@ export function TimeSheet({
       <EntryDateField
         value={date.field.value}
         error={date.fieldState.error?.message}
-        onChange={day => setValue('date', day, { shouldValidate: true })}
+        onChange={changeDate}
       />
       <HoursField
         value={hours.field.value}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { filterMembers } from '../../../../domain/memberSearch';
 import type { Project, User } from '../../../../domain/models';
 import { canManageProject } from '../../../../domain/rights';
@@ -42,24 +42,27 @@ export function ProjectMembers({ project }: { project: Project }) {
   const [menuMember, setMenuMember] = useState<User | null>(null);
   const addSheet = useSheet<Project>();
 
-  const isLead = (user: User) => project.leadIds.includes(user.id);
+  const isLead = useCallback((user: User) => project.leadIds.includes(user.id), [project.leadIds]);
   const matches = partition(filterMembers(members, searchText), isLead).flat();
 
-  const renderMember = ({ item: user }: { item: User }) => (
-    <ListRow
-      leading={<Avatar id={user.id} name={user.displayName} />}
-      title={user.id === profile.id ? `${user.displayName} (you)` : user.displayName}
-      subtitle={user.email}
-      trailing={
-        user.active ? (
-          isLead(user) && <RoleBadge role="lead" />
-        ) : (
-          <Badge label="Deactivated" tone="red" />
-        )
-      }
-      style={styles.row}
-      onPress={canManage ? () => setMenuMember(user) : undefined}
-    />
+  const renderMember = useCallback(
+    ({ item: user }: { item: User }) => (
+      <ListRow
+        leading={<Avatar id={user.id} name={user.displayName} />}
+        title={user.id === profile.id ? `${user.displayName} (you)` : user.displayName}
+        subtitle={user.email}
+        trailing={
+          user.active ? (
+            isLead(user) && <RoleBadge role="lead" />
+          ) : (
+            <Badge label="Deactivated" tone="red" />
+          )
+        }
+        style={styles.row}
+        onPress={canManage ? () => setMenuMember(user) : undefined}
+      />
+    ),
+    [canManage, isLead, profile.id, styles],
   );
 
   const unloadedPlaceholder = isOnline ? (
