@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 import {
   Dimensions,
   KeyboardAvoidingView,
@@ -18,10 +18,18 @@ import { useExitTransition } from './useExitTransition';
 /** react-native-modal replaces a duration of 0 with its default. */
 const INSTANT_DURATIONS_MS = { enter: 1, exit: 1 };
 
-const ANIMATIONS = {
-  bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
-  center: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
-} as const;
+/** A sheet starts a whole window below its position, so a gentle curve would show it late. */
+function createAnimations(windowHeight: number) {
+  const slideIn = {
+    from: { translateY: windowHeight },
+    to: { translateY: 0 },
+    easing: 'ease-out-quint',
+  } as const;
+  return {
+    bottom: { animationIn: slideIn, animationOut: 'slideOutDown' },
+    center: { animationIn: 'fadeIn', animationOut: 'fadeOut' },
+  } as const;
+}
 
 /** Forwarded to React Native's `Modal`. */
 const EDGE_TO_EDGE_PROPS = { statusBarTranslucent: true, navigationBarTranslucent: true };
@@ -35,7 +43,7 @@ export const InsideModalContext = createContext(false);
 interface ModalFrameProps {
   isVisible: boolean;
   label: string;
-  position: keyof typeof ANIMATIONS;
+  position: 'bottom' | 'center';
   /** Called by the backdrop, Android's back button and the screen reader's escape gesture. */
   onRequestClose(): void;
   /** Called after the modal has unmounted, when another modal can be shown. */
@@ -56,6 +64,7 @@ export function ModalFrame({
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const animations = useMemo(() => createAnimations(window.height), [window.height]);
   const durationsMs = useReducedMotion() ? INSTANT_DURATIONS_MS : theme.durationsMs;
   const { content, isMounted, finishExit } = useExitTransition(isVisible, children, onHidden);
   useReportOpenModal(isMounted);
@@ -66,7 +75,7 @@ export function ModalFrame({
 
   return (
     <Modal
-      {...ANIMATIONS[position]}
+      {...animations[position]}
       {...EDGE_TO_EDGE_PROPS}
       isVisible={isVisible}
       aria-label={label}
