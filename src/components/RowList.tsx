@@ -1,4 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { VIEWPORT_DRAW_BATCH } from './listProps';
 import { Divider } from './ui';
 
 /** A changed search or filter must show the start of its result. */
@@ -27,6 +28,7 @@ export function RowList<Row extends { id: string }>({
       data={rows}
       renderItem={renderRow}
       onEndReached={onEndReached}
+      overrideProps={VIEWPORT_DRAW_BATCH}
       keyExtractor={getId}
       ItemSeparatorComponent={RowSeparator}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

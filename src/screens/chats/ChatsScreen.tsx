@@ -6,6 +6,7 @@ import {
   type ViewToken,
 } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { Button, Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import {
@@ -109,6 +110,7 @@ export function ChatsScreen() {
           ref={listRef}
           data={matches}
           renderItem={renderConversation}
+          overrideProps={VIEWPORT_DRAW_BATCH}
           keyExtractor={getItemId}
           ListFooterComponent={
             isNarrowed && loadOlderAction ? <Button {...loadOlderAction} variant="text" /> : null

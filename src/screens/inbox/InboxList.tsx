@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { useManualRefresh } from '../../components/useManualRefresh';
 import { useAppDispatch } from '../../hooks/useStore';
 import { visibleItemsChanged } from '../../store/slices/watches';
@@ -30,6 +31,7 @@ export function InboxList<Row>({ listRef, getItemId, ...listProps }: InboxListPr
   return (
     <FlashList
       ref={ref}
+      overrideProps={VIEWPORT_DRAW_BATCH}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}
       ListFooterComponent={RefreshFooter}

@@ -6,6 +6,7 @@ import type { WorkItem } from '../../../domain/models';
 import { formatCount } from '../../../domain/text';
 import { FailureNotice } from '../../components/FailureNotice';
 import { ItemCard } from '../../components/ItemCard';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Button, SectionHeader } from '../../components/ui';
 import { useManualRefresh } from '../../components/useManualRefresh';
@@ -75,6 +76,7 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
       </View>
       <FlashList
         data={items}
+        overrideProps={VIEWPORT_DRAW_BATCH}
         keyExtractor={item => item.id}
         renderItem={renderItem}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { createNotificationEvent, getEventDestination } from '../../../domain/alerts/alertEvents';
 import type { ItemNotification } from '../../../domain/models';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Button, Screen, SectionHeader } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
@@ -102,6 +103,7 @@ export function NotificationsScreen() {
           ref={listRef}
           data={rows}
           renderItem={renderRow}
+          overrideProps={VIEWPORT_DRAW_BATCH}
           keyExtractor={getRowId}
           getItemType={getRowType}
           ListHeaderComponent={canAskPermission ? <PermissionNotice style={styles.notice} /> : null}

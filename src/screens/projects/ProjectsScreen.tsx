@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { filterProjects } from '../../../domain/projectSearch';
 import { canCreateProjects } from '../../../domain/rights';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { NoProjects } from '../../components/NoProjects';
 import {
   EmptyState,
@@ -84,6 +85,7 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
         <FlashList
           key={`${segment}:${searchText}`}
           data={matches}
+          overrideProps={VIEWPORT_DRAW_BATCH}
           keyExtractor={project => project.id}
           renderItem={({ item }) => <ProjectCard project={item} />}
           ListEmptyComponent={

@@ -5,6 +5,7 @@ import type { WorkItem } from '../../../domain/models';
 import type { SearchResults } from '../../../domain/search/results';
 import { formatCount } from '../../../domain/text';
 import { FailureNotice } from '../../components/FailureNotice';
+import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import {
   AppText,
   Button,
@@ -66,6 +67,7 @@ export function SearchResultList({ results, onLoadNextPage }: SearchResultListPr
     <FlashList
       ref={listRef}
       data={items}
+      overrideProps={VIEWPORT_DRAW_BATCH}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <SearchResultCard item={item} query={query} />}
       maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -6,6 +6,7 @@ import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/I
 import { ListPlaceholder } from '../../components/ListPlaceholder';
 import { ShowEarlierButton } from '../../components/ShowEarlierButton';
 import { AppText, Button, ListGroup } from '../../components/ui';
+import { useProgressiveRows } from '../../hooks/useProgressiveRows';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWatch } from '../../hooks/useWatch';
 import { selectItemActionBlocker } from '../../store/selectors/itemRights';
@@ -21,7 +22,7 @@ export function ItemTimeTab({ item }: { item: WorkItem }) {
   useWatch({ name: 'timeEntries', itemId: item.id, pageSize });
 
   const page = useAppSelector(state => selectTimeEntryPage(state, item.id));
-  const rows = useAppSelector(state => selectItemTimeRows(state, item.id));
+  const rows = useProgressiveRows(useAppSelector(state => selectItemTimeRows(state, item.id)));
   const blocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'logTime'));
 
   return (

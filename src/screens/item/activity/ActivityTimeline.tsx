@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { formatDayAndTime } from '../../../../domain/timeText';
 import { AppText } from '../../../components/ui';
+import { useProgressiveRows } from '../../../hooks/useProgressiveRows';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ActivityRow } from '../../../store/selectors/activity';
 import { selectToday } from '../../../store/selectors/device';
@@ -11,9 +12,10 @@ import { ActivityDot } from './ActivityDot';
 export function ActivityTimeline({ rows }: { rows: ActivityRow[] }) {
   const styles = useStyles();
   const today = useAppSelector(selectToday);
+  const shownRows = useProgressiveRows(rows);
   return (
     <View role="list">
-      {rows.map((row, index) => (
+      {shownRows.map((row, index) => (
         <View key={row.id} accessible role="listitem" style={styles.row}>
           <View style={styles.gutter}>
             <ActivityDot row={row} variant="small" />

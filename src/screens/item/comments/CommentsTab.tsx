@@ -3,6 +3,7 @@ import type { CommentKind, WorkItem } from '../../../../domain/models';
 import { ListPlaceholder } from '../../../components/ListPlaceholder';
 import { ShowEarlierButton } from '../../../components/ShowEarlierButton';
 import { AppText } from '../../../components/ui';
+import { useProgressiveRows } from '../../../hooks/useProgressiveRows';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectCommentPage, selectCommentRows } from '../../../store/selectors/comments';
 import { selectItemActionBlocker } from '../../../store/selectors/itemRights';
@@ -30,7 +31,7 @@ export function CommentsTab({
 }: CommentsTabProps) {
   const styles = useStyles();
   const page = useAppSelector(state => selectCommentPage(state, item.id, kind));
-  const rows = useAppSelector(state => selectCommentRows(state, item.id, kind));
+  const rows = useProgressiveRows(useAppSelector(state => selectCommentRows(state, item.id, kind)));
   const blocker = useAppSelector(state => selectItemActionBlocker(state, item.id, 'comment'));
   const { listName, emptyMessage } = COMMENT_TEXTS[kind];
 
