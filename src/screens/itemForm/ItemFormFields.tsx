@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import type { ItemFields, ItemFormValues } from '../../../domain/itemForm';
 import { ITEM_TYPE_LABELS, PRIORITY_LABELS } from '../../../domain/labels';
@@ -31,8 +31,6 @@ export const ItemFormFields = memo(function ItemFormFieldsView({
   projectId,
 }: ItemFormFieldsProps) {
   const { control } = form;
-  // A change of `autoFocus` remounts the input, which would take the focus from the user.
-  const [startsEmpty] = useState(form.getValues('title') === '');
   return (
     <>
       <FormTextField
@@ -41,7 +39,7 @@ export const ItemFormFields = memo(function ItemFormFieldsView({
         label="Title"
         placeholder="What needs to be done?"
         limit={LIMITS.titleLength}
-        autoFocus={startsEmpty}
+        autoFocus={form.getValues('title') === ''}
         multiline
         minLines={1}
         enterKeyHint="next"
