@@ -72,7 +72,11 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
           style={styles.header}
           trailing={selectAction && <Button variant="text" isCompact {...selectAction} />}
         />
-        {isOnline && <FailureNotice failure={failure} onRetry={refreshList} />}
+        {isOnline && failure && (
+          <View style={styles.row}>
+            <FailureNotice failure={failure} onRetry={refreshList} />
+          </View>
+        )}
       </View>
       <FlashList
         data={items}

@@ -60,6 +60,7 @@ export function InvitationList({ searchText, onChangePageSize }: InvitationListP
           leading={<IconCircle {...status} />}
           title={invitation.email}
           subtitle={`${ROLE_LABELS[invitation.role]} · ${formatInvitationExpiry(invitation, now)}`}
+          hasChevron={false}
           style={styles.row}
           onPress={() => setSelectedId(invitation.id)}
         />

@@ -58,6 +58,7 @@ export function ProjectMembers({ project }: { project: Project }) {
             <Badge label="Deactivated" tone="red" />
           )
         }
+        hasChevron={false}
         style={styles.row}
         onPress={canManage ? () => setMenuMember(user) : undefined}
       />
