@@ -10,9 +10,6 @@ function sortByName(users: User[]): User[] {
 
 export const selectUsersById = (state: RootState) => state.directory.users;
 
-export const selectUserName = (state: RootState, userId: string) =>
-  state.directory.users[userId]?.displayName ?? FORMER_MEMBER_NAME;
-
 /** By name. The whole organization only if `hasAllMembers` is set. */
 export const selectUsers = createSelector([selectUsersById], users =>
   sortByName(Object.values(users)),
@@ -22,6 +19,16 @@ export const selectProjectsById = (state: RootState) => state.directory.projects
 
 export const selectProject = (state: RootState, projectId: string | undefined) =>
   projectId === undefined ? undefined : state.directory.projects[projectId];
+
+const selectMemberIds = createSelector(
+  [selectProjectsById],
+  projects => new Set(Object.values(projects).flatMap(project => project.memberIds)),
+);
+
+/** A project member who is not in the directory has not been loaded yet, and has not left. */
+export const selectUserName = (state: RootState, userId: string) =>
+  state.directory.users[userId]?.displayName ??
+  (selectMemberIds(state).has(userId) ? 'Colleague' : FORMER_MEMBER_NAME);
 
 /** Every readable project by name, archived ones included. */
 export const selectProjects = createSelector([selectProjectsById], projects =>
