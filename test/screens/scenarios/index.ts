@@ -9,9 +9,14 @@ import { visitInbox } from './inbox';
 import { visitInvitationVariants } from './invitationVariants';
 import { visitItem } from './item';
 import { visitItemForm } from './itemForm';
-import { visitChatVariants, visitItemVariants, visitUncachedChat } from './itemVariants';
+import {
+  visitChatHistoryError,
+  visitChatVariants,
+  visitItemVariants,
+  visitUncachedChat,
+} from './itemVariants';
 import { visitFirstFrame, visitStalledLaunch } from './launchVariants';
-import { visitLongLists } from './longLists';
+import { visitLongLists, visitLongMemberPicker } from './longLists';
 import { visitLongText } from './longText';
 import { visitMore } from './more';
 import { visitNewMember } from './newMember';
@@ -58,12 +63,14 @@ const VARIANT_SCENARIOS: Record<string, Scenario> = {
   'Item link error': visitItemLinkError,
   'Queued edit conflict': visitQueuedEditConflict,
   'Chat variants': visitChatVariants,
+  'Chat history error': visitChatHistoryError,
   'Message variants': visitMessageVariants,
   'Uncached chat': visitUncachedChat,
   'Uncached share': visitUncachedShare,
   'Uncached project': visitUncachedProject,
   'Uncached members': visitUncachedMembers,
   'Long lists': visitLongLists,
+  'Long member picker': visitLongMemberPicker,
   'Refresh faults': visitRefreshFaults,
   'Project form variants': visitProjectFormVariants,
   'Invitation variants': visitInvitationVariants,

@@ -1,8 +1,10 @@
+import moment from 'moment';
+import { collections } from '../../../functions/src/core/collections';
 import { getButton, openMoreRow } from '../../e2e/support/accountScreens';
 import { goBack } from '../../e2e/support/projects';
 import { setMailOutage } from '../../support/mail';
 import { createProfile } from '../../support/team';
-import { closeDialog, fillField, getDialog, pressButton } from '../support/actions';
+import { closeDialog, fillField, getDialog, pressButton, selectTab } from '../support/actions';
 import { failCalls } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 
@@ -26,6 +28,12 @@ export const visitInvitationVariants: Scenario = async ({ team, openDevice, reco
   await pressButton(page, 'Send 2 invitations');
   await recordScene('Mail not sent', getButton(page, 'Try again'));
   await goBack(page);
+
+  const { docs } = await collections.invitations.where('email', '==', invitedEmail).get();
+  await docs[0]!.ref.set({ expiresAt: moment().subtract(2, 'days').valueOf() }, { merge: true });
+  await selectTab(page, 'Invitations');
+  await recordScene('Expired invitation', page.getByText(/Expired/));
+  await selectTab(page, 'People');
 
   allowFailedRequests();
   await failCalls(page, 'organization');

@@ -4,7 +4,12 @@ import { sendMessage } from '../../../dev/client/documents';
 import { LIMITS } from '../../../domain/limits';
 import { PAGE_SIZE } from '../../../domain/page';
 import { getButton, openMoreRow } from '../../e2e/support/accountScreens';
-import { getComposer, openConversation, sendFromComposer } from '../../e2e/support/chatPage';
+import {
+  getBubble,
+  getComposer,
+  openConversation,
+  sendFromComposer,
+} from '../../e2e/support/chatPage';
 import { openItem } from '../../e2e/support/item';
 import { getBanner } from '../../e2e/support/notifications';
 import { goBack } from '../../e2e/support/projects';
@@ -16,7 +21,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions';
-import { disableLongTimers, stallListeners } from '../support/faults';
+import { disableLongTimers, failQueries, stallListeners } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 
 /** The item is cached, and its activity, comments and time entries are not. */
@@ -80,6 +85,21 @@ export const visitChatVariants: Scenario = async ({ team, openDevice, recordScen
   await setOffline(true);
   await expect(jumpButton).toBeHidden();
   await recordScene('Earlier messages offline', page.getByText(/^Earlier messages need/));
+};
+
+export const visitChatHistoryError: Scenario = async ({ team, openDevice, recordScene }) => {
+  const item = await team.createItem();
+  for (const serverNumber of range(1, PAGE_SIZE + 6)) {
+    await sendMessage(team.admin, item, `Server ${serverNumber} is patched.`);
+  }
+  const { page } = await openDevice(team.member);
+  await expect(page.getByText('50+').first()).toBeVisible();
+  await failQueries(page, 'chatMessages');
+  await openConversation(page, item.key);
+  await getBubble(page, `Server ${PAGE_SIZE} is patched.`).hover();
+  await page.mouse.wheel(0, -5000);
+  await recordScene('Earlier messages error', getButton(page, 'Retry earlier messages'));
+  await expect(page.getByRole('button', { name: /^Jump to the first/ })).toBeHidden();
 };
 
 /** The item is cached, and its messages are not. */

@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { addComment } from '../../../dev/client/documents';
+import { MEMBER_PAGE_SIZE } from '../../../domain/memberSearch';
 import { PAGE_SIZE } from '../../../domain/page';
+import { collections } from '../../../functions/src/core/collections';
 import { getButton } from '../../e2e/support/accountScreens';
 import { openItem } from '../../e2e/support/item';
-import { goBack, openProject } from '../../e2e/support/projects';
+import { chooseProjectOption, goBack, openProject } from '../../e2e/support/projects';
+import { createUser } from '../../support/factories';
 import { pressButton } from '../support/actions';
 import type { Scenario } from '../support/fixtures';
 
@@ -24,4 +28,21 @@ export const visitLongLists: Scenario = async ({ team, openDevice, recordScene }
   await recordScene('Selection offline', page.getByText('Needs a connection'));
   await pressButton(page, 'Cancel');
   await recordScene('Next page offline', page.getByText(/^The rest loads when/));
+};
+
+export const visitLongMemberPicker: Scenario = async ({ team, openDevice, recordScene }) => {
+  const { orgId } = team.project;
+  for (const memberNumber of range(1, MEMBER_PAGE_SIZE + 1)) {
+    const id = randomUUID();
+    const profile = {
+      displayName: `Engineer ${memberNumber}`,
+      email: `engineer${memberNumber}@acme.test`,
+    };
+    await collections.users.doc(id).set(createUser({ id, orgId, projectIds: [], ...profile }));
+  }
+  const { page } = await openDevice(team.admin);
+  await openProject(page);
+  await chooseProjectOption(page, 'Members');
+  await pressButton(page, 'Add members');
+  await recordScene('Partial member picker', page.getByText(/^Not everyone is listed/));
 };

@@ -10,7 +10,7 @@ import {
   pressButton,
   selectTab,
 } from '../support/actions';
-import { disableLongTimers, failItemQueries, stallListeners } from '../support/faults';
+import { disableLongTimers, failQueries, stallListeners } from '../support/faults';
 import type { Scenario } from '../support/fixtures';
 
 /** An admin opens a project that they are not in, so its members and records are not cached. */
@@ -84,7 +84,7 @@ export const visitItemLinkError: Scenario = async ({ team, openDevice, recordSce
   const item = await team.createItem({ assigneeId: team.admin.id });
   const { page, openLink } = await openDevice(team.member);
   await expect(getHeading(page, 'No items assigned to you')).toBeVisible();
-  await failItemQueries(page);
+  await failQueries(page, 'workItems');
   await openLink(buildItemLink(item.key));
   await recordScene('Item link error', getButton(page, 'Retry'));
 };

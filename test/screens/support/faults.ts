@@ -27,13 +27,13 @@ export async function stallListeners(page: Page, bodyPattern: RegExp) {
 }
 
 /**
- * Makes new Firestore queries of `workItems` fail with INTERNAL. A streamed response cannot be
+ * Makes new Firestore queries of `collectionId` fail with INTERNAL. A streamed response cannot be
  * intercepted, so the query goes to a collection that the rules deny, and the page swaps the code.
  */
-export async function failItemQueries(page: Page) {
+export async function failQueries(page: Page, collectionId: string) {
   await page.route('**/Listen/channel*', route =>
     route.fallback({
-      postData: route.request().postData()?.replaceAll('workItems', 'deniedItems'),
+      postData: route.request().postData()?.replaceAll(collectionId, 'deniedCollection'),
     }),
   );
   await page.evaluate(({ permissionDenied, internal }) => {

@@ -138,7 +138,7 @@ export const MessageList = memo(function MessageListContent({
           scheduleReadMark();
         }}
       />
-      {divider?.messageId === null && (
+      {divider?.messageId === null && !hasPageFailed && (
         <JumpToUnreadButton
           label={divider.label}
           isBusy={isJumping}
