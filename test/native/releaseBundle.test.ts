@@ -7,10 +7,21 @@ import { BUILD_TIMEOUT_MS, createTemporaryDirectory } from './support/commands';
 import { buildReleaseBundle, runMetro } from './support/releaseBundle';
 import { RELEASE_ENVIRONMENT } from './support/releaseEnvironment';
 
+const PLATFORMS = ['android', 'ios'];
 const MAX_BYTECODE_SIZE = 5_500_000;
 const ANDROID_EMULATOR_HOST = '10.0.2.2';
 
 const outputDirectory = createTemporaryDirectory();
+const bundlesByPlatform = {};
+
+// The Hermes compiler uses one core, so the platforms are built concurrently.
+beforeAll(async () => {
+  await Promise.all(
+    PLATFORMS.map(async platform => {
+      bundlesByPlatform[platform] = await buildReleaseBundle(platform, outputDirectory);
+    }),
+  );
+}, BUILD_TIMEOUT_MS);
 
 test('a release without Firebase settings fails to build', async () => {
   const environment = { ...RELEASE_ENVIRONMENT, INTRAY_FIREBASE_API_KEY: '' };
@@ -19,17 +30,17 @@ test('a release without Firebase settings fails to build', async () => {
   ).rejects.toThrow(/\.env\.release.*INTRAY_FIREBASE_API_KEY/s);
 });
 
-describe.each(['android', 'ios'])('the %s release bundle', platform => {
+describe.each(PLATFORMS)('the %s release bundle', platform => {
   let bundle;
 
   const findModules = pattern => bundle.modulePaths.filter(modulePath => pattern.test(modulePath));
   const findLines = texts =>
     bundle.codeLines.filter(line => texts.some(text => line.includes(text)));
 
-  beforeAll(async () => {
-    bundle = await buildReleaseBundle(platform, outputDirectory);
+  beforeAll(() => {
+    bundle = bundlesByPlatform[platform];
     process.stdout.write(`${platform} bytecode: ${bundle.bytecodeSize} bytes\n`);
-  }, BUILD_TIMEOUT_MS);
+  });
 
   test('compiles to at most 5.5 MB of Hermes bytecode', () => {
     expect(bundle.bytecodeSize).toBeLessThanOrEqual(MAX_BYTECODE_SIZE);
