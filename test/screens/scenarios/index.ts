@@ -1,5 +1,7 @@
 import type { Scenario } from '../support/fixtures';
+import { visitAccountSubmissions, visitInviteeSubmissions } from './accountSubmissions';
 import { visitOnboardingVariants, visitPasswordVariants } from './accountVariants';
+import { visitMemberSubmissions, visitProjectSubmissions } from './administrationSubmissions';
 import { visitAdministrationVariants } from './administrationVariants';
 import { visitChat, visitMessageVariants } from './chat';
 import { visitConflicts, visitQueuedEditConflict } from './conflicts';
@@ -9,6 +11,7 @@ import { visitInbox } from './inbox';
 import { visitInvitationVariants } from './invitationVariants';
 import { visitItem } from './item';
 import { visitItemForm } from './itemForm';
+import { visitItemSubmissions } from './itemSubmissions';
 import {
   visitChatHistoryError,
   visitChatVariants,
@@ -26,6 +29,7 @@ import { visitOffline } from './offline';
 import { visitProjects } from './projects';
 import { visitRefreshFaults, visitServerFaults } from './serverFaults';
 import { visitSignIn } from './signIn';
+import { visitToasts } from './toasts';
 import {
   visitItemLinkError,
   visitUncachedMembers,
@@ -78,6 +82,12 @@ const VARIANT_SCENARIOS: Record<string, Scenario> = {
   'Verification variants': visitVerificationVariants,
   'Password variants': visitPasswordVariants,
   'Onboarding variants': visitOnboardingVariants,
+  'Account submissions': visitAccountSubmissions,
+  'Invitee submissions': visitInviteeSubmissions,
+  'Item submissions': visitItemSubmissions,
+  'Project submissions': visitProjectSubmissions,
+  'Member submissions': visitMemberSubmissions,
+  Toasts: visitToasts,
 };
 
 export const SCREENSHOT_SCENARIOS = { ...SCENARIOS, ...VARIANT_SCENARIOS };

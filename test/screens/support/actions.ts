@@ -7,6 +7,10 @@ export const getHeading = (page: Page, name: Name) =>
 
 export const getDialog = (page: Page, name?: Name) => page.getByRole('dialog', { name });
 
+/** Skips the menu entry of the same name that opened the confirmation. */
+export const getConfirmButton = (page: Page, name: Name) =>
+  getDialog(page, /\?$/).getByRole('button', { name, exact: true });
+
 export const getLoadingIndicator = (page: Page) =>
   page.getByRole('progressbar', { name: /^Loading/ });
 

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 import type { OperationArea } from '../../../domain/operations';
+import { testBackend } from '../../support/backend';
 
 const LONG_TIMER_MS = 5000;
 
@@ -47,6 +48,15 @@ export async function failQueries(page: Page, collectionId: string) {
 
 export async function stallCalls(page: Page, callableName: OperationArea) {
   await page.route(`**/${callableName}`, noop);
+}
+
+/** Delays every call that the page makes during `task` until `task` has finished. */
+export async function withDelayedCalls(page: Page, task: () => Promise<void>) {
+  const urlPattern = `${testBackend.functionsUrl}/*`;
+  await page.route(urlPattern, noop);
+  await task();
+  // Playwright continues the pending requests of a removed route.
+  await page.unroute(urlPattern);
 }
 
 export async function failCalls(page: Page, callableName: OperationArea) {

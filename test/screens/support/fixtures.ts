@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { mapValues } from 'es-toolkit';
 import { signIn, type Account } from '../../../dev/client/accounts';
 import { seedOrganization } from '../../../dev/sample/seedOrganization';
@@ -7,6 +7,8 @@ import { SAMPLE_USERS } from '../../../dev/sample/users';
 import { clearFirestore } from '../../e2e/support/clearFirestore';
 import { test as e2eTest, expect } from '../../e2e/support/fixtures';
 import { testBackend } from '../../support/backend';
+import { pressButton } from './actions';
+import { withDelayedCalls } from './faults';
 import { revealElement } from './rendering';
 
 export const SCENARIO_TIMEOUT_MS = 600_000;
@@ -16,6 +18,10 @@ interface SceneFixtures {
   inspectScene(name: string, subject: Locator): Promise<void>;
   /** Inspects the page once `subject` is in view and, unless `isLoading`, nothing is loading. */
   recordScene(name: string, subject: Locator, options?: { isLoading: boolean }): Promise<void>;
+  /** Presses `button`, and records the page while its request is pending. */
+  recordSubmission(name: string, button: Locator): Promise<void>;
+  /** Records the toast that matches `message`, and dismisses it. */
+  recordToast(name: string, page: Page, message: string | RegExp): Promise<void>;
 }
 
 interface WorkerFixtures {
@@ -46,6 +52,24 @@ export const scenarioTest = e2eTest.extend<SceneFixtures, WorkerFixtures>({
       }
       await revealElement(visibleSubject);
       await inspectScene(name, visibleSubject);
+    });
+  },
+
+  recordSubmission: async ({ recordScene }, provide) => {
+    await provide((name, button) =>
+      withDelayedCalls(button.page(), async () => {
+        await button.click();
+        const busyButton = button.and(button.page().locator('[aria-busy=true]'));
+        await recordScene(name, busyButton, { isLoading: true });
+      }),
+    );
+  },
+
+  recordToast: async ({ recordScene }, provide) => {
+    await provide(async (name, page, message) => {
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await recordScene(name, page.getByRole('status').filter({ hasText: message }));
+      await pressButton(page, 'Dismiss');
     });
   },
 
