@@ -18,7 +18,7 @@ export function runMetro(platform: string, bundlePath: string, environment = REL
       `--platform=${platform}`,
       '--dev=false',
       '--minify=false',
-      '--max-workers=2',
+      '--max-workers=1',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
