@@ -5,9 +5,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useIsStackedLayout } from './useIsStackedLayout';
 
+const SINGLE_LINE_PROPS = { numberOfLines: 1, ellipsizeMode: 'middle' } as const;
+
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Truncates `subtitle` in the middle. An e-mail address would otherwise wrap inside a word. */
+  isSubtitleSingleLine?: boolean;
   icon?: IconName;
   /** Shown before the title, such as an `Avatar`. */
   leading?: ReactNode;
@@ -20,6 +24,7 @@ export interface RowContentProps {
 export const RowContent = memo(function RowContentView({
   title,
   subtitle,
+  isSubtitleSingleLine,
   icon,
   leading,
   value,
@@ -46,7 +51,11 @@ export const RowContent = memo(function RowContentView({
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" color="faint">
+            <AppText
+              variant="caption"
+              color="faint"
+              {...(isSubtitleSingleLine && SINGLE_LINE_PROPS)}
+            >
               {subtitle}
             </AppText>
           )}

@@ -66,6 +66,7 @@ export function PeopleList({ searchText, onClearSearch }: PeopleListProps) {
         leading={<Avatar id={id} name={displayName} />}
         title={id === ownId ? `${displayName} (you)` : displayName}
         subtitle={email}
+        isSubtitleSingleLine
         trailing={active ? <RoleBadge role={role} /> : <Badge label="Deactivated" tone="red" />}
         hasChevron={false}
         style={styles.row}

@@ -51,6 +51,7 @@ export function ProjectMembers({ project }: { project: Project }) {
         leading={<Avatar id={user.id} name={user.displayName} />}
         title={user.id === profile.id ? `${user.displayName} (you)` : user.displayName}
         subtitle={user.email}
+        isSubtitleSingleLine
         trailing={
           user.active ? (
             isLead(user) && <RoleBadge role="lead" />
