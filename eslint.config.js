@@ -138,4 +138,18 @@ module.exports = [
       ],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/AppList.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: [
+            { element: 'FlashList', message: 'use AppList, which ignores stale layout events.' },
+          ],
+        },
+      ],
+    },
+  },
 ];

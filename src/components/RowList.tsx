@@ -1,4 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { AppList } from './AppList';
 import { VIEWPORT_DRAW_BATCH } from './listProps';
 import { Divider } from './ui';
 
@@ -24,7 +25,7 @@ export function RowList<Row extends { id: string }>({
   onEndReached,
 }: RowListProps<Row>) {
   return (
-    <FlashList
+    <AppList
       data={rows}
       renderItem={renderRow}
       onEndReached={onEndReached}

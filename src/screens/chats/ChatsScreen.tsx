@@ -1,11 +1,7 @@
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-  type ViewToken,
-} from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem, ViewToken } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { AppList } from '../../components/AppList';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { Button, Screen } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -105,7 +101,7 @@ export function ChatsScreen() {
       }
     >
       {matches.length > 0 ? (
-        <FlashList
+        <AppList
           key={filter.label}
           ref={listRef}
           data={matches}

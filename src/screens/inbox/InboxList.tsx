@@ -1,7 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppList } from '../../components/AppList';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { useManualRefresh } from '../../components/useManualRefresh';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -29,7 +30,7 @@ export function InboxList<Row>({ listRef, getItemId, ...listProps }: InboxListPr
   useScrollToTop(ref);
 
   return (
-    <FlashList
+    <AppList
       ref={ref}
       overrideProps={VIEWPORT_DRAW_BATCH}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

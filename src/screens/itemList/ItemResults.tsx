@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
 import { formatCount } from '../../../domain/text';
+import { AppList } from '../../components/AppList';
 import { FailureNotice } from '../../components/FailureNotice';
 import { ItemCard } from '../../components/ItemCard';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
@@ -78,7 +79,7 @@ export function ItemResults({ query, items, totalCount, selection }: ItemResults
           </View>
         )}
       </View>
-      <FlashList
+      <AppList
         data={items}
         overrideProps={VIEWPORT_DRAW_BATCH}
         keyExtractor={item => item.id}

@@ -1,8 +1,9 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { createNotificationEvent, getEventDestination } from '../../../domain/alerts/alertEvents';
 import type { ItemNotification } from '../../../domain/models';
+import { AppList } from '../../components/AppList';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Button, Screen, SectionHeader } from '../../components/ui';
@@ -98,7 +99,7 @@ export function NotificationsScreen() {
       header={<NotificationsHeader filter={filter} onChangeFilter={setFilter} />}
     >
       {rows.length > 0 ? (
-        <FlashList
+        <AppList
           key={filter}
           ref={listRef}
           data={rows}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { getWriteTitle } from '../../../domain/queuedWriteText';
+import { AppList } from '../../components/AppList';
 import { ItemSheets, type ItemSheetRequest } from '../../components/itemSheets/ItemSheets';
 import {
   ConfirmDialog,
@@ -65,7 +65,7 @@ export function OutboxScreen({ navigation }: StackScreenProps<'Outbox'>) {
       {rows.length === 0 ? (
         <EmptyOutbox />
       ) : (
-        <FlashList
+        <AppList
           data={rows}
           keyExtractor={row => ('write' in row ? row.id : row.title)}
           getItemType={row => ('write' in row ? 'entry' : 'header')}

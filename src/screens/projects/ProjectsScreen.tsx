@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { filterProjects } from '../../../domain/projectSearch';
 import { canCreateProjects } from '../../../domain/rights';
+import { AppList } from '../../components/AppList';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import { NoProjects } from '../../components/NoProjects';
@@ -82,7 +82,7 @@ export function ProjectsScreen({ navigation }: StackScreenProps<'Projects'>) {
       {projects.length === 0 ? (
         <NoProjects />
       ) : (
-        <FlashList
+        <AppList
           key={`${segment}:${searchText}`}
           data={matches}
           overrideProps={VIEWPORT_DRAW_BATCH}

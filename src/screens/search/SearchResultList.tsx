@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { WorkItem } from '../../../domain/models';
 import type { SearchResults } from '../../../domain/search/results';
 import { formatCount } from '../../../domain/text';
+import { AppList } from '../../components/AppList';
 import { FailureNotice } from '../../components/FailureNotice';
 import { VIEWPORT_DRAW_BATCH } from '../../components/listProps';
 import {
@@ -64,7 +65,7 @@ export function SearchResultList({ results, onLoadNextPage }: SearchResultListPr
       : `${items.length}+ results`;
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={items}
       overrideProps={VIEWPORT_DRAW_BATCH}

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useImperativeHandle, useLayoutEffect, useMemo, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PAGE_SIZE } from '../../../../domain/page';
+import { AppList } from '../../../components/AppList';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectMessages, type DisplayedMessage } from '../../../store/selectors/chatMessages';
 import { selectIsForeground } from '../../../store/selectors/device';
@@ -114,7 +115,7 @@ export const MessageList = memo(function MessageListContent({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <AppList
         key={scroll.anchor.listKey}
         ref={scroll.listRef}
         role="log"
