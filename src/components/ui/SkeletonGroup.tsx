@@ -24,7 +24,7 @@ export function SkeletonGroup({ label = 'Loading', style, children }: SkeletonGr
         toValue,
         duration: FADE_DURATION_MS,
         isInteraction: false,
-        useNativeDriver: false,
+        useNativeDriver: true,
       });
     const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     pulse.start();
