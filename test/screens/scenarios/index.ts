@@ -27,6 +27,7 @@ import { visitNewOrganization } from './newOrganization';
 import { visitNotifications } from './notifications';
 import { visitOffline } from './offline';
 import { visitProjects } from './projects';
+import { visitFailureToasts, visitLimitToasts } from './refusalToasts';
 import { visitRefreshFaults, visitServerFaults } from './serverFaults';
 import { visitSignIn } from './signIn';
 import { visitToasts } from './toasts';
@@ -88,6 +89,8 @@ const VARIANT_SCENARIOS: Record<string, Scenario> = {
   'Project submissions': visitProjectSubmissions,
   'Member submissions': visitMemberSubmissions,
   Toasts: visitToasts,
+  'Limit toasts': visitLimitToasts,
+  'Failure toasts': visitFailureToasts,
 };
 
 export const SCREENSHOT_SCENARIOS = { ...SCENARIOS, ...VARIANT_SCENARIOS };

@@ -33,6 +33,8 @@ export const visitToasts: Scenario = async ({ team, openDevice, recordToast }) =
   await openItem(page, 'OPS-1');
   await chooseItemOption(page, 'Copy link');
   await recordToast('Link copied', page, 'Link copied');
+  await chooseItemOption(page, 'Mute');
+  await recordToast('Muted', page, 'Alerts for OPS-1 are off');
   await selectTab(page, 'Chat');
   await chooseMessageAction(page, MESSAGE_BODY, 'Copy');
   await recordToast('Message copied', page, 'Message copied');

@@ -65,6 +65,23 @@ export async function failCalls(page: Page, callableName: OperationArea) {
   );
 }
 
+/** Makes every write to the device's storage fail, until the next launch. */
+export async function failStorageWrites(page: Page) {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The storage is full', 'QuotaExceededError');
+    };
+  });
+}
+
+export async function failExternalLinks(page: Page) {
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No app handles this URL');
+    };
+  });
+}
+
 export const INJECTED_ERROR_MESSAGE = 'Injected render error';
 
 /** Makes the dashboard throw while it renders, when its line chart computes an axis. */
