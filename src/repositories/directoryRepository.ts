@@ -68,10 +68,14 @@ export function createDirectoryRepository({ firestore, trackRequest }: Repositor
     watchMembersByEmail: (orgId: string, prefix: string) =>
       watchPage(queryEmailPrefix(queryMembers(orgId), prefix), PAGE_SIZE, userSchema),
 
-    /** The users who can read any of `projectIds`. */
-    watchProjectUsers: (orgId: string, projectIds: string[]) =>
+    /** The members of any of `projectIds`, except admins. */
+    watchNonAdminUsers: (orgId: string, projectIds: string[]) =>
       watchQuery(
-        query(queryMembers(orgId), where('projectIds', 'array-contains-any', projectIds)),
+        query(
+          queryMembers(orgId),
+          where('projectIds', 'array-contains-any', projectIds),
+          where('role', '!=', 'admin'),
+        ),
         userSchema,
       ),
 

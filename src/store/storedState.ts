@@ -78,6 +78,7 @@ export const storedValueSchemas = {
   projectCursor: z.number(),
   readMarkCursor: z.number().nullable(),
   recentItemIds: idListSchema,
+  removedUserIds: idListSchema,
   settings: models.settingsSchema,
   shares: createPageSchema(models.shareSchema),
   trayAlerts: z.record(z.string(), idListSchema),

@@ -1,3 +1,4 @@
+import { joinOrganization } from '../../dev/client/joinOrganization';
 import { setMailOutage } from '../support/mail';
 import { createAccount, createProfile } from '../support/team';
 import {
@@ -54,6 +55,16 @@ test("inviting from a new admin's first steps preselects the only project", asyn
   await page.getByRole('button', { name: /^Invite people/ }).click();
 
   await expect(page.getByRole('checkbox', { name: 'Operations' })).toBeChecked();
+});
+
+test('the step "Invite people" counts a colleague who is in no project', async ({ openDevice }) => {
+  const admin = await createAccount();
+  await admin.callOperation('createOrganization', { name: 'Acme Ops' });
+  await joinOrganization(admin, await createAccount('Noor Haddad'), 'member');
+
+  const { page } = await openDevice(admin);
+
+  await expect(page.getByText('Invite people').locator('..')).toContainText('Done');
 });
 
 test('an admin resends and revokes an invitation', async ({ team, openDevice }) => {

@@ -40,6 +40,7 @@ export function SetupSteps({ projectIds }: { projectIds: string[] }) {
   const navigation = useNavigation();
   const canInvite = isAdmin(useProfile());
   const hasInvited = useAppSelector(selectHasInvited);
+  useWatch(canInvite ? { name: 'members' } : null);
   useWatch(canInvite ? { name: 'sentInvitations' } : null);
   const hasProject = projectIds.length > 0;
   const inviteParams = projectIds.length === 1 ? { projectIds } : undefined;

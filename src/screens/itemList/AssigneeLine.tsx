@@ -4,6 +4,7 @@ import type { WorkItem } from '../../../domain/models';
 import { FORMER_MEMBER_NAME } from '../../../domain/people';
 import { AppText, Icon } from '../../components/ui';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWatch } from '../../hooks/useWatch';
 import { selectProject, selectUsersById } from '../../store/selectors/directory';
 import { createThemedStyles } from '../../theme';
 
@@ -11,7 +12,13 @@ export function AssigneeLine({ item }: { item: WorkItem }) {
   const styles = useStyles();
   const assignee = useAppSelector(state => selectUsersById(state)[item.assigneeId]);
   const project = useAppSelector(state => selectProject(state, item.projectId));
-  const isAssigneeLoading = !assignee && project?.memberIds.includes(item.assigneeId);
+  const isRemoved = useAppSelector(state =>
+    state.directory.removedUserIds.includes(item.assigneeId),
+  );
+  const isAssigneeLoading = !assignee && !isRemoved;
+  // The list loads only its project's members, and a closed item keeps an assignee who has left.
+  const shouldFetch = isAssigneeLoading && !project?.memberIds.includes(item.assigneeId);
+  useWatch(shouldFetch ? { name: 'users', userIds: [item.assigneeId] } : null);
   if (isAssigneeLoading) {
     return null;
   }

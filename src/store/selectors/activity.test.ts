@@ -1,19 +1,20 @@
 import { createItem, createRouteEvent, createUser } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
-import { usersReceived } from '../slices/directory';
+import { userRemoved, usersReceived } from '../slices/directory';
 import { itemDetailsReceived } from '../slices/itemDetails';
 import { selectActivity } from './activity';
 
+const ACTOR = createUser({ id: 'user-2', displayName: 'Ravi Shah' });
+const createColleague = displayName => createUser({ id: 'user-3', displayName });
+
 test.each([
-  ['Ravi', ['Ravi Shah', 'Lena Berg']],
-  ['Ravi Shah', ['Ravi Shah', 'Ravi Patel']],
-  ['Former member', []],
-])('the actor is called %s among the users %j', (expectedName, displayNames) => {
+  ['Ravi', 'has a unique first name', usersReceived([ACTOR, createColleague('Lena Berg')])],
+  ['Ravi Shah', 'shares a first name', usersReceived([ACTOR, createColleague('Ravi Patel')])],
+  ['Colleague', 'has not been loaded', usersReceived([])],
+  ['Former member', 'deleted their account', userRemoved(ACTOR.id)],
+])('%s names an actor who %s', (expectedName, _description, action) => {
   const store = createInboxStore([createItem()]);
-  const users = displayNames.map((displayName, index) =>
-    createUser({ id: `user-${index + 2}`, displayName }),
-  );
-  store.dispatch(usersReceived(users));
+  store.dispatch(action);
   store.dispatch(
     itemDetailsReceived({
       itemId: 'item-1',

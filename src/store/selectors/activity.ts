@@ -3,7 +3,7 @@ import { countBy, mapValues } from 'es-toolkit';
 import { describeActivity, mergeActivityPages } from '../../../domain/activity';
 import type { StateCategory } from '../../../domain/models';
 import type { Page } from '../../../domain/page';
-import { FORMER_MEMBER_NAME, getFirstName } from '../../../domain/people';
+import { getFallbackName, getFirstName } from '../../../domain/people';
 import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectToday } from './device';
@@ -34,14 +34,24 @@ export const selectActivity = createSelector(
     (state: RootState, itemId: string) => state.itemDetails[itemId]?.itemChanges,
     (state: RootState, itemId: string) => state.items.byId[itemId]?.createdAt ?? 0,
     selectShortNames,
+    (state: RootState) => state.directory.removedUserIds,
     selectUserId,
     selectToday,
   ],
-  (routeEvents, changes, itemCreatedAt, names, viewerId, today): Page<ActivityRow> | undefined => {
+  (
+    routeEvents,
+    changes,
+    itemCreatedAt,
+    names,
+    removedUserIds,
+    viewerId,
+    today,
+  ): Page<ActivityRow> | undefined => {
     if (!routeEvents || !changes) {
       return undefined;
     }
-    const getUserName = (userId: string) => names[userId] ?? FORMER_MEMBER_NAME;
+    const getUserName = (userId: string) =>
+      names[userId] ?? getFallbackName(userId, removedUserIds);
     const { records: events, hasMore } = mergeActivityPages([routeEvents, changes]);
     const records = events.map(event => ({
       id: event.id,

@@ -1,13 +1,13 @@
-import { createProject } from '../../../test/support/factories';
 import { createInboxStore } from '../../../test/support/inboxStore';
-import { projectsReceived } from '../slices/directory';
+import { userRemoved } from '../slices/directory';
 import { selectUserName } from './directory';
 
-test.each([
-  ['Colleague', ['user-9']],
-  ['Former member', []],
-])('an unloaded user is called %s when the members are %j', (expectedName, memberIds) => {
+test('a user who has not been loaded is called Colleague', () => {
+  expect(selectUserName(createInboxStore([]).getState(), 'user-9')).toBe('Colleague');
+});
+
+test('a user whom the server did not return is called Former member', () => {
   const store = createInboxStore([]);
-  store.dispatch(projectsReceived([createProject({ memberIds })]));
-  expect(selectUserName(store.getState(), 'user-9')).toBe(expectedName);
+  store.dispatch(userRemoved('user-9'));
+  expect(selectUserName(store.getState(), 'user-9')).toBe('Former member');
 });

@@ -1,5 +1,5 @@
 import type { User } from '../../../domain/models';
-import { FORMER_MEMBER_NAME } from '../../../domain/people';
+import { getFallbackName } from '../../../domain/people';
 import { createSelector } from '../createSelector';
 import type { RootState } from '../rootReducer';
 import { selectUserId } from './session';
@@ -20,15 +20,8 @@ export const selectProjectsById = (state: RootState) => state.directory.projects
 export const selectProject = (state: RootState, projectId: string | undefined) =>
   projectId === undefined ? undefined : state.directory.projects[projectId];
 
-const selectMemberIds = createSelector(
-  [selectProjectsById],
-  projects => new Set(Object.values(projects).flatMap(project => project.memberIds)),
-);
-
-/** A project member who is not in the directory has not been loaded yet, and has not left. */
-export const selectUserName = (state: RootState, userId: string) =>
-  state.directory.users[userId]?.displayName ??
-  (selectMemberIds(state).has(userId) ? 'Colleague' : FORMER_MEMBER_NAME);
+export const selectUserName = ({ directory }: RootState, userId: string) =>
+  directory.users[userId]?.displayName ?? getFallbackName(userId, directory.removedUserIds);
 
 /** Every readable project by name, archived ones included. */
 export const selectProjects = createSelector([selectProjectsById], projects =>

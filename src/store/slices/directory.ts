@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { keyBy } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import type { MemberFilter } from '../../../domain/memberSearch';
 import type { Invitation, Organization, Project, User } from '../../../domain/models';
 import type { Page } from '../../../domain/page';
-import { isAdmin } from '../../../domain/rights';
+import { canReadProject, isAdmin } from '../../../domain/rights';
 import { projectsRevoked, stateRestored } from '../events';
 import { profileReceived } from './session';
 
@@ -11,6 +11,10 @@ interface DirectoryState {
   organization: Organization | null;
   /** Colleagues in the user's projects, and any others that a screen has needed. */
   users: Record<string, User>;
+  /** Users whose document the server did not return: their accounts were deleted. */
+  removedUserIds: string[];
+  /** The ids that `watchNonAdminUsers` last reported for each project. */
+  nonAdminIdsByProjectId: Record<string, string[]>;
   /** True when the latest page of all members was the whole organization. */
   hasAllMembers: boolean;
   /** The ids that the `members` topic last reported for each filter. */
@@ -28,6 +32,8 @@ interface DirectoryState {
 const initialState: DirectoryState = {
   organization: null,
   users: {},
+  removedUserIds: [],
+  nonAdminIdsByProjectId: {},
   hasAllMembers: false,
   memberPages: {},
   projects: {},
@@ -37,6 +43,12 @@ const initialState: DirectoryState = {
   foundInvitations: [],
 };
 
+function storeUsers(state: DirectoryState, users: User[]) {
+  for (const user of users) {
+    state.users[user.id] = user;
+  }
+}
+
 export const directorySlice = createSlice({
   name: 'directory',
   initialState,
@@ -45,12 +57,22 @@ export const directorySlice = createSlice({
       state.organization = payload;
     },
     usersReceived(state, { payload }: PayloadAction<User[]>) {
-      for (const user of payload) {
-        state.users[user.id] = user;
+      storeUsers(state, payload);
+    },
+    nonAdminUsersReceived(
+      state,
+      { payload }: PayloadAction<{ projectIds: string[]; users: User[] }>,
+    ) {
+      storeUsers(state, payload.users);
+      for (const projectId of payload.projectIds) {
+        state.nonAdminIdsByProjectId[projectId] = payload.users
+          .filter(user => canReadProject(user, projectId))
+          .map(user => user.id);
       }
     },
     userRemoved(state, { payload: userId }: PayloadAction<string>) {
       delete state.users[userId];
+      state.removedUserIds = union(state.removedUserIds, [userId]);
     },
     membersReceived(state, { payload }: PayloadAction<{ filter: MemberFilter; page: Page<User> }>) {
       const { records, hasMore } = payload.page;
@@ -60,10 +82,7 @@ export const directorySlice = createSlice({
         // Only the whole organization shows which accounts were deleted.
         state.users = hasMore ? state.users : {};
       }
-      Object.assign(
-        state.users,
-        keyBy(records, user => user.id),
-      );
+      storeUsers(state, records);
     },
     projectsReceived(state, { payload }: PayloadAction<Project[]>) {
       for (const project of payload) {
@@ -108,6 +127,7 @@ export const directorySlice = createSlice({
       .addCase(stateRestored, (state, { payload }) => {
         state.organization = payload.organization ?? state.organization;
         state.users = payload.users ?? state.users;
+        state.removedUserIds = payload.removedUserIds ?? state.removedUserIds;
         state.projects = payload.projects ?? state.projects;
         state.projectCursor = payload.projectCursor ?? state.projectCursor;
       }),
@@ -116,6 +136,7 @@ export const directorySlice = createSlice({
 export const {
   organizationReceived,
   usersReceived,
+  nonAdminUsersReceived,
   userRemoved,
   membersReceived,
   projectsReceived,

@@ -1,40 +1,14 @@
-import { chunk, compact, difference } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { fork } from 'typed-redux-saga';
-import { IN_FILTER_SIZE } from '../../../domain/limits';
-import { createSelector } from '../../store/createSelector';
 import type { RootState } from '../../store/rootReducer';
-import { selectOwnProjects } from '../../store/selectors/directory';
 import { selectOrgId, selectProjectScopes } from '../../store/selectors/session';
-import { selectWatchedTopics } from '../../store/selectors/watches';
-import {
-  organizationReceived,
-  ownInvitationsReceived,
-  usersReceived,
-} from '../../store/slices/directory';
+import { organizationReceived, ownInvitationsReceived } from '../../store/slices/directory';
 import { forkForEach, getRepositories } from '../effects';
 import { forkListener } from '../forkListener';
+import { listenToColleagues } from './colleagueListeners';
 import { listenToMembers } from './memberListeners';
 import { listenToProjects } from './projectListeners';
 import { fetchReferencedUsers } from './referencedUsers';
-
-const selectOwnProjectIds = createSelector([selectOwnProjects], projects =>
-  projects.map(project => project.id).sort(),
-);
-
-/** The user's own projects, plus each other project that an admin has on screen. */
-function selectColleagueProjectChunks(state: RootState): string[][] {
-  const ownProjectIds = selectOwnProjectIds(state);
-  const watchedProjectIds = selectWatchedTopics(state).flatMap(topic => {
-    if (topic.name === 'item') {
-      return state.items.byId[topic.itemId]?.projectId ?? [];
-    }
-    return topic.name === 'projectUsers' ? topic.projectId : [];
-  });
-  return [
-    ...chunk(ownProjectIds, IN_FILTER_SIZE),
-    ...difference(watchedProjectIds, ownProjectIds).map(projectId => [projectId]),
-  ];
-}
 
 /** Only a user without projects can accept an invitation. */
 function selectInvitableEmails({ session: { profile } }: RootState): string[] {
@@ -45,9 +19,7 @@ function* listenToOrganization(orgId: string) {
   const { directory } = yield* getRepositories();
   yield* forkListener(directory.watchOrganization(orgId), organizationReceived);
   yield* forkForEach(selectProjectScopes, listenToProjects);
-  yield* forkForEach(selectColleagueProjectChunks, projectIds =>
-    forkListener(directory.watchProjectUsers(orgId, projectIds), usersReceived),
-  );
+  yield* fork(listenToColleagues, orgId);
   yield* fork(listenToMembers, orgId);
   yield* fork(fetchReferencedUsers);
 }

@@ -50,6 +50,7 @@ export const TABLES: { [Name in TableName]: Table<Name> } = {
     select: state => state.notifications.recent,
     shardCount: 8,
   },
+  removedUserIds: { kind: 'cache', select: state => state.directory.removedUserIds },
   threads: { kind: 'cache', select: selectStoredThreads },
   trayAlerts: { kind: 'cache', select: state => state.alerts.trayAlerts },
   unreadNotifications: {

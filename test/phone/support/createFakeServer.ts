@@ -88,7 +88,7 @@ export function createFakeServer() {
       watchUser: createWatch(() => USER),
       watchOrganization: createWatch(() => createOrganization()),
       watchProjects: createWatch(() => [PROJECT]),
-      watchProjectUsers: createWatch(() => [USER, COLLEAGUE]),
+      watchNonAdminUsers: createWatch(() => [USER, COLLEAGUE]),
       watchMembers: createWatch(() => [USER, COLLEAGUE]),
       fetchUser: async () => COLLEAGUE,
     },

@@ -52,7 +52,7 @@ export const ARGUMENTS_BY_METHOD: Record<string, unknown[]> = {
   'directory.watchMembers': ['org-1', 'all', PAGE_SIZE],
   'directory.watchMembersByName': ['org-1', ['maya', 'chen']],
   'directory.watchMembersByEmail': ['org-1', 'maya'],
-  'directory.watchProjectUsers': ['org-1', PROJECT_IDS],
+  'directory.watchNonAdminUsers': ['org-1', PROJECT_IDS],
   'directory.watchOrganization': ['org-1'],
   'directory.watchProjects': [PROJECT_IDS],
   'directory.watchChangedProjects': ['org-1', PAST],

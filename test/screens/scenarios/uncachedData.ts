@@ -49,6 +49,8 @@ export const visitUncachedProject: Scenario = async ({ team, openDevice, recordS
 };
 
 export const visitUncachedMembers: Scenario = async ({ team, openDevice, recordScene }) => {
+  // The set-up steps of an empty inbox would load the members.
+  await team.createItem({ assigneeId: team.admin.id });
   const { page, setOffline } = await openDevice(team.admin);
   await disableLongTimers(page);
   await stallListeners(page, /addTarget/);
