@@ -80,10 +80,11 @@ export const itemsSlice = createSlice({
     itemReceived(state, { payload }: PayloadAction<WorkItem>) {
       storeItems(state, [payload]);
     },
-    /** An item from a search or list result, which may be staler than a cached copy. */
+    /** An item from a search or list result, which may be older or newer than the cached copy. */
     itemFound(state, { payload }: PayloadAction<WorkItem>) {
-      if (!state.deniedItems[payload.id]) {
-        state.byId[payload.id] ??= payload;
+      const isNewer = payload.version > (state.byId[payload.id]?.version ?? 0);
+      if (isNewer && !state.deniedItems[payload.id]) {
+        state.byId[payload.id] = payload;
       }
     },
     itemDenied(state, { payload }: PayloadAction<{ itemId: string; denial: ItemDenial }>) {

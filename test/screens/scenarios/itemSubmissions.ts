@@ -1,5 +1,6 @@
 import { getButton } from '../../e2e/support/accountScreens';
-import { chooseItemOption, getAction, openItem } from '../../e2e/support/item';
+import { getCard } from '../../e2e/support/inbox';
+import { chooseItemOption, getAction } from '../../e2e/support/item';
 import { openProject } from '../../e2e/support/projects';
 import { fillField, getConfirmButton, getDialog, pressButton } from '../support/actions';
 import { disableLongTimers } from '../support/faults';
@@ -27,7 +28,7 @@ export const visitItemSubmissions: Scenario = async ({
   await recordSubmission('Reassigning', getButton(page, 'Reassign 1 item'));
   await recordToast('Reassigned', page, '1 item reassigned to Leo Costa');
 
-  await openItem(page, 'OPS-1');
+  await getCard(page, 'OPS-1').getByText('Leo Costa').click();
   await chooseItemOption(page, 'Edit');
   await fillField(page, 'Title', 'Renew the wildcard certificate');
   await recordSubmission('Saving', getButton(page, 'Save changes'));
