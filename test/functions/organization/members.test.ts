@@ -5,6 +5,7 @@ import { createPin } from '../../support/factories';
 import { waitUntil } from '../../support/waitUntil';
 import { countOutcomes } from '../support/callOperation';
 import { findDocuments, readDocument, storeDocuments } from '../support/documents';
+import { readItem } from '../support/items';
 import { seedItem, seedTeam } from '../support/seedTeam';
 import { callOperation, readUser } from './support';
 
@@ -71,9 +72,12 @@ describe('setUserActive', () => {
   test("keeps a deactivated user's projects and items", async () => {
     const team = await seedTeam();
     const item = await seedItem(team);
+
     await deactivateUser(team.admin, team.member);
+    await waitUntil(async () => !(await readItem(item.id)).isAssigneeActive);
+
     expect(await readUser(team.member)).toEqual({ ...team.member, active: false });
-    expect(await readDocument(collections.workItems, item.id)).toEqual(item);
+    expect(await readItem(item.id)).toEqual({ ...item, isAssigneeActive: false });
   });
 });
 
