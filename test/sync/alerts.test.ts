@@ -7,6 +7,7 @@ import { selectNotifications } from '../../src/store/selectors/notifications';
 import { bannerDismissed } from '../../src/store/slices/alerts';
 import { sessionEnded } from '../../src/store/slices/session';
 import { findDocuments } from '../functions/support/documents';
+import { ensureSettingsDocument } from '../support/ensureSettingsDocument';
 import { closeClients, createTeam } from '../support/team';
 import { waitUntil } from '../support/waitUntil';
 import { closeSyncClients, createSyncClient } from './support/syncClient';
@@ -25,6 +26,7 @@ afterAll(closeClients);
 async function createDevice(account, { hasPush }) {
   const { tray, controls } = createBrowserTray({ permission: 'granted' }, jest.fn());
   const push = hasPush ? createLocalPushService(account.firebase, tray) : undefined;
+  await ensureSettingsDocument(account.id);
   const client = await createSyncClient(account, { tray, push });
   await client.waitForState(state => state.alerts.logs.chats);
   const alertedIds = [];

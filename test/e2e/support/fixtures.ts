@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { Account } from '../../../dev/client/accounts';
+import { ensureSettingsDocument } from '../../support/ensureSettingsDocument';
 import { closeClients, createTeam, type Team } from '../../support/team';
 import { clearFirestore } from './clearFirestore';
 import { createDevice, type Device, type DeviceOptions } from './device';
@@ -28,6 +29,7 @@ export const test = baseTest.extend<Fixtures>({
       devices.push(device);
       await device.launch();
       if (account) {
+        await ensureSettingsDocument(account.id);
         await device.signIn(account);
       }
       return device;
